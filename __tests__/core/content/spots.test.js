@@ -1,0 +1,33 @@
+import { floorLabel, floorLevel } from "../../../core/content/floors.js";
+import { findSpot } from "../../../core/content/spots.js";
+import { whereabouts } from "../../../core/content/whereabouts.js";
+import { pointAt, riverside } from "../../support/riverside.js";
+
+const content = riverside();
+
+test.each([
+  ["eye", "Eye Clinic", "Building 3, Outpatients · Floor 1"],
+  ["car-park-a", "Car Park A", ""],
+  ["entrance:main", "Main Gate", ""],
+  ["stop:infirmary-road", "Infirmary Road", ""],
+  [Object.values(pointAt(30, 30)).join(), "Point on the map", "Building 1, Main Building"],
+])("%s is %s", (ref, name, where) => {
+  expect(findSpot(content, ref).name).toBe(name);
+  expect(whereabouts(content, findSpot(content, ref))).toBe(where);
+});
+
+test.each(["old-shop", "stop:none", "91,0", "constructor", "", undefined])("%s names no spot", ref => {
+  expect(findSpot(content, ref)).toBeNull();
+});
+
+test.each([
+  ["0", "Floor 0", 0],
+  ["Ground", "Ground floor", 0],
+  ["LG", "Floor LG", -1],
+  ["2nd", "2nd floor", 2],
+  ["Level 4", "Level 4", 4],
+  ["Mezzanine", "Mezzanine", null],
+  ["", "", null],
+])("floor %j reads %j", (floor, label, level) => {
+  expect([floorLabel(floor), floorLevel(floor)]).toEqual([label, level]);
+});

@@ -1,0 +1,46 @@
+/**
+ * An alert is active from its start up to, but not at, its end.
+ *
+ * @example isActive({ startsAt: "2027-01-01T00:00:00Z", endsAt: null }, Date.parse("2027-01-06")) // true
+ */
+export const isActive = ({ startsAt, endsAt }, at) =>
+  Date.parse(startsAt) <= at && (endsAt === null || at < Date.parse(endsAt));
+
+/**
+ * The alerts active at an instant, newest first.
+ *
+ * @example activeAlerts(content, now)[0].title // "Blood tests have moved"
+ */
+export const activeAlerts = (content, at) =>
+  content.alerts.filter(alert => isActive(alert, at)).sort((a, b) => Date.parse(b.startsAt) - Date.parse(a.startsAt));
+
+/**
+ * The active alerts that name a place, or close a door of its own.
+ *
+ * @example alertsFor(content, eyeClinic, now) // [{ title: "East door shut", … }]
+ */
+export const alertsFor = (content, place, at) =>
+  activeAlerts(content, at).filter(
+    ({ placeIds, closes }) =>
+      placeIds.includes(place.id) || closes.includes(place.doorId) || closes.includes(place.nightDoorId)
+  );
+
+/**
+ * The active alerts that the user has not opened.
+ *
+ * @example unreadAlerts(content, [{ alertId: "a1", readAt }], now).length // 1
+ */
+export function unreadAlerts(content, alertReads, at) {
+  const read = new Set(alertReads.map(({ alertId }) => alertId));
+  return activeAlerts(content, at).filter(alert => !read.has(alert.id));
+}
+
+/**
+ * The read marks with one more.
+ *
+ * @example withAlertRead([], "a1", now) // [{ alertId: "a1", readAt: "2027-01-06T10:00:00.000Z" }]
+ */
+export const withAlertRead = (alertReads, alertId, at) =>
+  alertReads.some(read => read.alertId === alertId)
+    ? alertReads
+    : [...alertReads, { alertId, readAt: new Date(at).toISOString() }];

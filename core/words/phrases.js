@@ -1,0 +1,9 @@
+/**
+ * Joins the parts that are given.
+ *
+ * @example dotted("Clinic", "", "Floor 1") // "Clinic · Floor 1"
+ */
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** @example counted(2, "new alert") // "2 new alerts" */
+export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
