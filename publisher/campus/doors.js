@@ -1,0 +1,89 @@
+import { heartOf } from "../../core/geometry/outlines.js";
+import { holderFinder, nearestFinder } from "../osm/nearby.js";
+import { buildingText, isAt, partAt, WALL_METRES, wallsOf } from "./buildings.js";
+import { Directory } from "./directory.js";
+import { scheduleOf } from "./hours.js";
+import { positionOf } from "./positions.js";
+import { quoted } from "./problems.js";
+
+/** A door may stand this far from its building's outline, as under a porch. */
+const PORCH_METRES = 25;
+
+function drawnDoor({ ids, values: { type, ...values }, parts, origin }) {
+  if (parts.length > 1) origin.error(null, "A door is one point. Draw each door as a feature of its own.");
+  const [lng, lat] = parts[0] ?? [];
+  return { values: { ...values, id: ids[0], kind: type, lat, lng }, origin };
+}
+
+/** The map's doors and the table's. What a row fills in replaces what the map says of the door with its id. */
+function doorRows(table, map) {
+  const keyOf = row => row.values.id?.toLowerCase();
+  const drawn = map.features.filter(feature => feature.kind === "door").map(drawnDoor);
+  const drawnById = new Map(drawn.map(row => [keyOf(row), row]));
+  const listed = table.rows.map(row => {
+    const door = drawnById.get(keyOf(row));
+    if (!door) return row;
+    row.origin.failed ||= door.origin.failed;
+    const filledIn = Object.fromEntries(Object.entries(row.values).filter(([, value]) => value !== null));
+    return { ...row, values: { ...door.values, ...filledIn, id: door.values.id } };
+  });
+  const listedIds = new Set(listed.map(keyOf));
+  return [...drawn.filter(row => !listedIds.has(keyOf(row))), ...listed];
+}
+
+function buildingFinder(buildings) {
+  const nearWall = nearestFinder(buildings, wallsOf);
+  const holder = holderFinder(buildings.map(building => ({ building, shapes: [building] })));
+  return point => holder(point)?.building ?? nearWall(point, WALL_METRES)?.item;
+}
+
+/** A door's building and position, or undefined when either is wrong. */
+function whereIs(row, { map, buildings, buildingAt }) {
+  const { values, origin } = row;
+  const position = positionOf(row, map.middle);
+  const parts = buildings.partsNamed(values.building, origin);
+  if (position === undefined || parts === undefined || !map.whole) return undefined;
+
+  if (!position) {
+    if (values.kind !== "lift") return origin.error("lat", "The map has no door with this id. Give its lat and lng.");
+    if (!parts) return origin.error("building", "A lift needs a building. Give its number, name or id.");
+    return { buildingId: parts[0].id, ...heartOf(parts[0]) };
+  }
+  const building = parts ? partAt(parts, position) : buildingAt(position);
+  if (!building)
+    return origin.error("building", "This door is not on a building's wall. Move it, or name its building.");
+  if (isAt(position, building, PORCH_METRES)) return { buildingId: building.id, ...position };
+  return origin.error(
+    "building",
+    `This door is not at ${buildingText(building)}. Correct its building or its position.`
+  );
+}
+
+function doorOf(row, campus) {
+  const { id, name, kind, floor, wheelchair, hours } = row.values;
+  const schedule = scheduleOf(row, "directions cannot tell when this door is shut");
+  const where = whereIs(row, campus);
+  row.origin.failed ||= !where;
+  return { id, name, kind: kind ?? "public", floor, wheelchair, hours, schedule, ...where };
+}
+
+/**
+ * The doors and lifts, each as { item, origin }, and a directory of them.
+ *
+ * @example readDoors(tables.doors, { map, buildings }).entries[0].item.kind // "main"
+ */
+export function readDoors(table, { map, buildings }) {
+  const rows = doorRows(table, map);
+  const campus = { map, buildings, buildingAt: buildingFinder(buildings.all) };
+  const entries = rows.map(row => ({ item: doorOf(row, campus), origin: row.origin }));
+
+  const pathIds = new Set(map.features.flatMap(feature => (feature.kind === "path" ? feature.ids : [])));
+  for (const { values, origin } of table.rows.filter(row => pathIds.has(row.values.id))) {
+    origin.error("id", `A path has the id ${quoted(values.id)} too. Give this door its own.`);
+  }
+
+  const cure = "Use the id of a door on the map or in the doors table.";
+  const directory = new Directory({ noun: "door", cure, whole: map.whole && table.whole });
+  for (const { item } of entries) directory.add(item, [item.id], item.name);
+  return { entries, directory };
+}

@@ -1,0 +1,82 @@
+import { readdirSync, readFileSync, realpathSync, statSync } from "node:fs";
+import path from "node:path";
+import { Refusal } from "../refusal.js";
+import { FOLDER_LIMITS, MB } from "./limits.js";
+import { quoted } from "./problems.js";
+
+export const isFolder = folder => statSync(folder, { throwIfNoEntry: false })?.isDirectory() ?? false;
+
+/** Dot files, and the lock files that spreadsheets keep beside an open file, are nobody's content. */
+export const namesIn = folder =>
+  readdirSync(folder)
+    .filter(name => !/^[.~]/.test(name))
+    .sort();
+
+/** The paths of all that lies below a folder, if there is one. Links are listed, and not followed. */
+export function filesUnder(folder) {
+  if (!isFolder(folder)) return [];
+  return readdirSync(folder, { withFileTypes: true }).flatMap(entry =>
+    entry.isDirectory() ? filesUnder(path.join(folder, entry.name)).map(name => `${entry.name}/${name}`) : entry.name
+  );
+}
+
+function opening(open) {
+  try {
+    return open();
+  } catch (error) {
+    throw new Refusal(`The file cannot be opened (${error.code}). See that it is there and that you may read it.`);
+  }
+}
+
+/** Where a file of the campus folder really lies, which must be inside the folder too. */
+export function fileInside(dir, name) {
+  const real = opening(() => realpathSync(path.join(dir, name)));
+  if (!real.startsWith(realpathSync(dir) + path.sep)) {
+    throw new Refusal(`${quoted(name)} leads out of the campus folder. Put the file itself in the folder.`);
+  }
+  return real;
+}
+
+export function readBytes(file, limit) {
+  const stats = opening(() => statSync(file));
+  if (!stats.isFile()) throw new Refusal("This is not an ordinary file. Put the file itself here.");
+  if (stats.size > limit) throw new Refusal(`The file is past the limit of ${limit / MB} MB. Remove what is not used.`);
+  return opening(() => readFileSync(file));
+}
+
+const NOT_UTF8 =
+  'The file is not UTF-8 text, so its letters could be misread. Save it again as UTF-8: in Excel, as "CSV UTF-8".';
+
+/** UTF-8, or the UTF-16 that Excel saves as "Unicode Text", which names itself in its first byte. */
+export function readText(file, limit) {
+  const bytes = readBytes(file, limit);
+  try {
+    return new TextDecoder({ 0xff: "utf-16le", 0xfe: "utf-16be" }[bytes[0]], { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal(NOT_UTF8);
+  }
+}
+
+function isTooDeep(json) {
+  let depth = 0;
+  let inText = false;
+  for (let at = 0; at < json.length && depth <= FOLDER_LIMITS.jsonDepth; at++) {
+    const mark = json[at];
+    if (mark === '"') inText = !inText;
+    else if (inText) at += mark === "\\" ? 1 : 0;
+    else if (mark === "[" || mark === "{") depth++;
+    else if (mark === "]" || mark === "}") depth--;
+  }
+  return depth > FOLDER_LIMITS.jsonDepth;
+}
+
+export function readJson(file, limit) {
+  const json = readText(file, limit);
+  const cure = "Save it again from the program that made it.";
+  if (isTooDeep(json)) throw new Refusal(`It is nested past the limit of ${FOLDER_LIMITS.jsonDepth} levels. ${cure}`);
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new Refusal(`It is not valid JSON (${error.message}). ${cure}`);
+  }
+}

@@ -1,0 +1,31 @@
+import { FEATURES } from "../../tables/columns.js";
+import { latLngs } from "./shapes.js";
+
+/** Each part of each feature that has no error, with its own id. */
+const soundParts = ({ features }) =>
+  features
+    .filter(feature => !feature.origin.failed)
+    .flatMap(({ kind, ids, values, parts }) => {
+      const type = values.type ?? FEATURES[kind].usualType;
+      return parts.map((coordinates, index) => ({ ...values, kind, type, id: ids[index], coordinates }));
+    });
+
+/** The content's paths. */
+export const pathsOf = map =>
+  soundParts(map)
+    .filter(part => part.kind === "path")
+    .map(path => ({ ...path, kind: path.type, line: latLngs(path.coordinates) }));
+
+const asWritten = ([name, value]) => [name, typeof value === "boolean" ? (value ? "yes" : "no") : value];
+
+/** The map as plain GeoJSON features, none of them Multi, with the properties that were given. */
+export const groundOf = map =>
+  soundParts(map).map(({ coordinates, ...properties }) => ({
+    type: "Feature",
+    properties: Object.fromEntries(
+      Object.entries(properties)
+        .map(asWritten)
+        .filter(([, value]) => value)
+    ),
+    geometry: { type: FEATURES[properties.kind].shape, coordinates },
+  }));

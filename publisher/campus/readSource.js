@@ -1,0 +1,35 @@
+import { existsSync } from "node:fs";
+import { BUNDLE_LIMITS } from "../../core/content/limits.js";
+import { contentSchema } from "../../core/content/schema.js";
+import { counted } from "../../core/words/phrases.js";
+import { Refusal } from "../refusal.js";
+import { isFolder, readJson } from "./files.js";
+import { errorsIn, Origin, problemText } from "./problems.js";
+import { readCampus } from "./readCampus.js";
+
+const MOST_SHOWN = 10;
+
+function readContentFile(file) {
+  const origin = new Origin([], file);
+  const written = origin.attempt(null, () => readJson(file, BUNDLE_LIMITS.contentBytes));
+  const { data, error } = origin.failed ? {} : contentSchema.safeParse(written);
+  for (const { path, message } of error?.issues ?? []) {
+    origin.error(path.join("."), `${message}. Use a content.json that campus-guide publish made.`);
+  }
+  return { content: data, problems: origin.problems };
+}
+
+/**
+ * The content of a campus folder or a content.json. An error is refused, since an answer worked out without the row
+ * would be wrong; a missing suggestionEmail or emergencyNumber changes no answer.
+ *
+ * @example (await readSource("riverside")).campusName // "Riverside Hospital"
+ */
+export async function readSource(source) {
+  if (!existsSync(source)) throw new Refusal(`There is nothing at ${source}. Give a campus folder or a content.json.`);
+  const { content, problems } = isFolder(source) ? await readCampus(source) : readContentFile(source);
+  const errors = errorsIn(problems).filter(problem => !problem.stopsOnlyPublishing);
+  if (!errors.length) return content;
+  const shown = errors.slice(0, MOST_SHOWN).map(problemText);
+  throw new Refusal([...shown, `${source} has ${counted(errors.length, "error")} to mend first.`].join("\n"));
+}

@@ -1,0 +1,173 @@
+import { CATEGORIES, MODES } from "../../core/content/categories.js";
+import * as cell from "./cells.js";
+import { days, end, start } from "./dates.js";
+import { optional, required } from "./fields.js";
+
+const { email, hoursText, id, line, list, oneOf, phone, phrases, prose, yesNo } = cell;
+
+const category = oneOf(Object.keys(CATEGORIES), { "car park": "parking", café: "food", WC: "toilets" });
+const mode = oneOf(Object.keys(MODES), { rail: "train" });
+const dateOrder = oneOf(["dmy", "mdy", "ymd"], {
+  "day first": "dmy",
+  "day/month/year": "dmy",
+  "dd/mm/yyyy": "dmy",
+  "month first": "mdy",
+  "month/day/year": "mdy",
+  "mm/dd/yyyy": "mdy",
+});
+const doorKind = oneOf(["main", "public", "staff", "fireExit", "lift"], { elevator: "lift" });
+
+const position = need => ({
+  lat: need(cell.latitude, "latitude"),
+  lng: need(cell.longitude, "longitude", "lon", "long"),
+});
+const building = optional(line, "buildingId");
+const hours = optional(hoursText, "openingHours");
+const wheelchair = optional(cell.yesNoUnknown);
+const waysToReach = { phone: optional(phone, "telephone", "phoneNumber"), email: optional(email, "emailAddress") };
+
+/** Every table's columns. */
+export const TABLES = {
+  settings: { setting: required(line), value: { ...optional(whole => whole), mustHaveColumn: true } },
+  places: {
+    id: required(id),
+    name: required(line),
+    category: required(category),
+    building,
+    floor: optional(line),
+    description: optional(prose),
+    ...position(optional),
+    photo: optional(prose),
+    hours,
+    ...waysToReach,
+    bookingUrl: optional(cell.webPage),
+    keywords: optional(list),
+    formerNames: optional(phrases),
+    howToBeSeen: optional(prose),
+    beforeYouCome: optional(prose),
+    visitingHours: optional(hoursText),
+    visitingRules: optional(prose),
+    access: optional(phrases),
+    serves: optional(line),
+    staffOnly: optional(yesNo),
+    door: optional(id, "doorId"),
+    nightDoor: optional(id, "nightDoorId"),
+    active: optional(yesNo),
+  },
+  buildings: { id: required(line), number: optional(line), name: optional(line), photo: optional(prose) },
+  entrances: {
+    id: optional(id),
+    name: required(line),
+    ...position(required),
+    address: optional(prose),
+    notes: optional(prose),
+  },
+  doors: {
+    id: required(id),
+    name: optional(line),
+    kind: optional(doorKind, "type"),
+    building,
+    floor: optional(line),
+    ...position(optional),
+    wheelchair,
+    hours,
+  },
+  alerts: {
+    id: required(id),
+    title: required(line),
+    body: optional(prose),
+    startsAt: required(start),
+    endsAt: optional(end),
+    placeIds: optional(list),
+    closes: optional(list),
+  },
+  contacts: {
+    id: required(id),
+    name: required(line),
+    department: optional(line),
+    ...waysToReach,
+    hours,
+    placeIds: optional(list),
+    urgent: optional(yesNo),
+  },
+  transport: {
+    id: required(id),
+    mode: required(mode),
+    stopName: required(line),
+    routes: optional(list),
+    ...position(required),
+    walkMinutes: optional(cell.minutes),
+    notes: optional(prose),
+  },
+  videos: {
+    id: required(id),
+    title: required(line),
+    fromPlaceId: required(id),
+    toPlaceId: required(id),
+    durationSec: required(cell.seconds),
+    thumbnail: optional(prose),
+    streamPath: required(prose),
+  },
+};
+
+/** The settings. Each is read knowing those above it, so timeZone and dateOrder come before phones and dates. */
+export const SETTINGS = {
+  campusName: required(line),
+  timeZone: required(cell.timeZone),
+  dateOrder: optional(dateOrder),
+  suggestionEmail: optional(email),
+  emergencyNumber: optional(phone),
+  campusId: optional(id),
+  aboutText: optional(prose),
+  gettingHere: optional(prose),
+  switchboard: optional(phone),
+  emergencyNote: optional(prose),
+  holidays: optional(days),
+  credit: optional(line),
+  sample: optional(yesNo),
+  sitePlanImage: optional(prose),
+  sitePlanPoint1: optional(cell.planPoint),
+  sitePlanPoint2: optional(cell.planPoint),
+  sitePlanPoint3: optional(cell.planPoint),
+};
+
+const named = { name: optional(line) };
+const groundArea = { shape: "Polygon", properties: named };
+const groundLine = { shape: "LineString", properties: { ...named, width: optional(cell.metres) } };
+
+/** The kinds of feature in map.geojson, whose properties a GIS editor shows as columns. */
+export const FEATURES = {
+  building: { shape: "Polygon", properties: { id: optional(id), number: optional(line), ...named } },
+  path: {
+    shape: "LineString",
+    usualType: "footway",
+    properties: {
+      id: optional(id),
+      type: optional(oneOf(["footway", "road", "crossing", "corridor", "steps"], { stairs: "steps" })),
+      wheelchair,
+      ...groundLine.properties,
+    },
+  },
+  door: {
+    shape: "Point",
+    usualType: "public",
+    properties: {
+      id: optional(id),
+      type: optional(doorKind),
+      building,
+      floor: optional(line),
+      ...named,
+      wheelchair,
+      hours,
+    },
+  },
+  grounds: groundArea,
+  green: groundArea,
+  water: groundArea,
+  parking: groundArea,
+  plaza: groundArea,
+  neighbour: groundArea,
+  tree: { shape: "Point", properties: {} },
+  rail: groundLine,
+  street: groundLine,
+};

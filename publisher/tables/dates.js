@@ -1,0 +1,80 @@
+import { addDays, instantOf, MINUTE } from "../../core/time/campusClock.js";
+import { quoted } from "../campus/problems.js";
+import { Refusal } from "../refusal.js";
+
+const MONTHS = "january february march april may june july august september october november december".split(" ");
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+const ZONE = /(?<=:\d\d(?:[.,]\d{1,9})?|[ap]m) ?(?:z|utc|gmt|(?:utc|gmt)?([+-][01]\d):?([0-5]\d)?)$/;
+const TIME = /(?:,? (?:at )?|t)(\d\d?)(?:[:.]([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?|(?= ?[ap]))(?: ?([ap])\.?m\.?)?$/;
+
+const notADate = text => new Refusal(`${quoted(text)} is not a date. Write it as 2027-03-14 or 2027-03-14 09:30.`);
+
+/** The day that three parts name when read in an order such as "dmy", or null. */
+function dayInOrder(parts, order) {
+  const [year, month, date] = [..."ymd"].map(letter => parts[order.indexOf(letter)]);
+  const monthNumber = month.length > 2 ? String(MONTHS.findIndex(name => name.startsWith(month)) + 1) : month;
+  const day = `${year.length === 2 ? "20" : ""}${year}-${monthNumber.padStart(2, "0")}-${date.padStart(2, "0")}`;
+  const exists = /^(19[7-9]|2\d\d)\d-\d\d-\d\d$/.test(day) && !Number.isNaN(Date.parse(day)) && addDays(day, 0) === day;
+  return exists ? day : null;
+}
+
+function possibleOrders([first, second], dateOrder) {
+  if (/^\d{4}$/.test(first)) return ["ymd"];
+  if (/^[a-z]/.test(first)) return ["mdy"];
+  if (/^[a-z]/.test(second)) return ["dmy"];
+  return dateOrder ? [dateOrder] : ["dmy", "mdy", "ymd"];
+}
+
+function readDay(written, text, dateOrder) {
+  const parts = written
+    .replace(WEEKDAY, "")
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
+    .replace(/(?<=\d)(st|nd|rd|th)\b/, "")
+    .split(/[ ,./-]+/);
+  const orders = parts.length === 3 ? possibleOrders(parts, dateOrder) : [];
+  const days = [...new Set(orders.map(order => dayInOrder(parts, order)))].filter(Boolean);
+  if (days.length === 1) return days[0];
+  if (!days.length) throw notADate(text);
+  throw new Refusal(
+    `${quoted(text)} could be ${days.join(" or ")}. Write it in that form, or add the setting dateOrder: dmy or mdy.`
+  );
+}
+
+function minutesOf([, hour, minute = 0, , half], text) {
+  const minutes = (half ? (hour % 12) + (half === "p" ? 12 : 0) : hour) * 60 + Number(minute);
+  if (minutes > 1440 || (half && hour > 12)) throw notADate(text);
+  return minutes;
+}
+
+function readMoment(text, dateOrder) {
+  const plain = text.toLowerCase().replace(/\s+/g, " ");
+  if (plain.length > 60) throw notADate(text);
+  const zone = ZONE.exec(plain);
+  const time = TIME.exec(plain.slice(0, zone?.index));
+  return {
+    day: readDay(plain.slice(0, time?.index), text, dateOrder),
+    minutes: time && minutesOf(time, text),
+    seconds: Number(time?.[3] ?? 0),
+    offset: zone && `${zone[1] ?? "+00"}:${zone[2] ?? "00"}`,
+  };
+}
+
+const instant = minutesWhenUnsaid => (cell, settings) => {
+  const { day, minutes, seconds, offset } = readMoment(cell.text, settings.dateOrder);
+  const at = offset
+    ? Date.parse(`${day}T00:00${offset}`) + minutes * MINUTE
+    : instantOf({ day, minutes: minutes ?? minutesWhenUnsaid }, settings.timeZone ?? "UTC");
+  return new Date(at + seconds * 1000).toISOString();
+};
+
+/** A day with no time starts at the campus's midnight. */
+export const start = instant(0);
+
+/** A day with no time lasts to its end. */
+export const end = instant(1440);
+
+/** A list of days. The comma of "March 14, 2027" does not end one. */
+export function days({ text }, { dateOrder }) {
+  const items = text.split(/[;\n]|(?<=\d{4}|\d[-/.]\d\d?),/).map(item => item.trim());
+  return items.filter(Boolean).map(item => readMoment(item, dateOrder).day);
+}

@@ -1,0 +1,68 @@
+import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
+import { FOLDER_LIMITS, MB } from "../campus/limits.js";
+import { Refusal } from "../refusal.js";
+
+// exceljs unpacks whatever it is given, makes an object for each cell of every merged or named range, and trips over
+// some programs' drawings and comments. So it is given a workbook of cells alone, measured first.
+
+const CELL_PARTS = /^xl\/(workbook|styles|sharedStrings|worksheets\/[^/]+)\.xml$|^xl\/(worksheets\/)?_rels\/[^/]+$/;
+
+/** Deflate can unpack a byte into a thousand, so the size is looked at after each small piece. */
+const PIECE = 8192;
+
+const tooLarge = what => new Refusal(`The workbook is past the limit of ${what}. Remove what the guide does not use.`);
+
+function unpack(bytes) {
+  const { workbookParts, workbookUnpackedBytes } = FOLDER_LIMITS;
+  const parts = new Map();
+  let [count, size] = [0, 0];
+  const unzip = new Unzip(part => {
+    count++;
+    if (!CELL_PARTS.test(part.name)) return;
+    parts.set(part.name, []);
+    part.ondata = (error, piece) => {
+      if (error) throw error;
+      size += piece.length;
+      parts.get(part.name).push(piece);
+    };
+    part.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += PIECE) {
+    unzip.push(bytes.subarray(at, at + PIECE), at + PIECE >= bytes.length);
+    if (count > workbookParts) throw tooLarge(`${workbookParts} parts`);
+    if (size > workbookUnpackedBytes) throw tooLarge(`${workbookUnpackedBytes / MB} MB unpacked`);
+  }
+  return [...parts].map(([name, pieces]) => [name, strFromU8(Buffer.concat(pieces))]);
+}
+
+const columnNumber = letters => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+function checkMerges(parts) {
+  const { mergedRanges, mergedCells } = FOLDER_LIMITS;
+  let [ranges, cells] = [0, 0];
+  for (const [, xml] of parts) {
+    for (const [tag] of xml.matchAll(/<mergeCell\s[^<>]*>/g)) {
+      const [, left = "", top, right = left, bottom = top] =
+        /ref=.([A-Z]+)(\d+)(?::([A-Z]+)(\d+))?["']/.exec(tag) ?? [];
+      cells += (Math.abs(columnNumber(right) - columnNumber(left)) + 1) * (Math.abs(bottom - top) + 1);
+      const fits = ++ranges <= mergedRanges && cells <= mergedCells;
+      if (!fits) throw tooLarge(`${mergedCells} merged cells in ${mergedRanges} ranges`);
+    }
+  }
+}
+
+const NAMED_RANGE = /<definedName\s[^<>]*>[^<]*<\/definedName>/g;
+const DROPPED_PART_LINK = /<Relationship\s(?=[^<>]*\/(?:comments|vmlDrawing|drawing|table)")[^<>]*>/g;
+
+/** exceljs cannot tell a formula whose result is "" from one that was never worked out. A space tells them apart. */
+const EMPTY_RESULT = /(<c\s(?=[^<>]*t="str")[^<>]*><f[^<>]*>(?:[^<]*<\/f>)?)<v(?: ?\/>|><\/v>)/g;
+
+const tidied = xml => xml.replace(NAMED_RANGE, "").replace(DROPPED_PART_LINK, "").replace(EMPTY_RESULT, "$1<v> </v>");
+
+/** The bytes of a workbook that has the same cells as this one and nothing else. */
+export function cellsOnly(bytes) {
+  const parts = unpack(bytes);
+  checkMerges(parts);
+  return zipSync(Object.fromEntries(parts.map(([name, xml]) => [name, strToU8(tidied(xml))])), { level: 0 });
+}
