@@ -1,0 +1,34 @@
+import { readSigns } from "./buildingSigns.js";
+import { holderFinder, nearestFinder } from "./nearby.js";
+import { edgesOf, positionOf, shapesOf, squareMetres } from "./shapes.js";
+import { isSet, nameOf } from "./tags.js";
+
+/** Tagged as buildings, but with no walls to walk around or nothing to go into. */
+const NOT_ENTERED = new Set(["roof", "canopy", "carport", "storage_tank", "silo", "ruins", "demolished", "proposed"]);
+
+export function isBuilding(element) {
+  const { building, location } = element.tags;
+  return isSet(building) && !NOT_ENTERED.has(building) && location !== "underground" && shapesOf(element).length > 0;
+}
+
+/** A named wing or block, drawn within a building's outline. */
+export const isWing = element =>
+  isSet(element.tags["building:part"]) && Boolean(nameOf(element.tags)) && shapesOf(element).length > 0;
+
+const toBuilding = element => ({ id: element.id, element, shapes: shapesOf(element), ...readSigns(element.tags) });
+
+const wallFinder = buildings => nearestFinder(buildings, building => edgesOf(building.shapes));
+
+/** The hospital's buildings, and ways to find the one at a point, the nearest wall, and the nearest with a sign. */
+export function findBuildings(elements, grounds) {
+  const whole = elements.filter(element => isBuilding(element) && grounds.owns(element)).map(toBuilding);
+  const wholeAt = holderFinder(whole);
+  const loneWings = elements.filter(each => isWing(each) && grounds.owns(each) && !wholeAt(positionOf(each)));
+  const all = [...whole, ...loneWings.map(toBuilding)];
+  return {
+    all,
+    at: holderFinder(all.toSorted((a, b) => squareMetres(a.shapes[0]) - squareMetres(b.shapes[0]))),
+    nearest: wallFinder(all),
+    nearestSigned: wallFinder(all.filter(building => building.name || building.number)),
+  };
+}

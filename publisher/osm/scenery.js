@@ -1,0 +1,68 @@
+import { flatGround } from "../../core/geometry/flatGround.js";
+import { boundsOf } from "../../core/geometry/outlines.js";
+import { isBuilding } from "./buildings.js";
+import { shapesOf } from "./shapes.js";
+import { isSet } from "./tags.js";
+import { isRoad } from "./walkways.js";
+
+const AROUND_METRES = 150;
+
+const GREEN = {
+  landuse: /^(grass|forest|meadow|village_green|recreation_ground|cemetery|allotments|orchard|flowerbed)$/,
+  leisure: /^(park|garden|pitch|playground|common|golf_course|dog_park)$/,
+  natural: /^(wood|scrub|grassland|heath|shrubbery|wetland)$/,
+};
+const RAIL = /^(rail|tram|light_rail|subway|narrow_gauge|monorail)$/;
+
+const isBuried = tags => tags.tunnel === "yes" || [tags.location, tags.parking].includes("underground");
+
+function areaKind(element) {
+  const { tags, type } = element;
+  if (isSet(tags.building)) return isBuilding(element) && "neighbour";
+  if (tags.amenity === "parking") return "parking";
+  if (tags.natural === "water" || tags.waterway === "riverbank" || tags.landuse === "reservoir") return "water";
+  if (tags.place === "square" || (tags.highway && (tags.area === "yes" || type === "relation"))) return "plaza";
+  return Object.keys(GREEN).some(key => GREEN[key].test(tags[key])) && "green";
+}
+
+function lineKind({ tags }) {
+  if (RAIL.test(tags.railway)) return "rail";
+  return isRoad(tags) && "street";
+}
+
+function viewOf(grounds) {
+  const { south, west, north, east } = boundsOf(grounds.corners);
+  const [bottom, left] = flatGround({ lat: south, lng: west }).toLatLng(-AROUND_METRES, AROUND_METRES);
+  const [top, right] = flatGround({ lat: north, lng: east }).toLatLng(AROUND_METRES, -AROUND_METRES);
+  return ({ lat, lng }) => lat > bottom && lat < top && lng > left && lng < right;
+}
+
+/** A long line is cut one node beyond where it first comes into view and last leaves it. */
+function trim(run, inView) {
+  const first = run.findIndex(inView);
+  return first < 0 ? [] : [run.slice(Math.max(0, first - 1), run.findLastIndex(inView) + 2)];
+}
+
+/** What the site plan shows on and around the grounds, each with a `kind` and `shapes`, `nodes` or a position. */
+export function findScenery(elements, { grounds, buildings, paths }) {
+  const inView = viewOf(grounds);
+  const isSeen = ({ runs, members }) =>
+    runs ? runs.some(run => run.some(inView)) : members?.some(({ element }) => element.runs && isSeen(element));
+  const ownBuildings = new Set(buildings.all.map(building => building.id));
+  const walkedNodes = new Map(paths.map(path => [path.id, path.nodes.length]));
+
+  const sceneryOf = element => {
+    const { id, type, tags, lat, lng, runs = [] } = element;
+    if (type === "node") return tags.natural === "tree" && inView(element) ? { kind: "tree", lat, lng } : [];
+    if (ownBuildings.has(id) || isBuried(tags) || !isSeen(element)) return [];
+    const area = areaKind(element);
+    if (area && shapesOf(element).length) return { kind: area, shapes: shapesOf(element) };
+    const kind = lineKind(element);
+    const unwalked = kind ? runs.filter(run => kind === "rail" || run.length !== walkedNodes.get(id)) : [];
+    return unwalked.flatMap(run => trim(run, inView)).map(nodes => ({ kind, tags, nodes }));
+  };
+  return [
+    ...(grounds.isBounded ? [{ kind: "grounds", shapes: grounds.boundary }] : []),
+    ...elements.flatMap(sceneryOf),
+  ];
+}

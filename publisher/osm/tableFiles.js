@@ -1,0 +1,84 @@
+import timeZoneAt from "@photostructure/tz-lookup";
+import { stringify } from "csv-stringify/sync";
+import { rounded } from "./mapFile.js";
+import { phoneOf } from "./tags.js";
+
+const CREDIT = "© OpenStreetMap contributors";
+const METRES_PER_MINUTE = 60;
+
+/** Where a house's number is written after its street. */
+const STREET_FIRST = /^Europe\/(?!London|Dublin|Paris|Luxembourg)/;
+
+/** Excel needs the byte order mark to read UTF-8, and an apostrophe to leave "=" and "+" as text. */
+const toCsv = (columns, rows = []) =>
+  stringify(rows, {
+    columns: columns.split(" "),
+    header: true,
+    bom: true,
+    escape_formulas: true,
+    quoted_match: ";",
+    cast: {
+      number: value => String(rounded(value)),
+      boolean: value => (value ? "yes" : ""),
+      object: list => list.join("; "),
+    },
+  });
+
+function addressOn(street, tags, timeZone) {
+  if (!street) return "";
+  const isOwn = street === tags["addr:street"];
+  const line = [isOwn && tags["addr:housenumber"], street].filter(Boolean);
+  if (STREET_FIRST.test(timeZone)) line.reverse();
+  return [line.join(" "), tags["addr:city"], isOwn && tags["addr:postcode"]].filter(Boolean).join(", ");
+}
+
+function settingsRows({ name, tags }, timeZone, { email, emergency }) {
+  const address = tags["addr:full"] ?? addressOn(tags["addr:street"], tags, timeZone);
+  return Object.entries({
+    campusName: name,
+    timeZone,
+    suggestionEmail: email,
+    emergencyNumber: emergency,
+    switchboard: phoneOf(tags),
+    aboutText: "",
+    gettingHere: address && `The hospital's address is ${address}.`,
+    credit: CREDIT,
+  });
+}
+
+function placeRows(places) {
+  const { compare } = new Intl.Collator("en", { numeric: true });
+  return places
+    .map(place => ({
+      ...place,
+      building: place.building?.id,
+      floor: /^-\d+$/.test(place.floor) ? Number(place.floor) : place.floor,
+    }))
+    .sort((a, b) => compare(a.category, b.category) || compare(a.name, b.name));
+}
+
+const stopRow = stop => ({
+  ...stop,
+  stopName: stop.name,
+  walkMinutes: stop.walkMetres && Math.ceil(stop.walkMetres / METRES_PER_MINUTE),
+  notes: stop.towards && `Towards ${stop.towards}.`,
+});
+
+/** The text of each table, by file name. Those that OpenStreetMap cannot fill have their headings, ready for the team. */
+export function tableFiles({ hospital, places, entrances, stops }, options) {
+  const timeZone = timeZoneAt(hospital.position.lat, hospital.position.lng);
+  const entranceRow = entrance => ({ ...entrance, address: addressOn(entrance.street, hospital.tags, timeZone) });
+  return {
+    "settings.csv": toCsv("setting value", settingsRows(hospital, timeZone, options)),
+    "places.csv": toCsv(
+      "id name category building floor description hours phone email keywords formerNames staffOnly photo lat lng",
+      placeRows(places)
+    ),
+    "entrances.csv": toCsv("id name address notes lat lng", entrances.map(entranceRow)),
+    "transport.csv": toCsv("id mode stopName routes walkMinutes notes lat lng", stops.map(stopRow)),
+    "buildings.csv": toCsv("id number name photo"),
+    "doors.csv": toCsv("id name kind building floor lat lng wheelchair hours"),
+    "contacts.csv": toCsv("id name department phone email hours placeIds urgent"),
+    "alerts.csv": toCsv("id title body startsAt endsAt placeIds closes"),
+  };
+}
