@@ -7,6 +7,9 @@ const UNCOMPILED = [
   "@?expo.*",
   "polylabel",
   "tinyqueue",
+  "p-map",
+  "flatqueue",
+  "flatbush",
 ];
 
 const shared = {
