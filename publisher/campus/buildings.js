@@ -50,9 +50,9 @@ function amended(features, table, { map, media }) {
   for (const { values, origin } of table.rows) {
     const feature = onMap.find(values.id, origin, "id");
     const photo = media.image(values.photo, origin, "photo");
-    if (!origin.failed && changes.has(feature))
+    if (!feature) continue;
+    if (changes.has(feature) && !origin.failed)
       origin.error("id", "An earlier row is for this building too. Keep one.");
-    if (origin.failed) continue;
     changes.set(feature, {
       number: values.number ?? feature.values.number,
       name: values.name ?? feature.values.name,
@@ -83,7 +83,7 @@ export function readBuildings(table, { map, media }) {
   adviseOnSharedNumbers(features);
 
   const parts = new Map(features.filter(feature => !feature.origin.failed).map(feature => [feature, partsOf(feature)]));
-  const directory = directoryOf(features, map.whole && table.whole && !table.rows.some(row => row.origin.failed));
+  const directory = directoryOf(features, map.whole && table.whole);
   const partsNamed = (name, origin) => {
     const feature = directory.find(name, origin, "building");
     if (feature?.origin.failed) origin.failed = true;
