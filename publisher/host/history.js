@@ -1,0 +1,57 @@
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { z } from "zod";
+import { manifestSchema } from "../../core/content/manifest.js";
+import { Refusal } from "../refusal.js";
+import { filesIn } from "./folders.js";
+import { MANIFEST, textFile } from "./hostFiles.js";
+
+// The host keeps a record of each recent version: its manifest, its videos, and what each picture was made from.
+
+const HISTORY = "history";
+
+const file = manifestSchema.shape.files.element;
+
+const recordSchema = manifestSchema.extend({
+  files: z.array(file.extend({ madeFrom: z.string().optional() })),
+  videos: z.array(file).default([]),
+});
+
+export const recordPath = version => `${HISTORY}/version-${version}.json`;
+
+export const recordFile = record => textFile(recordPath(record.version), JSON.stringify(recordSchema.parse(record)));
+
+export const manifestFile = record => textFile(MANIFEST, JSON.stringify(manifestSchema.parse(record)));
+
+/** A record or a manifest, or null when it is missing or damaged. */
+export function readRecord(host, hostPath) {
+  if (!existsSync(path.join(host, hostPath))) return null;
+  const text = readFileSync(path.join(host, hostPath), "utf8");
+  try {
+    return recordSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * What a host has published. `records` are the versions that can still be read, newest first. `highestVersion` counts
+ * damaged records too, because a phone may hold that version and would ignore another of the same number.
+ */
+export function readHistory(host) {
+  const manifest = readRecord(host, MANIFEST);
+  const versions = filesIn(path.join(host, HISTORY)).flatMap(
+    name => /^version-(\d{1,15})\.json$/.exec(name)?.[1] ?? []
+  );
+  const records = versions.flatMap(version => readRecord(host, recordPath(version)) ?? []);
+  if (manifest && !records.some(record => record.version === manifest.version)) records.push(manifest);
+
+  if (!records.length && existsSync(path.join(host, MANIFEST))) {
+    throw new Refusal(
+      `${path.join(host, MANIFEST)} is damaged or belongs to something else, and the host has no history, so there ` +
+        "is no telling which version phones hold. Put back a good copy from your web server, or choose another folder."
+    );
+  }
+  records.sort((a, b) => b.version - a.version);
+  return { records, highestVersion: Math.max(records[0]?.version ?? 0, ...versions) };
+}
