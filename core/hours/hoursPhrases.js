@@ -21,6 +21,14 @@ function daysAt(tokens, index) {
   return days && !narrowed ? { items: days, length: 1 } : null;
 }
 
+/** In "Daily, Monday to Friday" the second item narrows the first, so a list may repeat itself only in full. */
+function moreDaysAt(tokens, index, earlier) {
+  const next = daysAt(tokens, index);
+  const repeats = day => next?.items.includes(day);
+  const isSameWeek = WEEK.every(day => repeats(day) === earlier.includes(day));
+  return earlier.some(repeats) && !isSameWeek ? null : next;
+}
+
 function spanAt(tokens, index, earlier, on24HourClock) {
   if (!runsAs(tokens, index, "time", "to", "time")) return null;
   const span = readSpan(tokens[index], tokens[index + 2], { on24HourClock, after: earlier.at(-1)?.[1] ?? 0 });
@@ -48,7 +56,7 @@ function listAt(tokens, start, itemsAt) {
 export function hoursPhrases(tokens, on24HourClock) {
   const phrases = [];
   for (let start = 0; start < tokens.length;) {
-    const days = listAt(tokens, start, index => daysAt(tokens, index));
+    const days = listAt(tokens, start, (index, earlier) => moreDaysAt(tokens, index, earlier));
     const spans = listAt(tokens, start, (index, earlier) => spanAt(tokens, index, earlier, on24HourClock));
     if (days) phrases.push({ kind: "days", days: [...new Set(days.items)] });
     else phrases.push(spans ? { kind: "spans", spans: spans.items } : tokens[start]);

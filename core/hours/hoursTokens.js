@@ -44,7 +44,7 @@ const PATTERNS = [
   [words("opening (?:hours|times)|opens?|from|on|at|every|only|for lunch"), () => null],
   [words("to|until|till?|through|thru"), kind("to")],
   [/^-+/, kind("to")],
-  [/^(?:(?:, ?)?(?:and\b|&)|[,/+])/, kind("and")],
+  [/^(?:(?:, ?)?(?:and\b|&)|[,/])/, kind("and")],
   [/^[;\n|.][;\s|.]*/, kind("stop")],
 ];
 

@@ -1,4 +1,5 @@
 import { oncePer } from "../content/oncePer.js";
+import { addDays } from "../time/campusClock.js";
 import { dayText, timeText } from "../words/measures.js";
 import { neverCloses, nextChange } from "./openState.js";
 
@@ -14,7 +15,10 @@ const wordingIn = oncePer(locale => oncePer(moment => momentText(moment, locale)
 
 function closingText(schedule, change, locale) {
   if (!change) return neverCloses(schedule) ? "24 hours" : "";
-  return change.daysAhead === 1 && change.minutes === 0 ? "closes at midnight" : `closes ${wordingIn(locale)(change)}`;
+  if (change.minutes > 0) return `closes ${wordingIn(locale)(change)}`;
+  // Midnight belongs to the evening that it ends.
+  const evening = change.daysAhead > 1 ? `${dayText(addDays(change.day, -1), locale, "weekday")} ` : "";
+  return `closes ${evening}at midnight`;
 }
 
 /** A ward is never called open, which a visitor would take to mean open to visitors. */

@@ -37,10 +37,9 @@ export function meaningsOf(time, { on24HourClock = false, firstMorningHour = FIR
 }
 
 function isPlainlyANight(from, to, [opens, closes]) {
-  if (!from.half && !needs24HourClock(from) && !to.padded) return false;
-  if (to.half) return true;
-  if (!to.padded) return needs24HourClock(from) && closes + NOON <= opens;
-  return opens >= NOON + 60 || closes <= LATEST_LATE_CLOSE;
+  const startIsSure = from.half || needs24HourClock(from) || to.padded;
+  const endIsSure = to.half || to.padded || (needs24HourClock(from) && closes + NOON <= opens);
+  return startIsSure && endIsSure && (closes <= LATEST_LATE_CLOSE || (opens >= NOON + 60 && closes < NOON));
 }
 
 /**
