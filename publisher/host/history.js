@@ -13,7 +13,7 @@ const HISTORY = "history";
 const file = manifestSchema.shape.files.element;
 
 const recordSchema = manifestSchema.extend({
-  files: z.array(file.extend({ madeFrom: z.string().optional() })),
+  files: z.array(file.extend({ madeFrom: z.string().optional(), sitePlan: z.unknown().optional() })),
   videos: z.array(file).default([]),
 });
 

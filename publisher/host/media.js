@@ -4,6 +4,8 @@ import pMap from "p-map";
 import { imagePaths } from "../../core/content/lookup.js";
 import { contentSchema } from "../../core/content/schema.js";
 import { drawSitePlan } from "../plan/drawSitePlan.js";
+import { planFrame } from "../plan/planFrame.js";
+import { planSvg } from "../plan/planSvg.js";
 import { Refusal } from "../refusal.js";
 import { hostFile, measure, publishedPath, sha256Of } from "./hostFiles.js";
 import { holdTo } from "./limits.js";
@@ -49,19 +51,25 @@ async function videoFiles(videos, { dir }) {
 
 async function ownPlan({ content }, options) {
   const file = await pictureFile(content.sitePlanImage, OWN_PLAN, options);
-  return { file, sitePlan: await planSizedTo(file, content.sitePlan) };
+  return { ...file, sitePlan: await planSizedTo(file, content.sitePlan) };
 }
 
-async function drawnPlan(campus) {
+/** Rendering is the slowest part of a publish, so it is done only when the drawing or the ground under it differs. */
+async function drawnPlan(campus, { findMade }) {
+  const frame = planFrame(campus.content, campus.ground);
+  const madeFrom = sha256Of(`${frame.toLatLng(0, 0)} ${frame.scale} ${planSvg(campus.content, campus.ground, frame)}`);
+  const made = await findMade(madeFrom);
+  if (made) return made;
+
   const { bytes, extension, sitePlan } = await drawSitePlan(campus);
-  return { file: hostFile({ folder: "images", name: "site-plan", extension }, bytes), sitePlan };
+  return { ...hostFile({ folder: "images", name: "site-plan", extension }, bytes), madeFrom, sitePlan };
 }
 
 function withHostPaths(content, { plan, photos, videos }) {
   const withPhoto = item => ({ ...item, photo: photos.get(item.photo)?.path });
   return contentSchema.parse({
     ...content,
-    sitePlanImage: plan.file.path,
+    sitePlanImage: plan.path,
     sitePlan: plan.sitePlan,
     buildings: content.buildings.map(withPhoto),
     places: content.places.map(withPhoto),
@@ -85,13 +93,13 @@ export async function prepareMedia(campus, options) {
   holdTo("images", photoSources.length + 1);
 
   const [plan, photos, videos] = await Promise.all([
-    content.sitePlanImage ? ownPlan(campus, options) : drawnPlan(campus),
+    content.sitePlanImage ? ownPlan(campus, options) : drawnPlan(campus, options),
     photoFiles(photoSources, options),
     videoFiles(content.videos, options),
   ]);
-  const images = onceEach([plan.file, ...photos.values()]);
+  const images = onceEach([plan, ...photos.values()]);
   const allBytes = images.reduce((sum, image) => sum + image.bytes, 0);
-  holdTo("imageBytes", plan.file.bytes);
+  holdTo("imageBytes", plan.bytes);
   holdTo("allImagesBytes", allBytes);
 
   return { content: withHostPaths(content, { plan, photos, videos }), images, videos: onceEach([...videos.values()]) };
