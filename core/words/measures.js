@@ -18,6 +18,8 @@ const clock = formatter(({ hour12 }) =>
 
 const DAY_STYLES = {
   weekday: formatter(() => ({ weekday: "long" })),
+  weekdayLetter: formatter(() => ({ weekday: "narrow" })),
+  month: formatter(() => ({ month: "long", year: "numeric" })),
   date: formatter(() => ({ day: "numeric", month: "long" })),
   withWeekday: formatter(() => ({ weekday: "long", day: "numeric", month: "long" })),
   withYear: formatter(() => ({ day: "numeric", month: "long", year: "numeric" })),
@@ -27,7 +29,7 @@ const DAY_STYLES = {
 export const timeText = (minutes, locale) => clock(locale).format(minutes * MINUTE);
 
 /**
- * A day in one of the styles weekday, date, withWeekday and withYear.
+ * A day in one of the styles weekday, weekdayLetter, month, date, withWeekday and withYear.
  *
  * @example dayText("2027-03-14", PLAIN_LOCALE) // "14 March"
  */
