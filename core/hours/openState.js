@@ -64,3 +64,10 @@ export function openState(content, schedule, at) {
   const state = nextChange(content, schedule, at);
   return state && { open: state.open, changesAt: state.change?.at ?? null };
 }
+
+/**
+ * Whether a schedule is certainly shut. Hours that make no claim are not.
+ *
+ * @example isKnownShut(content, null, now) // false
+ */
+export const isKnownShut = (content, schedule, at) => nextChange(content, schedule, at)?.open === false;

@@ -22,6 +22,7 @@ const DAY_STYLES = {
   month: formatter(() => ({ month: "long", year: "numeric" })),
   date: formatter(() => ({ day: "numeric", month: "long" })),
   withWeekday: formatter(() => ({ weekday: "long", day: "numeric", month: "long" })),
+  inFull: formatter(() => ({ dateStyle: "full" })),
   withYear: formatter(() => ({ day: "numeric", month: "long", year: "numeric" })),
 };
 
@@ -29,7 +30,7 @@ const DAY_STYLES = {
 export const timeText = (minutes, locale) => clock(locale).format(minutes * MINUTE);
 
 /**
- * A day in one of the styles weekday, weekdayLetter, month, date, withWeekday and withYear.
+ * A day in one of the DAY_STYLES.
  *
  * @example dayText("2027-03-14", PLAIN_LOCALE) // "14 March"
  */

@@ -1,0 +1,39 @@
+import { meaningsOf } from "../hours/readSpan.js";
+import { isOver } from "./visits.js";
+
+const TYPED_TIME = /^(\d\d??)(?:[:.,h ]?(\d\d))? ?(?:([ap])\.?m?\.?)?$/;
+
+/** Clinics run by day, so "7" is more likely the morning, and "6" the evening. */
+const EARLIEST_LIKELY = 7 * 60;
+
+/**
+ * What a typed time can mean, and the meaning that stands: the one in the chosen `half` of the day (0 for the morning,
+ * 1 for after noon), or else the likelier. A phone's number pad has no colon, so none is needed.
+ *
+ * @example readTypedTime("230") // { meanings: [150, 870], minutes: 870 }
+ * @example readTypedTime("25:00") // { meanings: [], minutes: null }
+ */
+export function readTypedTime(typed, half) {
+  const [, hour, minute = 0, letter = null] = TYPED_TIME.exec(typed.normalize("NFKC").trim().toLowerCase()) ?? [];
+  if (!hour) return { meanings: [], minutes: null };
+
+  const time = { hour: Number(hour), minute: Number(minute), half: letter, padded: hour.startsWith("0") };
+  const meanings = meaningsOf(time, { firstMorningHour: 1 });
+  const likelierHalf = meanings[0] < EARLIEST_LIKELY ? 1 : 0;
+  return { meanings, minutes: meanings[half ?? likelierHalf] ?? meanings[0] ?? null };
+}
+
+/**
+ * What is wrong with the day and time of a visit, by field. Empty when it can be kept.
+ *
+ * @example visitErrors(content, { day: null, minutes: 630 }, now) // { day: "Choose the day of your visit" }
+ */
+export function visitErrors(content, { day, minutes }, at) {
+  if (day && minutes !== null) {
+    return isOver(content, { day, minutes }, at) ? { time: "That time has passed. Check the day and time" } : {};
+  }
+  return {
+    ...(!day && { day: "Choose the day of your visit" }),
+    ...(minutes === null && { time: "Type the time, such as 10:30 or 1030" }),
+  };
+}
