@@ -83,7 +83,9 @@ export function readBuildings(table, { map, media }) {
   adviseOnSharedNumbers(features);
 
   const parts = new Map(features.filter(feature => !feature.origin.failed).map(feature => [feature, partsOf(feature)]));
-  const directory = directoryOf(features, map.whole && table.whole);
+  const signsAreKnown =
+    table.whole && table.rows.every(({ values }) => ![values.number, values.name].includes(undefined));
+  const directory = directoryOf(features, map.whole && signsAreKnown);
   const partsNamed = (name, origin) => {
     const feature = directory.find(name, origin, "building");
     if (feature?.origin.failed) origin.failed = true;

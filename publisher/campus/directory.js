@@ -31,6 +31,14 @@ export class Directory {
     if (label && given.length && !this.#hints.has(label)) this.#hints.set(label, given[0]);
   }
 
+  #named(name) {
+    return this.#exact.get(name) ?? this.#loose.get(this.loosen(folded(name)));
+  }
+
+  has(name) {
+    return Boolean(name && this.#named(name));
+  }
+
   #suggest(name) {
     if (!this.#suggested.has(name) && this.#suggested.size < MOST_SUGGESTIONS) {
       this.#hintNames ??= [[...this.#hints.keys()], [...this.#hints.keys()].map(bareName)];
@@ -42,7 +50,7 @@ export class Directory {
   /** The one item that a cell names. An empty cell gives null, and a mistake is taken down and gives undefined. */
   find(name, origin, column) {
     if (!name) return name;
-    const items = this.#exact.get(name) ?? this.#loose.get(this.loosen(folded(name)));
+    const items = this.#named(name);
     if (items?.size === 1) return items.values().next().value;
 
     if (items) origin.error(column, `${quoted(name)} fits more than one ${this.noun}. Use an id that only one has.`);

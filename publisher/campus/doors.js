@@ -15,20 +15,27 @@ function drawnDoor({ ids, values: { type, ...values }, parts, origin }) {
   return { values: { ...values, id: ids[0], kind: type, lat, lng }, origin };
 }
 
+/** The map's door that a row amends. Only a lift, or a row with a position, may be a new door instead. */
+function amendedDoor({ values, origin }, onMap) {
+  const mayBeNew = [undefined, "lift"].includes(values.kind) || values.lat !== null || values.lng !== null;
+  return mayBeNew && !onMap.has(values.id) ? null : onMap.find(values.id, origin, "id");
+}
+
 /** The map's doors and the table's. What a row fills in replaces what the map says of the door with its id. */
 function doorRows(table, map) {
-  const keyOf = row => row.values.id?.toLowerCase();
-  const drawn = map.features.filter(feature => feature.kind === "door").map(drawnDoor);
-  const drawnById = new Map(drawn.map(row => [keyOf(row), row]));
+  const drawn = new Set(map.features.filter(feature => feature.kind === "door").map(drawnDoor));
+  const onMap = new Directory({ noun: "mapped door", cure: "For a new door, give its lat and lng.", whole: map.whole });
+  for (const door of drawn) onMap.add(door, [door.values.id]);
+
   const listed = table.rows.map(row => {
-    const door = drawnById.get(keyOf(row));
+    const door = amendedDoor(row, onMap);
     if (!door) return row;
+    drawn.delete(door);
     row.origin.failed ||= door.origin.failed;
     const filledIn = Object.fromEntries(Object.entries(row.values).filter(([, value]) => value !== null));
     return { ...row, values: { ...door.values, ...filledIn, id: door.values.id } };
   });
-  const listedIds = new Set(listed.map(keyOf));
-  return [...drawn.filter(row => !listedIds.has(keyOf(row))), ...listed];
+  return [...drawn, ...listed];
 }
 
 function buildingFinder(buildings) {
@@ -45,7 +52,7 @@ function whereIs(row, { map, buildings, buildingAt }) {
   if (position === undefined || parts === undefined || !map.whole) return undefined;
 
   if (!position) {
-    if (values.kind !== "lift") return origin.error("lat", "The map has no door with this id. Give its lat and lng.");
+    if (values.kind !== "lift") return undefined;
     if (!parts) return origin.error("building", "A lift needs a building. Give its number, name or id.");
     return { buildingId: parts[0].id, ...heartOf(parts[0]) };
   }

@@ -48,13 +48,18 @@ const NOT_UTF8 =
   'The file is not UTF-8 text, so its letters could be misread. Save it again as UTF-8: in Excel, as "CSV UTF-8".';
 
 /** UTF-8, or the UTF-16 that Excel saves as "Unicode Text", which names itself in its first byte. */
-export function readText(file, limit) {
-  const bytes = readBytes(file, limit);
+function decoded(bytes) {
   try {
     return new TextDecoder({ 0xff: "utf-16le", 0xfe: "utf-16be" }[bytes[0]], { fatal: true }).decode(bytes);
   } catch {
     throw new Refusal(NOT_UTF8);
   }
+}
+
+export function readText(file, limit) {
+  const text = decoded(readBytes(file, limit));
+  if (text.includes("\0")) throw new Refusal(NOT_UTF8);
+  return text;
 }
 
 function isTooDeep(json) {

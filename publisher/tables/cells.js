@@ -4,25 +4,30 @@ import { quoted } from "../campus/problems.js";
 import { Refusal } from "../refusal.js";
 import { bareName, didYouMean, nearestName } from "./names.js";
 
-// One reader for each kind of value. It is given a cell that is not empty, and the campus's settings, and returns the
-// value or throws a Refusal. A cell is { text, number?, link?, isDate? }: the text that the spreadsheet shows and,
+// One reader for each kind of value. It is given a cell that is not empty and { origin, column, settings }, and returns
+// the value or throws a Refusal. A cell is { text, number?, link?, isDate? }: the text that the spreadsheet shows and,
 // from a workbook, what lies behind it.
 
-const AS_TEXT = "Format the column as Text and type it again.";
+const AS_TEXT = "Format the column as Text and type it";
+const MONTH = "(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)";
+const SHORT_DATE = new RegExp(`^(\\d\\d?-${MONTH}|${MONTH}-\\d\\d)$`);
 const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$/i;
 
 /** Text that may run over several lines. */
 export const prose = ({ text }) => text;
 
-/** Text on one line. A spreadsheet turns hours such as 9-12 and floors such as 1/2 into dates. */
-export function line({ text, isDate }) {
-  if (isDate) throw new Refusal(`The spreadsheet has turned this into the date ${text}. ${AS_TEXT}`);
-  if (SCIENTIFIC.test(text)) throw new Refusal(`The spreadsheet has turned this into the number ${text}. ${AS_TEXT}`);
-  return text.replace(/\s+/g, " ");
+/** Text that is never a date or a power of ten, unless a spreadsheet has made one of 9-12, 1/2 or a long number. */
+export function asTyped({ text, isDate }) {
+  const turnedInto = isDate || SHORT_DATE.test(text) ? "date" : SCIENTIFIC.test(text) && "number";
+  if (!turnedInto) return text;
+  throw new Refusal(`The spreadsheet has turned this into the ${turnedInto} ${text}. ${AS_TEXT} again.`);
 }
 
-/** Opening hours keep their lines, since each may be a day. */
-export const hoursText = cell => (cell.isDate ? line(cell) : cell.text);
+/** Text on one line. GIS editors and exports write 3 as 3.0. */
+export const line = cell =>
+  asTyped(cell)
+    .replace(/\s+/g, " ")
+    .replace(/^(-?\d+)\.0$/, "$1");
 
 export function id(cell) {
   if (/[;,]/.test(cell.text)) throw new Refusal('An id cannot hold ";" or ",", which separate ids in a list.');
@@ -64,8 +69,8 @@ export function yesNo({ text }) {
 /** Null where it is not plainly yes or no, so that nothing is claimed. */
 export const yesNoUnknown = cell => (/^(unknown|limited|\?)$/i.test(cell.text) ? null : yesNo(cell));
 
-export const decimalIn = text => {
-  const plain = text.replace(/^[\u2212\u2013]/, "-").replace(",", ".");
+const decimalIn = text => {
+  const plain = text.replace(",", ".");
   return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(plain) ? Number(plain) : NaN;
 };
 
@@ -89,17 +94,23 @@ export function metres({ text, number }) {
   throw new Refusal(`${quoted(text)} is not a width. Write metres, such as 2.5.`);
 }
 
-export function minutes({ text }) {
-  const [, count] = /^(\d{1,3})(?:[.,]00?)? ?(?:min(?:ute)?s?\.?)?$/i.exec(text) ?? [];
-  if (count) return Number(count);
-  throw new Refusal(`${quoted(text)} is not a number of minutes. Write a whole number, such as 5.`);
+/** A whole number below 10,000, or null. 1.000 may be one or a thousand. */
+function countIn({ text, number }, unit) {
+  const count = number ?? (/[.,]000\b/.test(text) ? NaN : decimalIn(text.replace(unit, "")));
+  return Number.isInteger(count) && count >= 0 && count < 10000 ? count : null;
 }
 
-export function seconds({ text }) {
-  const [, count] = /^(\d{1,4})(?:[.,]00?)? ?(?:s|sec(?:ond)?s?)?$/i.exec(text) ?? [];
-  const [, clockMinutes, clockSeconds] = /^(?:00?:)?(\d\d?):([0-5]\d)$/.exec(text) ?? [];
-  if (count || clockSeconds) return Number(count ?? clockMinutes * 60 + Number(clockSeconds));
-  throw new Refusal(`${quoted(text)} is not the length of a short video. Write whole seconds, such as 70.`);
+export function minutes(cell) {
+  const count = countIn(cell, / ?min(ute)?s?\.?$/i);
+  if (count !== null) return count;
+  throw new Refusal(`${quoted(cell.text)} is not a number of minutes. Write a whole number, such as 5.`);
+}
+
+export function seconds(cell) {
+  const clock = /^(?:00?:)?(\d\d?):([0-5]\d)$/.exec(cell.text);
+  const count = clock ? clock[1] * 60 + Number(clock[2]) : countIn(cell, / ?(s|sec(ond)?s?)$/i);
+  if (count !== null) return count;
+  throw new Refusal(`${quoted(cell.text)} is not a number of seconds. Write digits alone, such as 70.`);
 }
 
 /** Long digits with no 0 or + before them have lost it, except in North America, whose numbers start with neither. */
@@ -111,12 +122,12 @@ function hasLostItsStart(text, { timeZone }) {
 /** A sum (+44-1632-960114 is one), a decimal, or thousands. */
 const ARITHMETIC = /^(-\d+|0|\d+[.,]\d\d?|[1-9]\d{0,2}([.,]\d{3})+)$/;
 
-export function phone(cell, settings) {
+export function phone(cell, { settings }) {
   const text = line(cell).replace(/^tel: ?/i, "");
   if (ARITHMETIC.test(text) || hasLostItsStart(text, settings)) {
     throw new Refusal(
       `${quoted(text)} looks like a phone number that a spreadsheet has turned into a number, losing any 0 or + ` +
-        "at its start. Format the column as Text and type it again with a space in it, such as 01632 960114."
+        `at its start. ${AS_TEXT} with a space, such as 01632 960114.`
     );
   }
   if (readPhone(text)) return text;
@@ -145,8 +156,8 @@ export function timeZone({ text }) {
 }
 
 export function planPoint({ text }) {
-  const separator = [/; ?/, /, /, / /, /,/].find(each => text.split(each).length === 4);
-  const [x, y, lat, lng] = text.split(separator ?? /, ?/, 5).map(decimalIn);
+  const separator = [/ ?; */, / ?, +/, / ?, */, / +/].find(each => text.split(each).length === 4);
+  const [x, y, lat, lng] = separator ? text.split(separator).map(decimalIn) : [];
   if (Number.isFinite(x + y) && Math.abs(lat) <= 90 && Math.abs(lng) <= 180) return { x, y, lat, lng };
   throw new Refusal(`${quoted(text)} is not a point. Write x, y, lat, lng, such as 120, 80, 52.20134, -1.49872.`);
 }

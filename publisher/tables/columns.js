@@ -3,7 +3,7 @@ import * as cell from "./cells.js";
 import { days, end, start } from "./dates.js";
 import { optional, required } from "./fields.js";
 
-const { email, hoursText, id, line, list, oneOf, phone, phrases, prose, yesNo } = cell;
+const { asTyped, email, id, line, list, oneOf, phone, phrases, prose, yesNo } = cell;
 
 const category = oneOf(Object.keys(CATEGORIES), { "car park": "parking", café: "food", WC: "toilets" });
 const mode = oneOf(Object.keys(MODES), { rail: "train" });
@@ -22,7 +22,7 @@ const position = need => ({
   lng: need(cell.longitude, "longitude", "lon", "long"),
 });
 const building = optional(line, "buildingId");
-const hours = optional(hoursText, "openingHours");
+const hours = optional(asTyped, "openingHours");
 const wheelchair = optional(cell.yesNoUnknown);
 const waysToReach = { phone: optional(phone, "telephone", "phoneNumber"), email: optional(email, "emailAddress") };
 
@@ -45,7 +45,7 @@ export const TABLES = {
     formerNames: optional(phrases),
     howToBeSeen: optional(prose),
     beforeYouCome: optional(prose),
-    visitingHours: optional(hoursText),
+    visitingHours: optional(asTyped),
     visitingRules: optional(prose),
     access: optional(phrases),
     serves: optional(line),

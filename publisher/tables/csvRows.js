@@ -1,5 +1,6 @@
 import { parse } from "csv-parse/sync";
 import { FOLDER_LIMITS } from "../campus/limits.js";
+import { Refusal } from "../refusal.js";
 import { findHeader, HEADER_DEPTH } from "./header.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -46,6 +47,7 @@ function delimiterOf(text, columns) {
  */
 export function csvRows(written, columns, origin) {
   const text = written.replace(/^"?sep=."?(\r\n?|\n)/i, "");
+  if (!text.trim()) throw new Refusal("The file is empty, as when a save fails. Save it again, or delete it.");
   const delimiter = delimiterOf(text, columns);
   const { rows, whole } = parseRows(text, delimiter, FOLDER_LIMITS.rows + 1);
   if (!whole) origin.atRow(rows.length + 1).error(null, UNCLOSED);

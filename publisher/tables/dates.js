@@ -7,7 +7,11 @@ const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const ZONE = /(?<=:\d\d(?:[.,]\d{1,9})?|[ap]m) ?(?:z|utc|gmt|(?:utc|gmt)?([+-][01]\d):?([0-5]\d)?)$/;
 const TIME = /(?:,? (?:at )?|t)(\d\d?)(?:[:.]([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?|(?= ?[ap]))(?: ?([ap])\.?m\.?)?$/;
 
-const notADate = text => new Refusal(`${quoted(text)} is not a date. Write it as 2027-03-14 or 2027-03-14 09:30.`);
+function notADate(text, dateOrder) {
+  const what = /^\d{5}([.,]\d+)?$/.test(text) ? "a spreadsheet's count of days, not a date" : "not a date";
+  const inOrder = dateOrder ? ` in the dateOrder ${dateOrder}` : "";
+  return new Refusal(`${quoted(text)} is ${what}${inOrder}. Write it as 2027-03-14 or 2027-03-14 09:30.`);
+}
 
 /** The day that three parts name when read in an order such as "dmy", or null. */
 function dayInOrder(parts, order) {
@@ -34,7 +38,7 @@ function readDay(written, text, dateOrder) {
   const orders = parts.length === 3 ? possibleOrders(parts, dateOrder) : [];
   const days = [...new Set(orders.map(order => dayInOrder(parts, order)))].filter(Boolean);
   if (days.length === 1) return days[0];
-  if (!days.length) throw notADate(text);
+  if (!days.length) throw notADate(text, orders.includes(dateOrder) && dateOrder);
   throw new Refusal(
     `${quoted(text)} could be ${days.join(" or ")}. Write it in that form, or add the setting dateOrder: dmy or mdy.`
   );
@@ -59,22 +63,30 @@ function readMoment(text, dateOrder) {
   };
 }
 
-const instant = minutesWhenUnsaid => (cell, settings) => {
-  const { day, minutes, seconds, offset } = readMoment(cell.text, settings.dateOrder);
+function instantText({ day, minutes, seconds, offset }, { timeZone }) {
   const at = offset
     ? Date.parse(`${day}T00:00${offset}`) + minutes * MINUTE
-    : instantOf({ day, minutes: minutes ?? minutesWhenUnsaid }, settings.timeZone ?? "UTC");
+    : instantOf({ day, minutes }, timeZone ?? "UTC");
   return new Date(at + seconds * 1000).toISOString();
-};
+}
 
 /** A day with no time starts at the campus's midnight. */
-export const start = instant(0);
+export function start({ text }, { settings }) {
+  const moment = readMoment(text, settings.dateOrder);
+  return instantText({ ...moment, minutes: moment.minutes ?? 0 }, settings);
+}
 
-/** A day with no time lasts to its end. */
-export const end = instant(1440);
+/** A day with no time lasts to its end. A spreadsheet adds 00:00 to a day when its column shows times. */
+export function end({ text }, { origin, column, settings }) {
+  const moment = readMoment(text, settings.dateOrder);
+  if (moment.minutes === 0 && !moment.offset) {
+    origin.advise(column, `This ends as ${moment.day} begins. To last through that day, give no time, or 23:59.`);
+  }
+  return instantText({ ...moment, minutes: moment.minutes ?? 1440 }, settings);
+}
 
 /** A list of days. The comma of "March 14, 2027" does not end one. */
-export function days({ text }, { dateOrder }) {
+export function days({ text }, { settings }) {
   const items = text.split(/[;\n]|(?<=\d{4}|\d[-/.]\d\d?),/).map(item => item.trim());
-  return items.filter(Boolean).map(item => readMoment(item, dateOrder).day);
+  return items.filter(Boolean).map(item => readMoment(item, settings.dateOrder).day);
 }

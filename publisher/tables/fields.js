@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from "node:util";
 import { FOLDER_LIMITS } from "../campus/limits.js";
 import { quoted } from "../campus/problems.js";
 import { Refusal } from "../refusal.js";
@@ -9,6 +10,7 @@ export const optional = (read, ...otherNames) => ({ read, otherNames, required: 
 export const required = (read, ...otherNames) => ({ read, otherNames, required: true });
 
 const INVISIBLE = /[^\P{Cc}\n]|[\u200B\uFEFF\u00AD\u2060\p{Bidi_Control}]/gu;
+const WIDE_NUMBER = /^[\d０-９.．,+＋ －-]+$/;
 const NOTHING = /^([-–—]|n\/a|null)?$/i;
 const FAILED_FORMULA = /^(#(N\/A|REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|ERROR!|#+)|Err:\d{3})$/;
 
@@ -17,15 +19,17 @@ const GARBLED = /\uFFFD|[ÃÂ][\u00A1-\u00BF]|â€/;
 
 /** A cell's text without what spreadsheets put around it to keep it text: ="04", '04 and '=sum. */
 const cleaned = text =>
-  text
+  stripVTControlCharacters(text)
     .replace(/\r\n?|[\v\u2028\u2029]/g, "\n")
     .replace(/[\t\p{Zs}]/gu, " ")
     .replace(INVISIBLE, "")
     .normalize("NFC")
     .trim()
+    .replace(WIDE_NUMBER, number => number.normalize("NFKC"))
+    .replace(/^[−–](?=\d)/, "-")
     .replace(/^="([^"]*)"$|^'(?=[=+\-@]|\d[^']*$)/, "$1");
 
-function readCell(field, cell, settings) {
+function readCell(field, cell, where) {
   if (cell?.refusal) throw new Refusal(cell.refusal);
   if (cell?.text.length > FOLDER_LIMITS.cellCharacters) {
     throw new Refusal(`This is past the limit of ${FOLDER_LIMITS.cellCharacters} characters. Shorten it.`);
@@ -37,12 +41,11 @@ function readCell(field, cell, settings) {
   if (GARBLED.test(text)) {
     throw new Refusal(`${quoted(text)} has garbled letters, from a file once opened in the wrong encoding. Retype it.`);
   }
-  return field.read({ ...cell, text }, settings);
+  return field.read({ ...cell, text }, where);
 }
 
 /** A cell's value: null when it is empty, and undefined when its error has been taken down. */
-export const readField = (field, cell, { origin, column, settings }) =>
-  origin.attempt(column, () => readCell(field, cell, settings));
+export const readField = (field, cell, where) => where.origin.attempt(where.column, () => readCell(field, cell, where));
 
 /** Every field's value, given where `matchNames` found each among the cells. */
 export function readFields(fields, cells, { places, origin, settings }) {

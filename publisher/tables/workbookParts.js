@@ -58,7 +58,15 @@ const DROPPED_PART_LINK = /<Relationship\s(?=[^<>]*\/(?:comments|vmlDrawing|draw
 /** exceljs cannot tell a formula whose result is "" from one that was never worked out. A space tells them apart. */
 const EMPTY_RESULT = /(<c\s(?=[^<>]*t="str")[^<>]*><f[^<>]*>(?:[^<]*<\/f>)?)<v(?: ?\/>|><\/v>)/g;
 
-const tidied = xml => xml.replace(NAMED_RANGE, "").replace(DROPPED_PART_LINK, "").replace(EMPTY_RESULT, "$1<v> </v>");
+/** LibreOffice writes "true" where exceljs knows only "1", which would put every date four years early. */
+const MAC_DATES = /(?<=date1904=")true/;
+
+const tidied = xml =>
+  xml
+    .replace(MAC_DATES, "1")
+    .replace(NAMED_RANGE, "")
+    .replace(DROPPED_PART_LINK, "")
+    .replace(EMPTY_RESULT, "$1<v> </v>");
 
 /** The bytes of a workbook that has the same cells as this one and nothing else. */
 export function cellsOnly(bytes) {

@@ -19,11 +19,16 @@ const shown = (number, pattern) =>
     ? String(Number(number.toPrecision(15)))
     : format(pattern, number, { throws: false });
 
-/** A real date is written year first, so it is never ambiguous. A time alone is stored as a part of day zero. */
+/**
+ * A real date is written year first, so it is never ambiguous. A time alone is stored as a part of day zero, and a
+ * formula that gives no date comes as day zero itself.
+ */
 function dateCell(date, pattern) {
+  if (date.getTime() === DAY_ZERO && /[dy]/i.test(pattern)) return EMPTY;
   if (date < FIRST_REAL_DAY) return { text: shown((date - DAY_ZERO) / DAY, pattern) };
-  const written = new Date(Math.round(date / 1000) * 1000).toJSON() ?? "#NUM!";
-  return { text: written.replace(/(T00:00)?(:00)?\.000Z/, "").replace("T", " "), isDate: true };
+  const [day, time] = (new Date(Math.round(date / 1000) * 1000).toJSON() ?? "#NUM!").split(/T|(?::00)?\.000Z/);
+  const hasTime = time && (time !== "00:00" || /h/i.test(pattern));
+  return { text: hasTime ? `${day} ${time}` : day, isDate: true };
 }
 
 function cellOf(value, pattern) {
