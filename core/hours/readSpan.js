@@ -22,12 +22,8 @@ function exists({ hour, minute, half }) {
   return half === "a" ? hour <= 12 : half !== "p" || hour % 24 > 0;
 }
 
-/**
- * The minutes since midnight that a written time can mean: none, one, or the morning's and the evening's.
- *
- * @example meaningsOf({ hour: 9, minute: 0, half: null, padded: false }) // [540, 1260]
- */
-export function meaningsOf(time, { on24HourClock = false, firstMorningHour = FIRST_MORNING_HOUR.alone } = {}) {
+/** The minutes since midnight that a written time can mean: none, one, or the morning's and the evening's. */
+function meaningsOf(time, { on24HourClock, firstMorningHour = FIRST_MORNING_HOUR.alone }) {
   const { hour, minute, half } = time;
   const morning = (hour % 12) * 60 + minute;
   if (!exists(time)) return [];

@@ -1,10 +1,17 @@
-import { meaningsOf } from "../hours/readSpan.js";
 import { isOver } from "./visits.js";
 
 const TYPED_TIME = /^(\d\d??)(?:[:.,h ]?(\d\d))? ?(?:([ap])\.?m?\.?)?$/;
 
 /** Clinics run by day, so "7" is more likely the morning, and "6" the evening. */
 const EARLIEST_LIKELY = 7 * 60;
+
+function meaningsOf(typed) {
+  const [, hour, minute = 0, letter] = TYPED_TIME.exec(typed) ?? [];
+  if (!hour || hour > 23 || minute > 59) return [];
+
+  const hours = hour > 12 || Number(hour) === 0 ? [Number(hour)] : [hour % 12, (hour % 12) + 12];
+  return hours.filter(each => letter !== (each < 12 ? "p" : "a")).map(each => each * 60 + Number(minute));
+}
 
 /**
  * What a typed time can mean, and the meaning that stands: the one in the chosen `half` of the day (0 for the morning,
@@ -14,13 +21,19 @@ const EARLIEST_LIKELY = 7 * 60;
  * @example readTypedTime("25:00") // { meanings: [], minutes: null }
  */
 export function readTypedTime(typed, half) {
-  const [, hour, minute = 0, letter = null] = TYPED_TIME.exec(typed.normalize("NFKC").trim().toLowerCase()) ?? [];
-  if (!hour) return { meanings: [], minutes: null };
-
-  const time = { hour: Number(hour), minute: Number(minute), half: letter, padded: hour.startsWith("0") };
-  const meanings = meaningsOf(time, { firstMorningHour: 1 });
+  const meanings = meaningsOf(typed.normalize("NFKC").trim().toLowerCase());
   const likelierHalf = meanings[0] < EARLIEST_LIKELY ? 1 : 0;
   return { meanings, minutes: meanings[half ?? likelierHalf] ?? meanings[0] ?? null };
+}
+
+/**
+ * What to type, and the half of the day to choose, for a time that is already known.
+ *
+ * @example typedTimeOf(870) // { typed: "2:30", half: 1 }
+ */
+export function typedTimeOf(minutes) {
+  const hour = Math.floor(minutes / 60);
+  return { typed: `${hour % 12 || 12}:${String(minutes % 60).padStart(2, "0")}`, half: hour < 12 ? 0 : 1 };
 }
 
 /**
