@@ -1,0 +1,32 @@
+import { configure } from "@testing-library/react-native";
+import { clock } from "./device/clock.js";
+import { disk } from "./device/files.js";
+import { locale } from "./device/locale.js";
+import { mail } from "./device/mail.js";
+import { network } from "./device/network.js";
+import { otherApps } from "./device/otherApps.js";
+import { shell } from "./device/shell.js";
+import { storage } from "./device/storage.js";
+import { video } from "./device/video.js";
+
+// Only the device is faked. Each test starts with a new one.
+
+jest.mock("@react-native-async-storage/async-storage", () => require("./device/storage.js"));
+jest.mock("@react-native-community/netinfo", () => require("./device/network.js"));
+jest.mock("expo-clipboard", () => require("./device/otherApps.js"));
+jest.mock("expo-crypto", () => require("./device/crypto.js"));
+jest.mock("expo-file-system", () => require("./device/files.js"));
+jest.mock("expo-linking", () => require("./device/otherApps.js"));
+jest.mock("expo-localization", () => require("./device/locale.js"));
+jest.mock("expo-mail-composer", () => require("./device/mail.js"));
+jest.mock("expo-video", () => require("./device/video.js"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+configure({ asyncUtilTimeout: 15000 });
+clock.install();
+global.fetch = network.fetch;
+
+beforeEach(() => {
+  delete process.env.EXPO_PUBLIC_CONTENT_URL;
+  [disk, locale, mail, network, otherApps, shell, storage, video].forEach(part => part.reset());
+});
