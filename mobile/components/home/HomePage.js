@@ -1,0 +1,41 @@
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { outcomeWords } from "../../../core/updates/outcomeWords.js";
+import { useMessages } from "../../hooks/useMessages.js";
+import { useRequestedUpdate } from "../../hooks/useUpdates.js";
+import { colours, space } from "../../styles/theme.js";
+import { EmergencyLink } from "../common/EmergencyLink.js";
+import { scrollingColumn } from "../common/Page.js";
+import { AlertBanner } from "./sections/AlertBanner.js";
+import { Masthead } from "./sections/Masthead.js";
+import { PreviewNote } from "./sections/PreviewNote.js";
+import { Tiles } from "./sections/Tiles.js";
+
+export function HomePage() {
+  const { top } = useSafeAreaInsets();
+  const { tell } = useMessages();
+  const { checking, request } = useRequestedUpdate(result => tell(outcomeWords(result)));
+  const pull = (
+    <RefreshControl refreshing={checking} onRefresh={request} colors={[colours.brand]} tintColor={colours.brand} />
+  );
+
+  return (
+    <View style={[styles.underStatusBar, { paddingTop: top }]}>
+      <ScrollView style={styles.page} refreshControl={pull}>
+        <Masthead />
+        <View style={[scrollingColumn.contentContainerStyle, styles.column]}>
+          <PreviewNote />
+          <EmergencyLink />
+          <AlertBanner />
+          <Tiles />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  underStatusBar: { flex: 1, backgroundColor: colours.brand },
+  page: { backgroundColor: colours.page },
+  column: { paddingTop: space.l },
+});

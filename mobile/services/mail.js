@@ -1,0 +1,15 @@
+import { composeAsync, isAvailableAsync } from "expo-mail-composer";
+
+/**
+ * Opens the mail composer, and resolves to the suggestion's new status: "draft" when the composer would not open.
+ * Android cannot tell what the user did there, so it never answers "cancelled".
+ */
+export async function composeMail(address, { subject, body }) {
+  try {
+    if (!(await isAvailableAsync())) return "draft";
+    const { status } = await composeAsync({ recipients: [address], subject, body });
+    return status === "cancelled" ? "cancelled" : "handedToMail";
+  } catch {
+    return "draft";
+  }
+}
