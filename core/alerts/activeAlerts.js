@@ -44,3 +44,13 @@ export const withAlertRead = (alertReads, alertId, at) =>
   alertReads.some(read => read.alertId === alertId)
     ? alertReads
     : [...alertReads, { alertId, readAt: new Date(at).toISOString() }];
+
+/**
+ * The first instant after `at` when an alert starts or ends, or Infinity.
+ *
+ * @example nextAlertChange(content, now) // Date.parse("2027-03-15T00:00Z")
+ */
+export const nextAlertChange = (content, at) =>
+  content.alerts
+    .flatMap(({ startsAt, endsAt }) => [Date.parse(startsAt), Date.parse(endsAt)])
+    .reduce((soonest, edge) => (edge > at ? Math.min(soonest, edge) : soonest), Infinity);

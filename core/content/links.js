@@ -1,4 +1,4 @@
-// Content and users' text become links only here, so only https, tel and mailto links are ever made from them.
+// Content and users' text become links only here, and never choose a link's scheme.
 
 const EXTENSION = /(?:\s*(?:[,;(]\s*)?(?:ext(?:ension|n)?[.:=]?|x)\s*|(?<=\d{4}),)(\d{1,6})\)?$/i;
 
@@ -23,6 +23,12 @@ export function readPhone(written) {
   return { number, extension: EXTENSION.exec(text)?.[1] ?? null, url: `tel:${digits}` };
 }
 
+/** Half of an emoji, as a length limit can leave, has no encoding. Brackets end a label in a geo link. */
+const escaped = text =>
+  encodeURIComponent(text.replace(/\p{Cs}/gu, "\uFFFD"))
+    .replaceAll("(", "%28")
+    .replaceAll(")", "%29");
+
 /** @example isEmail("guide@example") // false */
 export const isEmail = text =>
   text.length <= 254 && /^[\p{L}\d_'+&=-]+(\.[\p{L}\d_'+&=-]+)*@([\p{L}\d][\p{L}\d-]*\.)+\p{L}{2,}$/u.test(text);
@@ -34,7 +40,7 @@ export const isEmail = text =>
  */
 export function mailtoUrl(address, fields = {}) {
   if (!address || !isEmail(address)) return null;
-  const query = Object.entries(fields).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  const query = Object.entries(fields).map(([name, value]) => `${name}=${escaped(value)}`);
   const recipient = encodeURIComponent(address).replace("%40", "@");
   return query.length ? `mailto:${recipient}?${query.join("&")}` : `mailto:${recipient}`;
 }
@@ -45,3 +51,15 @@ export function mailtoUrl(address, fields = {}) {
  * @example httpsUrl("javascript:alert(1)") // null
  */
 export const httpsUrl = text => (/^https:\/\/[^\s/@\\?#]+([/?#]\S*)?$/i.test(text ?? "") ? text : null);
+
+/**
+ * A link that shows a point in the map app of a platform: "ios", "android" or "web".
+ *
+ * @example mapsUrl({ lat: 52.2, lng: -1.5, name: "Gate" }, "android") // "geo:0,0?q=52.200000,-1.500000(Gate)"
+ */
+export function mapsUrl({ lat, lng, name }, platform) {
+  const point = `${lat.toFixed(6)},${lng.toFixed(6)}`;
+  if (platform === "android") return `geo:0,0?q=${point}(${escaped(name)})`;
+  if (platform === "ios") return `https://maps.apple.com/?ll=${point}&q=${escaped(name)}`;
+  return `https://www.google.com/maps/search/?api=1&query=${point}`;
+}

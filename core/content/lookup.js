@@ -43,3 +43,11 @@ export function imagePaths(content) {
   const thumbnails = content.videos.map(video => video.thumbnail);
   return [...new Set([content.sitePlanImage, ...photos, ...thumbnails])].filter(Boolean);
 }
+
+/**
+ * The listed places that an alert or a contact names.
+ *
+ * @example placesNamedBy(content, bloodTestsMoved) // [phlebotomy]
+ */
+export const placesNamedBy = (content, { placeIds }) =>
+  [...new Set(placeIds)].map(id => listedPlace(content, id)).filter(Boolean);

@@ -1,0 +1,50 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { App } from "../../mobile/App.js";
+import { clock } from "./device/clock.js";
+import { PHONE, shell } from "./device/shell.js";
+import { ship } from "./device/shipped.js";
+import { embedded } from "./published.js";
+import { riverside, WEDNESDAY_MORNING } from "./riverside.js";
+
+/** Does something to the device, and lets the app answer. */
+export const onDevice = action =>
+  act(async () => {
+    await action();
+    await new Promise(resolve => setTimeout(resolve));
+  });
+
+/** Starts the whole app, with `content` shipped inside it. Storage and files are as the test has left them. */
+export async function launchApp({
+  content = riverside(),
+  link,
+  window = PHONE,
+  at = WEDNESDAY_MORNING,
+  ...props
+} = {}) {
+  ship(embedded(content));
+  clock.set(at);
+  shell.setWindow(window);
+  shell.launchWith(link);
+  render(<App {...props} />);
+  await onDevice(() => {});
+  await screen.findByRole("tab", { name: "Home" });
+}
+
+/** Ends the app, and starts it again on the same device. */
+export function relaunchApp(options) {
+  screen.unmount();
+  return launchApp(options);
+}
+
+/** Taps the control with this name, waiting for it if need be. */
+export async function tap(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await onDevice(() => void fireEvent.press(control));
+}
+
+export async function type(label, text) {
+  const field = await screen.findByLabelText(label);
+  await onDevice(() => void fireEvent.changeText(field, text));
+}
+
+export const timePasses = milliseconds => onDevice(() => clock.jump(milliseconds));

@@ -1,0 +1,48 @@
+import { brand } from "./mobile/styles/theme.js";
+
+/** Libraries ask for these by default. The app uses none of them. */
+const UNUSED_ON_ANDROID = [
+  "READ_EXTERNAL_STORAGE",
+  "WRITE_EXTERNAL_STORAGE",
+  "SYSTEM_ALERT_WINDOW",
+  "VIBRATE",
+  "READ_CALENDAR",
+  "WRITE_CALENDAR",
+];
+
+export default function appConfig() {
+  const { APP_NAME, APP_ID, APP_SCHEME, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+  const id = APP_ID || "org.example.campusguide";
+
+  return {
+    name: APP_NAME || "Campus Guide",
+    slug: "hospital-campus-guide",
+    scheme: APP_SCHEME || "campusguide",
+    icon: "./mobile/assets/icon.png",
+    userInterfaceStyle: "light",
+    updates: { enabled: false },
+    ios: { bundleIdentifier: id, supportsTablet: true },
+    android: {
+      package: id,
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: "./mobile/assets/adaptive-icon.png", backgroundColor: brand.main },
+      blockedPermissions: UNUSED_ON_ANDROID.map(name => `android.permission.${name}`),
+    },
+    web: { favicon: "./mobile/assets/favicon.png", themeColor: brand.main },
+    plugins: [
+      [
+        "expo-location",
+        {
+          locationWhenInUsePermission: "Shows where you are on the hospital map when you tap My position.",
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+        },
+      ],
+      [
+        "react-native-maps",
+        { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+      ],
+    ],
+    extra: { hasGoogleMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) } },
+  };
+}

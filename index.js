@@ -1,0 +1,4 @@
+import { registerRootComponent } from "expo";
+import { App } from "./mobile/App.js";
+
+registerRootComponent(App);

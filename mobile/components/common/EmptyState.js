@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+import { space } from "../../styles/theme.js";
+import { Badge } from "./Icon.js";
+import { Words } from "./Words.js";
+
+/** Says why there is nothing here. Its children are what to do next. */
+export function EmptyState({ icon, title, text, children }) {
+  return (
+    <View style={styles.middle}>
+      <Badge icon={icon} size={80} />
+      <Words size="heading" centred style={styles.words}>
+        {title}
+      </Words>
+      {Boolean(text) && (
+        <Words tone="muted" centred style={styles.words}>
+          {text}
+        </Words>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { alignItems: "center", gap: space.m, paddingVertical: space.xl * 2, paddingHorizontal: space.s },
+  words: { maxWidth: "100%" },
+});

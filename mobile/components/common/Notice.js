@@ -1,0 +1,62 @@
+import { StyleSheet, View } from "react-native";
+import { colours, radius, space } from "../../styles/theme.js";
+import { Icon } from "./Icon.js";
+import { Spoken } from "./Spoken.js";
+import { Tappable } from "./Tappable.js";
+import { Words } from "./Words.js";
+
+const TONES = {
+  alert: { icon: "bell", colour: colours.alert, backgroundColor: colours.alertWash, borderColor: colours.alertLine },
+  info: { icon: "information-outline", colour: colours.brand, backgroundColor: colours.brandWash },
+  good: { icon: "check-circle", colour: colours.good, backgroundColor: colours.goodWash },
+  error: { icon: "alert-circle", colour: colours.error, backgroundColor: colours.errorWash },
+};
+
+/**
+ * A tinted band with a bold `title`, a `text` or both, and any buttons as children. With `onPress` it is itself a
+ * button. An error is read out as it appears, and so is anything `spoken`.
+ */
+export function Notice({ tone = "info", icon, title, text, spoken = tone === "error", onPress, style, children }) {
+  const { colour, backgroundColor, borderColor = backgroundColor } = TONES[tone];
+  const said = [title, text].filter(Boolean).join(". ");
+  const dress = [styles.band, { backgroundColor, borderColor }, style];
+
+  const inside = (
+    <>
+      <Icon name={icon ?? TONES[tone].icon} colour={colour} />
+      <View style={styles.words}>
+        {Boolean(title) && <Words bold>{title}</Words>}
+        {Boolean(text) && <Words>{text}</Words>}
+        {children}
+      </View>
+      {onPress && <Icon name="chevron-right" colour={colour} />}
+    </>
+  );
+
+  if (onPress)
+    return (
+      <Tappable label={said} onPress={onPress} style={dress}>
+        {inside}
+      </Tappable>
+    );
+  if (spoken)
+    return (
+      <Spoken urgent text={said} style={dress}>
+        {inside}
+      </Spoken>
+    );
+  return <View style={dress}>{inside}</View>;
+}
+
+const styles = StyleSheet.create({
+  band: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: 14,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  words: { flex: 1, gap: space.xs },
+});

@@ -1,0 +1,13 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+
+/**
+ * Has a screen reader say `text` when it appears or changes; the children show the same. Browsers go by the role and
+ * phones are told, since iOS has no live regions.
+ */
+export function Spoken({ text, urgent, ...rest }) {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+  return <View role={urgent ? "alert" : "status"} {...rest} />;
+}

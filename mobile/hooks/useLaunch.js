@@ -1,0 +1,16 @@
+import { createContext, useContext, useEffect, useState } from "react";
+import { launch } from "../services/launch.js";
+
+export const Launched = createContext(null);
+
+/** Launches the app, and gives what `Launched` is to provide: null until it is ready. */
+export function useLaunch() {
+  const [launched, setLaunched] = useState(null);
+  useEffect(() => {
+    launch().then(setLaunched);
+  }, []);
+  return launched;
+}
+
+/** This run's { guide, records, locale, clock, messages }, for other hooks. */
+export const useLaunched = () => useContext(Launched);

@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SaveTrouble } from "../components/common/SaveTrouble.js";
+import { Toast } from "../components/common/Toast.js";
+import { TABS } from "../constants/tabs.js";
+import { useContent } from "../hooks/useContent.js";
+import { colours } from "../styles/theme.js";
+import { links } from "./links.js";
+import { TabStack } from "./TabStack.js";
+import { TabStrip } from "./TabStrip.js";
+
+const Tabs = createBottomTabNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colours.brand, background: colours.page } };
+const OWN_HEADERS = { headerShown: false };
+
+// Messages take room of their own above the tabs, so they never cover anything.
+const foot = props => (
+  <>
+    <SaveTrouble />
+    <Toast />
+    <TabStrip {...props} />
+  </>
+);
+
+function TabBody({ children }) {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View role="main" style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+      {children}
+    </View>
+  );
+}
+const tabBody = ({ children }) => <TabBody>{children}</TabBody>;
+
+export function CampusTabs() {
+  const { campusName } = useContent();
+  const documentTitle = { formatter: options => [options?.title, campusName].filter(Boolean).join(" – ") };
+  return (
+    <NavigationContainer theme={THEME} linking={links} documentTitle={documentTitle}>
+      <Tabs.Navigator backBehavior="history" screenOptions={OWN_HEADERS} screenLayout={tabBody} tabBar={foot}>
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} component={TabStack} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});

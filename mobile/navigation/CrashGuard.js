@@ -1,0 +1,20 @@
+import { ErrorBoundary } from "react-error-boundary";
+import { Button } from "../components/common/Button.js";
+import { EmergencyLink } from "../components/common/EmergencyLink.js";
+import { Notice } from "../components/common/Notice.js";
+import { Page } from "../components/common/Page.js";
+import { SwitchboardButton } from "../components/common/SwitchboardButton.js";
+
+function Apology({ resetErrorBoundary }) {
+  return (
+    <Page title="Something went wrong">
+      <Notice tone="error" text="This screen could not be shown. Nothing that you saved is lost." />
+      <Button kind="main" label="Try again" onPress={() => resetErrorBoundary()} />
+      <SwitchboardButton />
+      <EmergencyLink />
+    </Page>
+  );
+}
+
+/** Keeps a crash inside its own screen, so that Back and the tabs still work. */
+export const CrashGuard = ({ children }) => <ErrorBoundary FallbackComponent={Apology}>{children}</ErrorBoundary>;

@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { TABS } from "../constants/tabs.js";
+import { useTablet } from "../hooks/useTablet.js";
+import { CrashGuard } from "./CrashGuard.js";
+import { SCREENS } from "./screens.js";
+import { SideBySide } from "./SideBySide.js";
+
+const Stack = createNativeStackNavigator();
+
+const OWN_HEADERS = { headerShown: false };
+const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+const sideBySide = ({ state, descriptors }) => <SideBySide state={state} descriptors={descriptors} />;
+
+const screens = Object.entries(SCREENS).map(([name, { title, load }]) => (
+  <Stack.Screen key={name} name={name} getComponent={load} options={{ title }} />
+));
+
+/** One tab's stack. Any screen can open in any tab, so the tabs stay in sight and Back retraces the user's steps. */
+export function TabStack({ route }) {
+  const { root } = TABS.find(tab => tab.name === route.name);
+  const layout = useTablet() ? sideBySide : undefined;
+  return (
+    <Stack.Navigator initialRouteName={root} screenOptions={OWN_HEADERS} screenLayout={guarded} layout={layout}>
+      {screens}
+    </Stack.Navigator>
+  );
+}

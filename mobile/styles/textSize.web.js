@@ -1,0 +1,6 @@
+const USUAL_ROOT_SIZE = 16;
+const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_ROOT_SIZE;
+
+export const textSize = points => points * scale;
+
+export const useTextScale = () => scale;
