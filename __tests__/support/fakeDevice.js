@@ -1,10 +1,12 @@
 import { configure } from "@testing-library/react-native";
+import { calendar } from "./device/calendar.js";
 import { clock } from "./device/clock.js";
 import { disk } from "./device/files.js";
 import { locale } from "./device/locale.js";
 import { mail } from "./device/mail.js";
 import { network } from "./device/network.js";
 import { otherApps } from "./device/otherApps.js";
+import { shareSheet } from "./device/shareSheet.js";
 import { shell } from "./device/shell.js";
 import { storage } from "./device/storage.js";
 import { video } from "./device/video.js";
@@ -13,6 +15,7 @@ import { video } from "./device/video.js";
 
 jest.mock("@react-native-async-storage/async-storage", () => require("./device/storage.js"));
 jest.mock("@react-native-community/netinfo", () => require("./device/network.js"));
+jest.mock("expo-calendar/legacy", () => require("./device/calendar.js"));
 jest.mock("expo-clipboard", () => require("./device/otherApps.js"));
 jest.mock("expo-crypto", () => require("./device/crypto.js"));
 jest.mock("expo-file-system", () => require("./device/files.js"));
@@ -28,5 +31,5 @@ global.fetch = network.fetch;
 
 beforeEach(() => {
   delete process.env.EXPO_PUBLIC_CONTENT_URL;
-  [disk, locale, mail, network, otherApps, shell, storage, video].forEach(part => part.reset());
+  [calendar, disk, locale, mail, network, otherApps, shareSheet, shell, storage, video].forEach(part => part.reset());
 });
