@@ -7,6 +7,8 @@ const UNCOMPILED = [
   "@?expo.*",
   "polylabel",
   "tinyqueue",
+  "rbush",
+  "quickselect",
   "p-map",
   "flatqueue",
   "flatbush",
