@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { namesIn } from "../campus/files.js";
-import { requireUnused, writeNewFolder } from "../newFolder.js";
+import { writeNewFolder } from "../newFolder.js";
 import { inPackage } from "../packageRoot.js";
 
 const STARTER = inPackage("publisher/campus/starter");
@@ -10,7 +10,6 @@ const STARTER = inPackage("publisher/campus/starter");
 const starterFile = name => (name.endsWith(".csv") ? "\uFEFF" : "") + readFileSync(path.join(STARTER, name), "utf8");
 
 export function run(dir) {
-  requireUnused(dir);
   writeNewFolder(dir, Object.fromEntries(namesIn(STARTER).map(name => [name, starterFile(name)])));
   for (const folder of ["images", "videos"]) mkdirSync(path.join(dir, folder));
   console.log(`Started an invented campus in ${dir}. To make it your own:
