@@ -2,11 +2,12 @@ import { oncePer } from "../../core/content/oncePer.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
 import { groupBy } from "./groupBy.js";
 import { between } from "./shapes.js";
-import { endsOf } from "./streetNetwork.js";
+import { endsOf, isNamedStreet } from "./streetNetwork.js";
 import { isRestricted } from "./tags.js";
 import { tellApart } from "./tellApart.js";
 
 /** A boundary is often drawn along a street, which then strays in and out of it without leading anywhere. */
+const STRAYS_METRES = 8;
 const LEADS_IN_METRES = 15;
 const FOLLOWED_METRES = 40;
 const ON_THE_LINE_METRES = 0.5;
@@ -30,7 +31,8 @@ function crossingPoint(outer, inner, isWithin) {
 function findCrossings(links, grounds) {
   const linksAt = groupBy(links, endsOf);
   const isDeeperThan = (metres, point) => grounds.holds(point) && grounds.metresToEdge(point, metres) === Infinity;
-  const isWithin = oncePer(point => isDeeperThan(ON_THE_LINE_METRES, point));
+  const slack = point => (linksAt.get(point)?.some(isNamedStreet) ? STRAYS_METRES : ON_THE_LINE_METRES);
+  const isWithin = oncePer(point => isDeeperThan(slack(point), point));
 
   function leadsIn(crossing) {
     const reached = new Set([crossing.inner]);

@@ -1,4 +1,5 @@
 import { counted } from "../../core/words/phrases.js";
+import { soundsLikeEmergency } from "./placeKinds.js";
 
 function settingsGaps({ hospital }, { email, emergency }) {
   return [
@@ -24,16 +25,22 @@ function buildingGaps({ buildings, isBounded }) {
   ];
 }
 
+function emergencyGap(places) {
+  const namesOf = isWanted => places.flatMap(place => (isWanted(place) ? `"${place.name}"` : [])).join(" or ");
+  const mapped = namesOf(place => place.category === "emergency");
+  if (mapped) return `places.csv: confirm that patients in an emergency should go to ${mapped}.`;
+  const likely = namesOf(place => place.category !== "parking" && soundsLikeEmergency(place.name));
+  const hint = likely && ` If it is ${likely}, set its category to emergency.`;
+  return `places.csv: the emergency department, if you have one. None was assumed.${hint}`;
+}
+
 function placeGaps({ places }) {
   const inCategory = category => places.filter(place => place.category === category);
-  const emergency = inCategory("emergency").map(place => place.name);
   const missing = ["clinic", "ward", "toilets", "pharmacy", "food", "parking"].filter(each => !inCategory(each).length);
   const plain = inCategory("building").length;
   const withHours = places.filter(place => place.hours).length;
   return [
-    emergency.length
-      ? `places.csv: confirm that patients in an emergency should go to ${emergency.join(" and ")}.`
-      : "places.csv: the emergency department, if you have one. None is mapped, and none was assumed.",
+    emergencyGap(places),
     missing.length && `places.csv: nothing is mapped in these categories: ${missing.join(", ")}.`,
     plain && `places.csv: what is inside the ${counted(plain, "place")} known only by a building's name or number.`,
     `places.csv: floors, phone numbers and hours. ${withHours ? `Check the hours mapped for ${counted(withHours, "place")}` : "No hours are mapped"}.`,

@@ -32,26 +32,30 @@ const FURNITURE = /^(bench|shelter|waste_.*|recycling|parking_.*|bus_station|ven
 
 const ROOMS = { toilet: AMENITIES.toilets, toilets: AMENITIES.toilets, reception: AMENITIES.reception_desk };
 
-const EMERGENCY_NAME = /^(a ?& ?e|accident (and|&) emergency|emergency (department|room)|(zentrale )?notaufnahme)$/i;
+const EMERGENCY_NAME =
+  /\ba ?& ?e\b|accident (and|&) emergency|emergency( department| room|$)|notaufnahme|urgenc(es|ias)/i;
 const WARD_NAME = /\bwards?$|^wards? |^station [a-z]{0,3} ?\d|(intensiv|palliativ|kinder)station/i;
 const CLINIC_NAME =
-  /clini(cs?|que|ca)\b|klinie?k\b|ambulanz|ambulatory|out-?patient|maternity|natal\b|physio\b|dialys|x-ray|(olog|therap|iatr|chirurg|surger)(y|ie)\b/i;
-const NOT_FOR_PATIENTS = /research|school|institut|laborator|librar|forschung/i;
+  /clini(cs?|que|ca)\b|klinie?k\b|ambulanz|ambulatory|out-?patient|maternity|natal\b|physio\b|dialys|heilkunde|orthop|x-ray|(olog|therap|iatr|chirurg|surger)(y|ie)\b/i;
+const NOT_FOR_PATIENTS =
+  /research|school|institut|laborator|librar|education|lecture|forschung|ausbildung|h(ö|oe)rsaal/i;
 
 /** `emergency=yes` says only that emergencies are seen or that ambulances may pass, so it makes no department. */
 const isEmergencyDepartment = tags =>
   (tags.emergency === "emergency_ward_entrance" && tags.emergency_ward_entrance !== "rescue_service") ||
   (tags.healthcare === "department" && tags["healthcare:speciality"] === "emergency");
 
+/** A building keeps its name after its department has moved, so such a name is only pointed out to the team. */
+export const soundsLikeEmergency = name => EMERGENCY_NAME.test(name);
+
 /**
  * The category that a name alone gives away. A name never makes a pharmacy, a café or a car park, since "Nearest"
  * would then send visitors to the Old Pharmacy or the staff's dining room.
  */
 export function categoryByName(name) {
-  if (EMERGENCY_NAME.test(name)) return "emergency";
   if (NOT_FOR_PATIENTS.test(name)) return undefined;
   if (WARD_NAME.test(name)) return "ward";
-  return CLINIC_NAME.test(name) ? "clinic" : undefined;
+  return CLINIC_NAME.test(name) || soundsLikeEmergency(name) ? "clinic" : undefined;
 }
 
 /** "mental_health;stroke" as ["mental health", "stroke"]. */

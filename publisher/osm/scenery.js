@@ -1,11 +1,14 @@
-import { flatGround } from "../../core/geometry/flatGround.js";
+import { flatGround, metresBetween } from "../../core/geometry/flatGround.js";
 import { boundsOf } from "../../core/geometry/outlines.js";
+import { FOLDER_LIMITS } from "../campus/limits.js";
+import { REACH } from "../campus/positions.js";
 import { isBuilding } from "./buildings.js";
-import { shapesOf } from "./shapes.js";
+import { edgesOf, shapesOf, toPair, toPoint } from "./shapes.js";
 import { isSet } from "./tags.js";
 import { isRoad } from "./walkways.js";
 
-const AROUND_METRES = 150;
+const AROUND_METRES = 120;
+const STOP_IN_VIEW_METRES = 400;
 
 const GREEN = {
   landuse: /^(grass|forest|meadow|village_green|recreation_ground|cemetery|allotments|orchard|flowerbed)$/,
@@ -30,11 +33,18 @@ function lineKind({ tags }) {
   return isRoad(tags) && "street";
 }
 
-function viewOf(grounds) {
-  const { south, west, north, east } = boundsOf(grounds.corners);
+function viewOf(grounds, stops) {
+  const { south, west, north, east } = boundsOf([...grounds.corners, ...stops.map(toPair)]);
   const [bottom, left] = flatGround({ lat: south, lng: west }).toLatLng(-AROUND_METRES, AROUND_METRES);
   const [top, right] = flatGround({ lat: north, lng: east }).toLatLng(AROUND_METRES, -AROUND_METRES);
   return ({ lat, lng }) => lat > bottom && lat < top && lng > left && lng < right;
+}
+
+/** A great lake or a national forest is more than a campus's map may hold. */
+function fitsTheMap(shape, { centre }) {
+  const points = edgesOf([shape]).flat();
+  const isInReach = point => metresBetween(centre, toPoint(point)) < REACH.campus.refused;
+  return points.length <= FOLDER_LIMITS.featurePoints && points.every(isInReach);
 }
 
 /** A long line is cut one node beyond where it first comes into view and last leaves it. */
@@ -44,8 +54,11 @@ function trim(run, inView) {
 }
 
 /** What the site plan shows on and around the grounds, each with a `kind` and `shapes`, `nodes` or a position. */
-export function findScenery(elements, { grounds, buildings, paths }) {
-  const inView = viewOf(grounds);
+export function findScenery(elements, { grounds, buildings, paths, stops }) {
+  const inView = viewOf(
+    grounds,
+    stops.filter(stop => stop.metres < STOP_IN_VIEW_METRES)
+  );
   const isSeen = ({ runs, members }) =>
     runs ? runs.some(run => run.some(inView)) : members?.some(({ element }) => element.runs && isSeen(element));
   const ownBuildings = new Set(buildings.all.map(building => building.id));
@@ -56,7 +69,8 @@ export function findScenery(elements, { grounds, buildings, paths }) {
     if (type === "node") return tags.natural === "tree" && inView(element) ? { kind: "tree", lat, lng } : [];
     if (ownBuildings.has(id) || isBuried(tags) || !isSeen(element)) return [];
     const area = areaKind(element);
-    if (area && shapesOf(element).length) return { kind: area, shapes: shapesOf(element) };
+    const shapes = area ? shapesOf(element).filter(shape => fitsTheMap(shape, grounds)) : [];
+    if (shapes.length) return shapes.map(shape => ({ kind: area, shapes: [shape] }));
     const kind = lineKind(element);
     const unwalked = kind ? runs.filter(run => kind === "rail" || run.length !== walkedNodes.get(id)) : [];
     return unwalked.flatMap(run => trim(run, inView)).map(nodes => ({ kind, tags, nodes }));

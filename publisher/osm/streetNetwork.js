@@ -9,6 +9,14 @@ export const endsOf = link => [link.from, link.to];
 
 export const linkFinder = links => nearestFinder(links, link => [endsOf(link).map(toPair)]);
 
+export const isNamedStreet = link => link.type === "road" && Boolean(link.way.tags.name);
+
+/** Makes a function of a point and a reach in metres, which gives the name of the nearest street in reach. */
+export function streetFinder(links) {
+  const nearest = linkFinder(links.filter(isNamedStreet));
+  return (point, reach) => nearest(point, reach)?.item.way.tags.name;
+}
+
 export const nearestTo = (point, candidates) =>
   candidates.toSorted((a, b) => metresBetween(point, a) - metresBetween(point, b));
 

@@ -7,13 +7,8 @@ import { choosePaths } from "./paths.js";
 import { findPlaces } from "./places.js";
 import { findScenery } from "./scenery.js";
 import { findStops } from "./stops.js";
-import { linkFinder } from "./streetNetwork.js";
+import { streetFinder } from "./streetNetwork.js";
 import { findLinks } from "./walkways.js";
-
-function streetFinder(links) {
-  const nearest = linkFinder(links.filter(link => link.type === "road" && link.way.tags.name));
-  return (point, reach) => nearest(point, reach)?.item.way.tags.name;
-}
 
 /** Everything that a file's elements say of one hospital: the one that `wanted` names, or the only one. */
 export function surveyCampus(elements, wanted) {
@@ -36,6 +31,6 @@ export function surveyCampus(elements, wanted) {
     paths,
     entrances,
     stops: stops.map(stop => ({ ...stop, walkMetres: metresFrom.get(stop) })),
-    scenery: findScenery(elements, { grounds, buildings, paths }),
+    scenery: findScenery(elements, { grounds, buildings, paths, stops }),
   };
 }

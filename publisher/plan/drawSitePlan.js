@@ -2,9 +2,12 @@ import sharp from "sharp";
 import { planFrame } from "./planFrame.js";
 import { planSvg } from "./planSvg.js";
 
+/** A lower quality tints the edge, which then shows against the colour that the app paints around it. */
+const WEBP = { quality: 95, effort: 2 };
+
 /**
  * The ground of a campus that has no site plan of its own, as a picture with no text, and three of its corners tied to
- * their coordinates. It is lossless, so that its edge is exactly the colour that the app paints around it.
+ * their coordinates.
  *
  * @example (await drawSitePlan(await readCampus("riverside"))).sitePlan // { width: 1440, height: 1120, points }
  */
@@ -12,7 +15,7 @@ export async function drawSitePlan({ content, ground }) {
   const frame = planFrame(content, ground);
   const { width, height } = frame;
   const drawing = sharp(Buffer.from(planSvg(content, ground, frame)), { unlimited: true });
-  const bytes = await drawing.removeAlpha().webp({ lossless: true, effort: 1 }).toBuffer();
+  const bytes = await drawing.removeAlpha().webp(WEBP).toBuffer();
 
   const tied = (x, y) => {
     const [lat, lng] = frame.toLatLng(x, y);

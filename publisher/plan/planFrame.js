@@ -2,7 +2,7 @@ import { flatGround } from "../../core/geometry/flatGround.js";
 import { boundsOf } from "../../core/geometry/outlines.js";
 
 const MAX_PIXELS = 4096;
-const MAX_PIXELS_PER_METRE = 8;
+const MAX_PIXELS_PER_METRE = 6;
 const MARGIN = { share: 0.1, least: 45, most: 90 };
 
 /** A far-off stop is left off the picture rather than blur all of it. Its pin still lands in the right spot. */

@@ -5,7 +5,7 @@ import { area, disc, line, lineData, tag } from "./svg.js";
 // Sizes are in metres. Each layer takes the scene: the frame, the buildings' rings and the ground by kind, in pixels.
 
 const WIDTHS = { street: 7, road: 6, footway: 2.2, crossing: 2.2, steps: 2.4, corridor: 3 };
-const KERB = 0.35;
+const KERB = 0.45;
 const APRON = 22;
 const TREE_RADIUS = 2.6;
 
@@ -106,11 +106,11 @@ const LAYERS = [
   areas("plaza", PALETTE.plaza, PALETTE.kerb),
   areas("parking", PALETTE.parking, PALETTE.parkingEdge),
   bays,
+  trees,
   veil,
   areas("neighbour", PALETTE.neighbour),
   ways,
   rails,
-  trees,
   footprints,
   fadingEdges,
 ];
