@@ -28,6 +28,21 @@ export const colours = {
   alertLine: "#EBC96F",
 };
 
+/** The map's own colours. `paper` is that of a drawn site plan's edge, so that the picture seems to have none. */
+export const mapColours = {
+  paper: "#F2F0EB",
+  paving: "#FFFFFF",
+  kerb: "#D5D1C8",
+  roof: "#D9D8D4",
+  wall: "#97968F",
+  sign: "#333A3E",
+  halo: "#FFFFFF",
+  closed: "#FFC53D",
+  stressed: `${brand.main}45`,
+  position: "#1663D6",
+  accuracy: "#1663D626",
+};
+
 /** Each kind of thing has an icon as well as a colour. White is readable on every colour here. */
 const LOOKS = {
   clinic: { icon: "stethoscope", colour: brand.main },
