@@ -1,15 +1,18 @@
 import { existsSync } from "node:fs";
+import { createRequire } from "node:module";
 import { setTimeout as sleep } from "node:timers/promises";
 import { parseProjectEnv } from "@expo/env";
 import { Command } from "commander";
 import getPort from "get-port";
-import { lanNetwork } from "lan-network";
 import { LOOPBACK } from "../../publisher/host/listen.js";
 import { serveHost } from "../../publisher/host/serveHost.js";
 import { inPackage } from "../../publisher/packageRoot.js";
 import { Refusal } from "../../publisher/refusal.js";
 import { runExpo } from "./runNode.js";
 import { embedSample } from "./sample.js";
+
+// Expo finds its own address with this package, which offers no entry for `import`.
+const { lanNetwork } = createRequire(import.meta.url)("lan-network");
 
 const HOST_PORT = 4000;
 const APP_PORT = 8081;
