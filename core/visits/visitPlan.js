@@ -1,0 +1,44 @@
+import { floorLevel } from "../content/floors.js";
+import { whatBecameOf } from "../content/remembered.js";
+import { placeSpot } from "../content/spots.js";
+import { bestArrival, closestArrival } from "../places/arrivals.js";
+import { findWalk } from "../routes/findWalk.js";
+import { hasWalks } from "../routes/network.js";
+import { MINUTE } from "../time/campusClock.js";
+import { visitClock, visitInstant } from "./visitTime.js";
+
+const MINUTES_FOR = { parking: 10, lift: 3, desk: 5 };
+const SLOW_WALKER = 1.5;
+const ROUND_TO = 5 * MINUTE;
+
+function timing(content, visit, place, walk) {
+  const needsLift = place.floor !== "" && floorLevel(place.floor) !== 0;
+  const allowed = {
+    parking: visit.arrival === "car" ? MINUTES_FOR.parking : 0,
+    walk: Math.ceil(walk.minutes * SLOW_WALKER),
+    lift: needsLift ? MINUTES_FOR.lift : 0,
+    desk: MINUTES_FOR.desk,
+  };
+  const latest = Object.values(allowed).reduce((at, minutes) => at - minutes * MINUTE, visitInstant(content, visit));
+  return { allowed, arriveBy: visitClock(content, latest - (latest % ROUND_TO)) };
+}
+
+/**
+ * How a visit will go by the guide as it is now, with the closures and hours of the visit's own time.
+ * - `place` is null when it is no longer listed, and `moved` says that it is not where it was.
+ * - `start` is the spot to arrive at and `walk` the way from it; each is null when the guide has none.
+ * - `arriveBy` and the minutes `allowed` for each part come with a walk that was found.
+ *
+ * @example visitPlan(content, visit, { avoidSteps: false }).arriveBy // { day: "2027-01-07", minutes: 600 }
+ */
+export function visitPlan(content, visit, { avoidSteps }) {
+  const at = visitInstant(content, visit);
+  const { place, moved } = whatBecameOf(content, visit);
+  if (!place) return { visit, at, place, moved, start: null, walk: null };
+
+  const options = { at, avoidSteps };
+  const start =
+    bestArrival(content, place, visit.arrival, options)?.spot ?? closestArrival(content, place, visit.arrival, at);
+  const walk = start && hasWalks(content) ? findWalk(content, start, placeSpot(place), options) : null;
+  return { visit, at, place, moved, start, walk, ...(walk?.found && timing(content, visit, place, walk)) };
+}
