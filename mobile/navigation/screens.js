@@ -14,6 +14,12 @@ export const SCREENS = {
     pane: "whole",
     load: () => require("../components/map/CampusMapPage.js").CampusMapPage,
   },
+  MapList: {
+    path: "map/list",
+    query: ["only"],
+    title: "On the map",
+    load: () => require("../components/map/MapListPage.js").MapListPage,
+  },
   Search: {
     path: "search",
     query: ["q"],
@@ -54,6 +60,7 @@ export const SCREENS = {
     prompt: { icon: "calendar", title: "Choose a visit to see it here" },
     load: () => require("../components/visit/VisitsPage.js").VisitsPage,
   },
+  Visit: { path: "visit", title: "Your visit", load: () => require("../components/visit/VisitPage.js").VisitPage },
   PlanVisit: {
     path: "plan-visit",
     query: ["place"],

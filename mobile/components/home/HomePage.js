@@ -6,6 +6,8 @@ import { useRequestedUpdate } from "../../hooks/useUpdates.js";
 import { colours, space } from "../../styles/theme.js";
 import { EmergencyLink } from "../common/EmergencyLink.js";
 import { scrollingColumn } from "../common/Page.js";
+import { BackToCar } from "../visit/sections/BackToCar.js";
+import { NextVisit } from "../visit/sections/NextVisit.js";
 import { AlertBanner } from "./sections/AlertBanner.js";
 import { Masthead } from "./sections/Masthead.js";
 import { PreviewNote } from "./sections/PreviewNote.js";
@@ -27,6 +29,8 @@ export function HomePage() {
           <PreviewNote />
           <EmergencyLink />
           <AlertBanner />
+          <NextVisit />
+          <BackToCar />
           <Tiles />
         </View>
       </ScrollView>

@@ -1,0 +1,46 @@
+import { whereabouts } from "../../../../core/content/whereabouts.js";
+import { allowanceText, startName } from "../../../../core/visits/visitWords.js";
+import { timeText } from "../../../../core/words/measures.js";
+import { dotted } from "../../../../core/words/phrases.js";
+import { useContent } from "../../../hooks/useContent.js";
+import { useLocale } from "../../../hooks/useLocale.js";
+import { useOpen, useOpenSpot } from "../../../hooks/useOpen.js";
+import { RowCard } from "../../common/Card.js";
+import { Row } from "../../common/Row.js";
+import { Strong, Words } from "../../common/Words.js";
+
+function Stage({ lead, lines, ...row }) {
+  const label = [lead, ...lines].filter(Boolean).join(", ");
+  return <Row prose title={<Strong>{lead}</Strong>} lines={lines} label={label} mark="chevron-right" {...row} />;
+}
+
+/** Where to be and when: first the start, then the place, and what the time between them allows for. */
+export function Timetable({ plan }) {
+  const content = useContent();
+  const locale = useLocale();
+  const open = useOpen();
+  const openSpot = useOpenSpot();
+  const { visit, place, start, walk, arriveBy } = plan;
+
+  return (
+    <>
+      <RowCard>
+        {start && (
+          <Stage
+            category={start.category}
+            lead={dotted(arriveBy && `By ${timeText(arriveBy.minutes, locale)}`, startName(start))}
+            lines={[arriveBy ? `${walk.minutes} min walk from here` : "Closest on the map"]}
+            onPress={() => openSpot(start)}
+          />
+        )}
+        <Stage
+          category={place.category}
+          lead={dotted(timeText(visit.minutes, locale), place.name)}
+          lines={[whereabouts(content, place)]}
+          onPress={() => open("Place", { id: place.id })}
+        />
+      </RowCard>
+      <Words tone="muted">{allowanceText(plan)}</Words>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAddToCalendar } from "../../../hooks/useAddToCalendar.js";
+import { useOpen } from "../../../hooks/useOpen.js";
+import { useVisits } from "../../../hooks/useVisits.js";
+import { Wrap } from "../../common/Chip.js";
+import { ActionTile } from "../../place/elements/ActionTile.js";
+
+export function VisitActions({ plan }) {
+  const navigation = useNavigation();
+  const open = useOpen();
+  const addToCalendar = useAddToCalendar(plan);
+  const { remove } = useVisits();
+  const { visit, place } = plan;
+
+  function deleteVisit() {
+    remove(visit);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Wrap>
+      {place && <ActionTile icon="calendar-export" label="Add to calendar" onPress={addToCalendar} />}
+      {place && (
+        <ActionTile
+          icon="pencil-outline"
+          label="Change"
+          spoken="Change this visit"
+          onPress={() => open("PlanVisit", { place: place.id, id: visit.id })}
+        />
+      )}
+      <ActionTile icon="trash-can-outline" label="Delete" spoken="Delete this visit" onPress={deleteVisit} />
+    </Wrap>
+  );
+}

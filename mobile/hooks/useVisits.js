@@ -1,0 +1,40 @@
+import { useMemo } from "react";
+import { visitPlan } from "../../core/visits/visitPlan.js";
+import { nextVisit, withoutVisit, withVisit } from "../../core/visits/visits.js";
+import { visitClock } from "../../core/visits/visitTime.js";
+import { visitWarnings } from "../../core/visits/visitWarnings.js";
+import { useContent } from "./useContent.js";
+import { useMessages } from "./useMessages.js";
+import { useNow } from "./useNow.js";
+import { usePainted } from "./usePainted.js";
+import { useRecord } from "./useRecord.js";
+
+/** The day that it is on the campus. */
+export const useToday = () => visitClock(useContent(), useNow()).day;
+
+/** The user's visits, earliest first, the `next` of them, and the ways to change them. */
+export function useVisits() {
+  const [visits, change] = useRecord("visits");
+  const { tell } = useMessages();
+
+  const save = visit => change(list => withVisit(list, visit));
+  function remove(visit) {
+    change(list => withoutVisit(list, visit.id));
+    tell(`Visit to ${visit.name} deleted`, { label: "Undo", onPress: () => save(visit) });
+  }
+
+  return { visits, next: nextVisit(useContent(), visits, useNow()), save, remove };
+}
+
+/** A visit's plan, with its `warnings`. Null until the screen is painted. */
+export function useVisitPlan(visit) {
+  const content = useContent();
+  const [avoidSteps] = useRecord("avoidSteps");
+  const painted = usePainted();
+
+  return useMemo(() => {
+    if (!painted) return null;
+    const plan = visitPlan(content, visit, { avoidSteps });
+    return { ...plan, warnings: visitWarnings(content, plan) };
+  }, [painted, content, visit, avoidSteps]);
+}
