@@ -1,0 +1,83 @@
+import { buildingOf } from "../../content/lookup.js";
+import { oncePer } from "../../content/oncePer.js";
+import { connectedNodes } from "../campusGraph.js";
+import { around } from "../ground/nearby.js";
+import { TOUCH } from "../ground/plane.js";
+import { siteOf } from "../ground/site.js";
+import { doorsOf } from "../network.js";
+import { allowsDoor, isPublicDoor } from "../rules.js";
+import { floorChange } from "./floorChange.js";
+import { footholds, isOnMain, joinsOf, mainJoin } from "./joins.js";
+import { wallJoins } from "./wallJoins.js";
+import { waysInto } from "./waysIn.js";
+
+/** A spot that is only a position is judged by where it stands, since a path may run under a building. */
+function standing(content, spot) {
+  const site = siteOf(content);
+  const point = site.pointOf(spot);
+  const named = spot.kind !== "point" && buildingOf(content, spot);
+  if (named) return { point, building: named };
+  if (footholds(content, point, TOUCH).some(({ link }) => isOnMain(content, link))) return { point, building: null };
+
+  const building = site.buildingAt(point);
+  if (building && site.metresFromWall(building, point) > TOUCH) return { point, building };
+
+  const outside = building ? site.nearestWall(building, point) : point;
+  const enclosing = site.buildingsNear(around(point)).find(({ outline }) => site.holds({ outline }, point));
+  return enclosing && !mainJoin(content, outside) ? { point, building: enclosing } : { point: outside, building: null };
+}
+
+function waysTo(content, { point, building }) {
+  const byJoin = kind => join => ({ kind, point: join.gap[0], doors: [], join });
+  if (!building) return joinsOf(content, point).map(byJoin("outdoors"));
+
+  const mapped = waysInto(content, building);
+  const connects = ({ join, node }) => (join ? isOnMain(content, join.link) : connectedNodes(content).has(node));
+  return mapped.some(connects) ? mapped : [...mapped, ...wallJoins(content, building, point).map(byJoin("wall"))];
+}
+
+const knownEnds = oncePer(() => new WeakMap());
+
+/**
+ * A spot as the end of a walk: where it stands, the building that it is reached through, and all the ways to it. To
+ * a building's ways in, this adds the kinds "outdoors" and "wall".
+ *
+ * @example walkEnd(content, placeSpot(eyeClinic)) // { spot, point, building: outpatients, ways: [{ kind: "door", … }] }
+ */
+export function walkEnd(content, spot) {
+  const known = knownEnds(content);
+  const key = spot.item ?? spot;
+  if (!known.has(key)) {
+    const where = standing(content, spot);
+    known.set(key, { ...where, ways: waysTo(content, where) });
+  }
+  return { ...known.get(key), spot };
+}
+
+/** The place's own door, then its night door, then any other mapped way, and last the bare wall. */
+function rankOf({ kind, doors }, { item }) {
+  const named = [item?.doorId, item?.nightDoorId].findIndex(id => doors.some(door => door.id === id));
+  if (named >= 0) return named;
+  return kind === "wall" ? 3 : 2;
+}
+
+/** Stopping at the wall must not be a way round doors that are known to be barred. */
+function mayLookForDoor(content, building, rules) {
+  const doors = doorsOf(content, building).filter(isPublicDoor);
+  return !doors.length || doors.some(door => allowsDoor(rules, door));
+}
+
+/**
+ * The ways to an end that the rules allow, each with its change of floor and its rank, 0 being the most wanted.
+ *
+ * @example openWays(content, emergencyEnd, rulesAtNight)[0] // { kind: "door", doors: [nightDoor], rank: 0, floors, … }
+ */
+export function openWays(content, end, rules) {
+  const ways = end.ways
+    .filter(({ doors }) => doors.every(door => allowsDoor(rules, door)))
+    .filter(({ kind }) => kind !== "wall" || mayLookForDoor(content, end.building, rules))
+    .map(way => ({ ...way, floors: floorChange(content, end, way.doors[0]?.floor ?? "", rules) }))
+    .filter(way => way.floors);
+  const best = Math.min(...ways.map(way => rankOf(way, end.spot)));
+  return ways.map(way => ({ ...way, rank: rankOf(way, end.spot) - best }));
+}

@@ -1,0 +1,54 @@
+import { listedPlaces } from "../content/lookup.js";
+import { placeSpot } from "../content/spots.js";
+import { METRES_A_SECOND, findCourse, wholeMinutes } from "./course.js";
+import { storeysAbove } from "./ends/floorChange.js";
+import { walkEnd } from "./ends/walkEnd.js";
+import { apart } from "./ground/plane.js";
+import { siteOf } from "./ground/site.js";
+import { hasWalks } from "./network.js";
+import { rulesAt } from "./rules.js";
+
+const onSameFloor = (one, other) =>
+  Boolean(one.buildingId && one.floor && other.floor) &&
+  one.buildingId === other.buildingId &&
+  storeysAbove(one.floor, other.floor) === 0;
+
+/**
+ * The spot that takes the least time to walk to, or null when none can be reached.
+ *
+ * @example nearestOf(content, eyeClinic, stops, { at: now }) // { spot, minutes: 6, metres: 236, sameFloor: false }
+ */
+export function nearestOf(content, fromSpot, spots, options) {
+  if (!hasWalks(content) || !spots.length) return null;
+  const from = walkEnd(content, fromSpot);
+  const rules = rulesAt(content, options);
+  const { pointOf } = siteOf(content);
+  const candidates = spots
+    .map(spot => ({ spot, leastSeconds: apart(from.point, pointOf(spot)) / METRES_A_SECOND }))
+    .sort((one, other) => one.leastSeconds - other.leastSeconds);
+
+  // No walk beats the crow, so only the few spots nearer than the best walk so far need a search.
+  let best = null;
+  for (const { spot, leastSeconds } of candidates) {
+    if (best && leastSeconds >= best.seconds) break;
+    const course = findCourse(content, from, walkEnd(content, spot), rules);
+    if (course && (!best || course.seconds < best.seconds)) best = course;
+  }
+  if (!best) return null;
+
+  const { spot } = best.to;
+  const metres = Math.round(best.links.reduce((sum, link) => sum + link.metres, 0));
+  return { spot, minutes: wholeMinutes(best.seconds), metres, sameFloor: onSameFloor(fromSpot, spot) };
+}
+
+/**
+ * The nearest other place of a category that visitors may use, or null.
+ *
+ * @example nearestInCategory(content, eyeClinic, "toilets", { at: now }).sameFloor // true
+ */
+export function nearestInCategory(content, fromSpot, category, options) {
+  const places = listedPlaces(content).filter(
+    place => place.category === category && !place.staffOnly && place.id !== fromSpot.ref
+  );
+  return nearestOf(content, fromSpot, places.map(placeSpot), options);
+}

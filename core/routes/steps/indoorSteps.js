@@ -1,0 +1,87 @@
+import { buildingLabel } from "../../content/whereabouts.js";
+import { liftsOf } from "../ends/floorChange.js";
+import { doorName, landmarkName, spoken, spokenFloor } from "./names.js";
+
+const shortName = building => landmarkName(building) || "the building";
+const capitalised = text => text[0].toUpperCase() + text.slice(1);
+const byDoor = door => (door && (door.name || door.kind === "main") ? ` by ${doorName(door)}` : "");
+
+/** A lift is named only where there is another to mistake it for. */
+function climb(content, building, { by, lift }) {
+  if (by === "lift") return `take ${liftsOf(content, building).length > 1 ? doorName(lift) : "the lift"}`;
+  return by === "stairs" ? "take the stairs" : "go";
+}
+
+/**
+ * The step out of the building that a walk starts in.
+ *
+ * @example leavingStep(content, course).text // "Take the lift down and leave Outpatients by the East Door"
+ */
+export function leavingStep(content, { from: { building }, wayOut: { kind, doors, floors, point } }) {
+  const name = shortName(building);
+  const leave = {
+    link: `follow the signs in ${name} to the link corridor`,
+    wall: `leave ${name} and find the start of the line; its door is not mapped, so this is approximate`,
+  };
+  const out = leave[kind] ?? `leave ${name}${byDoor(doors[0])}`;
+  if (!floors.by || (kind === "link" && !doors[0]?.floor)) return { text: capitalised(out), turn: "leave", point };
+
+  const upOrDown = floors.storeys < 0 ? "up" : "down";
+  const where = doors[0]?.floor ? `to ${spokenFloor(doors[0].floor)}` : upOrDown;
+  return { text: capitalised(`${climb(content, building, floors)} ${where} and ${out}`), turn: "leave", point };
+}
+
+/**
+ * The step along corridors, through one building or between two.
+ *
+ * @example corridorStep(legs, { entering: false, leaving: false }).text // "Follow the Link Corridor"
+ */
+export function corridorStep(legs, { entering, leaving }) {
+  const { building } = legs[0];
+  const named = legs.find(leg => leg.path?.name)?.path.name;
+  if (!building) return { text: `Follow ${named ? spoken(named) : "the link corridor"}`, turn: "corridor", legs };
+
+  const name = shortName(building);
+  const guessed = legs.some(leg => leg.approximate);
+  const follow = `follow ${guessed ? "the signs" : spoken(named ?? "corridor")}`;
+  const through = entering ? `go into ${name}${byDoor(legs[0].doors[0])} and ${follow}` : `${follow} through ${name}`;
+  const exit = legs.at(-1).doors.at(-1);
+  const out = leaving ? ` to ${exit ? doorName(exit) : "the way out"}` : "";
+  return { text: capitalised(`${through}${out}${guessed ? " (line approximate)" : ""}`), turn: "corridor", legs };
+}
+
+function onceInside(content, { spot, building }, floors) {
+  if (floors.by) return ` and ${climb(content, building, floors)} to ${spokenFloor(spot.floor)}`;
+  if (spot.floor) return `. ${spot.name} is on ${spokenFloor(spot.floor)}`;
+  return spot.kind === "place" && !buildingLabel(building).includes(spot.name)
+    ? ` and follow signs to ${spot.name}`
+    : "";
+}
+
+/**
+ * The last step of a walk that ends in a building, which names the building and the floor.
+ *
+ * @example enteringStep(content, course).text // "Enter Building 3, Outpatients by the East Door and take the lift to floor 1"
+ */
+export function enteringStep(content, { to, wayIn: { kind, doors, floors, point } }) {
+  const label = buildingLabel(to.building) || "the building";
+  const enter = {
+    link: `Carry on into ${label}`,
+    wall: `No public door is mapped here, so the line is approximate. Find the entrance to ${label}`,
+  };
+  const text = (enter[kind] ?? `Enter ${label}${byDoor(doors[0])}`) + onceInside(content, to, floors);
+  return { text, turn: "enter", point };
+}
+
+/**
+ * The one step between two spots in the same building.
+ *
+ * @example stayingStep(content, course, legs).text // "Follow the signs to Toilets (line approximate). Stay in …"
+ */
+export function stayingStep(content, { to: { spot, building }, wayIn: { floors, point } }, legs) {
+  const floor = spot.floor && spokenFloor(spot.floor);
+  const onFloor = floors.by ? ` and ${climb(content, building, floors)} to ${floor}` : floor && `, on ${floor}`;
+  const signs = spot.kind === "place" ? `. Follow the signs to ${spot.name}` : "";
+  const text = `Stay in ${buildingLabel(building) || "this building"}${onFloor}${signs} (line approximate)`;
+  return { text, turn: "corridor", legs, point };
+}

@@ -1,0 +1,88 @@
+import { listedPlaces } from "../../content/lookup.js";
+import { oncePer } from "../../content/oncePer.js";
+import { around, nearbyIndex } from "../ground/nearby.js";
+import { apart, leastBy, lengthOf, partWay, turnBetween } from "../ground/plane.js";
+import { siteOf } from "../ground/site.js";
+import { landmarkName } from "./names.js";
+
+/** How far away, in metres, something can be and still be "at" a turn, beside the path, or seen ahead. */
+const AT_TURN = 18;
+const BESIDE = 30;
+const AHEAD = 90;
+
+const outdoorLandmarksNear = oncePer(content => {
+  const { pointOf } = siteOf(content);
+  const places = listedPlaces(content).filter(place => !place.buildingId);
+  const stops = content.transport.map(stop => ({ ...stop, name: `the ${stop.stopName} stop` }));
+  return nearbyIndex([...places, ...stops].map(each => ({ ...around(pointOf(each)), name: each.name })));
+});
+
+/** Named buildings, outdoor places and stops that no building hides from a point, nearest first. */
+function inSight(content, point, reach) {
+  const site = siteOf(content);
+  const buildings = site
+    .buildingsNear(around(point), reach)
+    .filter(landmarkName)
+    .map(building => ({ name: landmarkName(building), a: point, b: site.nearestWall(building, point) }));
+  const others = outdoorLandmarksNear(content)(around(point), reach).map(({ name, b }) => ({ name, a: point, b }));
+  return [...buildings, ...others]
+    .filter(sight => apart(point, sight.b) <= reach && site.staysOutdoors(sight))
+    .sort((one, other) => apart(point, one.b) - apart(point, other.b));
+}
+
+/** @example landmarkAt(content, junction, name => name !== "Car Park A") // "Outpatients" */
+export const landmarkAt = (content, point, isWanted) =>
+  inSight(content, point, AT_TURN).find(({ name }) => isWanted(name))?.name ?? null;
+
+function pointAlong(legs, share) {
+  let left = lengthOf(legs) * share;
+  for (const leg of legs) {
+    const metres = apart(leg.a, leg.b);
+    if (left <= metres) return { leg, point: partWay(leg.a, leg.b, left / metres) };
+    left -= metres;
+  }
+}
+
+/**
+ * Something that stands to one side of some legs, or null.
+ *
+ * @example landmarkBeside(content, legs, () => true) // { name: "Outpatients", side: "left" }
+ */
+export function landmarkBeside(content, legs, isWanted) {
+  const sights = [0.5, 0.25, 0.75].flatMap(share => {
+    const { leg, point } = pointAlong(legs, share);
+    return inSight(content, point, BESIDE).map(sight => ({ ...sight, angle: turnBetween(leg, sight) }));
+  });
+  const abreast = sights.filter(({ name, angle }) => isWanted(name) && Math.abs(Math.abs(angle) - 90) < 40);
+  const nearest = leastBy(abreast, ({ a, b }) => apart(a, b));
+  return nearest && { name: nearest.name, side: nearest.angle < 0 ? "left" : "right" };
+}
+
+/**
+ * The named building that a heading points at, or null.
+ *
+ * @example landmarkAhead(content, upTheDrive) // "Main Building"
+ */
+export function landmarkAhead(content, { a, b }) {
+  const sight = { a: partWay(a, b, 0.5), b: partWay(a, b, 1 + AHEAD / apart(a, b)) };
+  const first = siteOf(content).wallCrossings(sight)[0];
+  return (first && landmarkName(first.building)) || null;
+}
+
+/**
+ * The building that outdoor legs pass under or through, or null.
+ *
+ * @example buildingOver(content, legsThroughArch).name // "Gatehouse"
+ */
+export function buildingOver(content, legs) {
+  const site = siteOf(content);
+  for (const leg of legs) {
+    const shares = [0, ...site.wallCrossings(leg).map(({ share }) => share), 1];
+    for (let index = 1; index < shares.length; index++) {
+      const point = partWay(leg.a, leg.b, (shares[index - 1] + shares[index]) / 2);
+      const building = site.buildingAt(point);
+      if (building && site.metresFromWall(building, point) > 1) return building;
+    }
+  }
+  return null;
+}

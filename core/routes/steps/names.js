@@ -1,0 +1,36 @@
+import { floorLabel } from "../../content/floors.js";
+import { buildingShortLabel } from "../../content/whereabouts.js";
+
+const TAKES_THE = /^(?!the\b).*\b(entrance|doors?|exit|corridor|link|bridge|walkway|lifts?|steps|ramp|path)$/i;
+const LONG_NAME = 28;
+
+/**
+ * A door's, lift's or path's name as it is said in a sentence.
+ *
+ * @example spoken("East Door") // "the East Door"
+ * @example spoken("Lift B") // "Lift B"
+ */
+export const spoken = name => (TAKES_THE.test(name) ? `the ${name}` : name);
+
+/**
+ * A building as a landmark: its name, unless it has a number and the name is a mouthful. With neither it is "".
+ *
+ * @example landmarkName(outpatients) // "Outpatients"
+ */
+export const landmarkName = building =>
+  building.name && building.name.length <= LONG_NAME ? building.name : buildingShortLabel(building);
+
+/**
+ * @example spokenFloor("1") // "floor 1"
+ * @example spokenFloor("Ground") // "the ground floor"
+ */
+export function spokenFloor(floor) {
+  const label = floorLabel(floor);
+  return / floor$/i.test(label) ? `the ${label.toLowerCase()}` : label.replace(/^Floor /, "floor ");
+}
+
+/** @example doorName({ name: "", kind: "main" }) // "the main entrance" */
+export function doorName({ name, kind }) {
+  if (name) return spoken(name);
+  return { main: "the main entrance", lift: "the lift" }[kind] ?? "the door";
+}

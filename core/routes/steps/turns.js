@@ -1,0 +1,66 @@
+import simplify from "simplify-js";
+import { apart, lengthOf, pointsOf, segmentsOf, turnBetween } from "../ground/plane.js";
+
+/** Wiggles narrower than these many metres are ironed out. The wider are tried while a walk has too many steps. */
+const WIGGLES = [5, 8, 12, 18];
+const METRES_A_STEP = 75;
+const LEAST_TURN = 35;
+
+/** Two turns closer than this are told in one breath, and a last turn this close to the end is not told at all. */
+const ONE_BREATH = 25;
+const FEW_PACES = 6;
+
+const isJunction = node => node.links?.length > 2;
+
+/** A bend where no other path leaves needs no telling: there is nowhere else to go. */
+function turnsAlong(legs, wiggle) {
+  const points = pointsOf(legs);
+  const choices = points.filter(isJunction);
+  const headings = segmentsOf(simplify(points, wiggle, true));
+  const turns = headings
+    .slice(1)
+    .map((heading, index) => ({ heading, angle: turnBetween(headings[index], heading), at: points.indexOf(heading.a) }))
+    .filter(({ angle }) => Math.abs(angle) >= LEAST_TURN)
+    .filter(({ heading }) => choices.some(choice => apart(choice, heading.a) <= 2 * wiggle))
+    .filter(({ at }) => Math.min(lengthOf(legs.slice(0, at)), lengthOf(legs.slice(at))) > FEW_PACES);
+  return { firstHeading: headings[0], turns };
+}
+
+function splitAt(legs, { firstHeading, turns }) {
+  const starts = [{ at: 0, angles: [], heading: firstHeading }];
+  for (const { at, angle, heading } of turns) {
+    const last = starts.at(-1);
+    if (last.angles.length === 1 && lengthOf(legs.slice(last.at, at)) < ONE_BREATH) last.angles.push(angle);
+    else starts.push({ at, angles: [angle], heading });
+  }
+  return starts.map(({ at, ...start }, index) => ({ ...start, legs: legs.slice(at, starts[index + 1]?.at) }));
+}
+
+/**
+ * Splits an outdoor run at the turns worth telling. Each piece starts with the turns in its `angles` (none for the
+ * first, and two for a quick left and right) and sets off along its `heading`.
+ *
+ * @example splitAtTurns(legs).map(piece => piece.angles) // [[], [90], [-90, 85]]
+ */
+export function splitAtTurns(legs) {
+  const enough = 2 + lengthOf(legs) / METRES_A_STEP;
+  let pieces;
+  for (const wiggle of WIGGLES) {
+    pieces = splitAt(legs, turnsAlong(legs, wiggle));
+    if (pieces.length <= enough) break;
+  }
+  return pieces;
+}
+
+/**
+ * A turn's name: "straight", or "left" or "right" with "bear" or "sharp" before it where that fits.
+ *
+ * @example turnName(-45) // "bearLeft"
+ */
+export function turnName(angle) {
+  const size = Math.abs(angle);
+  if (size < LEAST_TURN) return "straight";
+  if (size < 55) return angle < 0 ? "bearLeft" : "bearRight";
+  if (size > 135) return angle < 0 ? "sharpLeft" : "sharpRight";
+  return angle < 0 ? "left" : "right";
+}
