@@ -13,7 +13,9 @@ export function OpenNow({ place, brief }) {
   if (brief) return words && <Strong tone={words.open ? "good" : "muted"}>{words.brief}</Strong>;
   if (words) return <State tone={words.open ? "good" : "error"} word={words.word} detail={words.detail} />;
   return (
-    holidayCastsDoubt(content, place, now) && <State tone="alert" word="Holiday" detail="usual hours may not apply" />
+    holidayCastsDoubt(content, place, now) && (
+      <State tone="alert" word="Holiday today" detail="usual hours may not apply" />
+    )
   );
 }
 

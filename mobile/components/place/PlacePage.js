@@ -1,0 +1,47 @@
+import { listedPlace } from "../../../core/content/lookup.js";
+import { useContent } from "../../hooks/useContent.js";
+import { useOpen } from "../../hooks/useOpen.js";
+import { useSurroundings } from "../../hooks/useSurroundings.js";
+import { Button } from "../common/Button.js";
+import { GonePage } from "../common/GonePage.js";
+import { GuideAge } from "../common/GuideAge.js";
+import { Notice } from "../common/Notice.js";
+import { Words } from "../common/Words.js";
+import { PlaceAlerts } from "./elements/PlaceAlerts.js";
+import { GetInTouch } from "./sections/GetInTouch.js";
+import { GettingThere } from "./sections/GettingThere.js";
+import { Nearby } from "./sections/Nearby.js";
+import { PlaceActions } from "./sections/PlaceActions.js";
+import { PlaceFacts } from "./sections/PlaceFacts.js";
+import { PlaceFrame } from "./sections/PlaceFrame.js";
+import { PlaceTitle } from "./sections/PlaceTitle.js";
+
+export function PlacePage({ route }) {
+  const place = listedPlace(useContent(), route.params.id);
+  return place ? <PlaceDetails key={place.id} place={place} /> : <GonePage thing="place" />;
+}
+
+function PlaceDetails({ place }) {
+  const around = useSurroundings(place);
+  const open = useOpen();
+  return (
+    <PlaceFrame place={place}>
+      <PlaceTitle place={place} />
+      {place.staffOnly && <Notice icon="badge-account-outline" title="Staff only" />}
+      <PlaceActions place={place} />
+      <PlaceAlerts place={place} />
+      <GuideAge />
+      {Boolean(place.description) && <Words size="lead">{place.description}</Words>}
+      <PlaceFacts place={place} />
+      <GetInTouch place={place} />
+      <GettingThere place={place} arrivals={around?.arrivals} />
+      <Nearby place={place} amenities={around?.amenities} />
+      <Button
+        kind="quiet"
+        icon="pencil-outline"
+        label="Suggest change"
+        onPress={() => open("Suggest", { place: place.id })}
+      />
+    </PlaceFrame>
+  );
+}

@@ -1,0 +1,42 @@
+import { StyleSheet } from "react-native";
+import { useTextScale } from "../../../styles/textSize";
+import { colours, radius } from "../../../styles/theme.js";
+import { Icon } from "../../common/Icon.js";
+import { Tappable } from "../../common/Tappable.js";
+import { Words } from "../../common/Words.js";
+
+const NARROWEST = 88;
+
+/** One of a few equal actions in a Wrap. They share a line for as long as their words fit. */
+export function ActionTile({ icon, label, spoken, chosen, ...rest }) {
+  const flexBasis = NARROWEST * useTextScale();
+  return (
+    <Tappable
+      label={spoken ?? label}
+      role={chosen === undefined ? "button" : "checkbox"}
+      aria-checked={chosen}
+      style={[styles.tile, { flexBasis }, chosen && styles.chosen]}
+      {...rest}
+    >
+      <Icon name={chosen ? "check-circle" : icon} />
+      <Words size="small" tone="brand" bold centred>
+        {label}
+      </Words>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "flex-start",
+    gap: 2,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
+  },
+  chosen: { backgroundColor: colours.selected, borderColor: colours.brand },
+});

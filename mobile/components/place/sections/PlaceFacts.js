@@ -1,0 +1,23 @@
+import { dotted } from "../../../../core/words/phrases.js";
+import { RowCard } from "../../common/Card.js";
+import { Row } from "../../common/Row.js";
+
+const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** What the team says about using a place. What it does not say leaves no hole. */
+export function PlaceFacts({ place }) {
+  const facts = [
+    ["account-group-outline", "Who it is for", place.serves],
+    ["clipboard-text-outline", "How to be seen", place.howToBeSeen],
+    ["bag-personal-outline", "Before you come", place.beforeYouCome],
+    ["account-heart-outline", "Visiting rules", place.visitingRules],
+    ["wheelchair-accessibility", "Access", dotted(...place.access.map(capitalised))],
+  ];
+  return (
+    <RowCard>
+      {facts.map(
+        ([icon, title, text]) => Boolean(text) && <Row key={title} prose icon={icon} title={title} lines={[text]} />
+      )}
+    </RowCard>
+  );
+}
