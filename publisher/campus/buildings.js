@@ -5,7 +5,7 @@ import { nearestFinder } from "../osm/nearby.js";
 import { edgesOf, squareMetres } from "../osm/shapes.js";
 import { Directory } from "./directory.js";
 import { latLngs } from "./map/shapes.js";
-import { quoted } from "./problems.js";
+import { isSound, quoted } from "./problems.js";
 
 /** How far outside its walls something may be put and still be taken as part of a building. */
 export const WALL_METRES = 5;
@@ -82,7 +82,7 @@ export function readBuildings(table, { map, media }) {
   const features = amended(drawn, table, { map, media });
   adviseOnSharedNumbers(features);
 
-  const parts = new Map(features.filter(feature => !feature.origin.failed).map(feature => [feature, partsOf(feature)]));
+  const parts = new Map(features.filter(isSound).map(feature => [feature, partsOf(feature)]));
   const signsAreKnown =
     table.whole && table.rows.every(({ values }) => ![values.number, values.name].includes(undefined));
   const directory = directoryOf(features, map.whole && signsAreKnown);

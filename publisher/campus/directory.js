@@ -4,6 +4,9 @@ import { quoted } from "./problems.js";
 /** Finding the nearest name reads every name, so only this many mistakes get one, and the cost stays linear. */
 const MOST_SUGGESTIONS = 100;
 
+/** A list with more mistakes than this is one mistake: the wrong thing was pasted. */
+const MOST_IN_A_LIST = 10;
+
 const folded = name => name.normalize("NFC").toLowerCase().replace(/[‘’]/g, "'");
 
 /** The things of one kind that a cell may name: buildings, places, doors, files. */
@@ -19,16 +22,21 @@ export class Directory {
     Object.assign(this, { noun, cure, whole, loosen });
   }
 
-  /** Lists an item under the names that find it. A mistake that is near its `label` is pointed to its first name. */
-  add(item, names, label) {
+  /** Lists an item under the names that find it. */
+  add(item, names) {
     const file = (index, name) => index.set(name, (index.get(name) ?? new Set()).add(item));
-    const given = names.filter(Boolean);
-    for (const name of given) {
+    for (const name of names.filter(Boolean)) {
       file(this.#exact, name);
       file(this.#loose, this.loosen(folded(name)));
       this.#hints.set(name, name);
     }
-    if (label && given.length && !this.#hints.has(label)) this.#hints.set(label, given[0]);
+  }
+
+  /** Lists an item that only its id finds; its name leads to a hint. A repeated id has had its error already. */
+  addById(item, { id, name } = item) {
+    if (!id || this.has(id)) return;
+    this.add(item, [id]);
+    if (name && !this.#hints.has(name)) this.#hints.set(name, id);
   }
 
   #named(name) {
@@ -62,6 +70,8 @@ export class Directory {
 
   /** The items that a cell's list names. */
   findAll(names, origin, column) {
-    return [...new Set((names ?? []).flatMap(name => this.find(name, origin, column) ?? []))];
+    let mistakes = 0;
+    const looked = (names ?? []).filter(name => this.has(name) || ++mistakes <= MOST_IN_A_LIST);
+    return [...new Set(looked.flatMap(name => this.find(name, origin, column) ?? []))];
   }
 }

@@ -25,7 +25,7 @@ function amendedDoor({ values, origin }, onMap) {
 function doorRows(table, map) {
   const drawn = new Set(map.features.filter(feature => feature.kind === "door").map(drawnDoor));
   const onMap = new Directory({ noun: "mapped door", cure: "For a new door, give its lat and lng.", whole: map.whole });
-  for (const door of drawn) onMap.add(door, [door.values.id]);
+  for (const door of drawn) onMap.addById(door, door.values);
 
   const listed = table.rows.map(row => {
     const door = amendedDoor(row, onMap);
@@ -91,6 +91,6 @@ export function readDoors(table, { map, buildings }) {
 
   const cure = "Use the id of a door on the map or in the doors table.";
   const directory = new Directory({ noun: "door", cure, whole: map.whole && table.whole });
-  for (const { item } of entries) directory.add(item, [item.id], item.name);
+  for (const { item } of entries) directory.addById(item);
   return { entries, directory };
 }

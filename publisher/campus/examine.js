@@ -1,10 +1,9 @@
 import zoneAt from "@photostructure/tz-lookup";
 import { tzOffset } from "@date-fns/tz/tzOffset";
-import { hasWalks } from "../../core/routes/network.js";
 import { hardToReach } from "../../core/routes/reachability.js";
 import { endsSoon, momentText } from "./closures.js";
 import { pictureSize } from "./media.js";
-import { quoted } from "./problems.js";
+import { isSound, quoted } from "./problems.js";
 
 const HARD_TO_REACH = {
   unreachable: "cannot be reached from the main paths. Draw a path to it, or give its building a public door.",
@@ -15,8 +14,7 @@ const HARD_TO_REACH = {
 const CLOCK_MINUTES_APART = 60;
 
 function adviseOnReach({ content, lists }) {
-  if (!hasWalks(content)) return;
-  const origins = new Map(lists.places.toReversed().map(({ item, origin }) => [item.id, origin]));
+  const origins = new Map(lists.places.filter(isSound).map(({ item, origin }) => [item.id, origin]));
   for (const { place, reason } of hardToReach(content)) {
     origins
       .get(place.id)
@@ -25,7 +23,7 @@ function adviseOnReach({ content, lists }) {
 }
 
 function adviseOnClosures({ at, content, lists }) {
-  for (const { item, origin } of lists.alerts.filter(entry => !entry.origin.failed && endsSoon(entry.item, at))) {
+  for (const { item, origin } of lists.alerts.filter(entry => isSound(entry) && endsSoon(entry.item, at))) {
     const ends = `The closure ${quoted(item.title)} ends soon, on ${momentText(content, item.endsAt)}.`;
     origin.advise("endsAt", `${ends} If the way will still be shut then, give a later date.`);
   }
@@ -43,7 +41,7 @@ function adviseOnTimeZone({ at, content: { timeZone }, settings, map: { middle }
 
 async function checkPictures({ dir, media }) {
   const sound = new Set();
-  for (const use of media.uses.filter(({ noun, origin }) => noun === "image" && !origin.failed)) {
+  for (const use of media.uses.filter(each => each.noun === "image" && isSound(each))) {
     if (!sound.has(use.file) && (await pictureSize(dir, use))) sound.add(use.file);
   }
 }

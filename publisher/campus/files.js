@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, realpathSync, statSync } from "node:fs";
 import path from "node:path";
 import { Refusal } from "../refusal.js";
-import { FOLDER_LIMITS, MB } from "./limits.js";
+import { FOLDER_LIMITS, MB, pastLimit } from "./limits.js";
 import { quoted } from "./problems.js";
 
 export const isFolder = folder => statSync(folder, { throwIfNoEntry: false })?.isDirectory() ?? false;
@@ -32,7 +32,7 @@ function opening(open) {
 export function fileInside(dir, name) {
   const real = opening(() => realpathSync(path.join(dir, name)));
   if (!real.startsWith(realpathSync(dir) + path.sep)) {
-    throw new Refusal(`${quoted(name)} leads out of the campus folder. Put the file itself in the folder.`);
+    throw new Refusal(`${quoted(name)} leads out of the campus folder. Replace the link with a copy.`);
   }
   return real;
 }
@@ -40,7 +40,7 @@ export function fileInside(dir, name) {
 export function readBytes(file, limit) {
   const stats = opening(() => statSync(file));
   if (!stats.isFile()) throw new Refusal("This is not an ordinary file. Put the file itself here.");
-  if (stats.size > limit) throw new Refusal(`The file is past the limit of ${limit / MB} MB. Remove what is not used.`);
+  if (stats.size > limit) throw pastLimit(`${limit / MB} MB`);
   return opening(() => readFileSync(file));
 }
 
@@ -62,26 +62,26 @@ export function readText(file, limit) {
   return text;
 }
 
-function isTooDeep(json) {
-  let depth = 0;
-  let inText = false;
-  for (let at = 0; at < json.length && depth <= FOLDER_LIMITS.jsonDepth; at++) {
+function checkNesting(json) {
+  const { jsonDepth, jsonNodes } = FOLDER_LIMITS;
+  let [opened, closed, inText] = [0, 0, false];
+  for (let at = 0; at < json.length; at++) {
     const mark = json[at];
     if (mark === '"') inText = !inText;
     else if (inText) at += mark === "\\" ? 1 : 0;
-    else if (mark === "[" || mark === "{") depth++;
-    else if (mark === "]" || mark === "}") depth--;
+    else if (mark === "[" || mark === "{") opened++;
+    else if (mark === "]" || mark === "}") closed++;
+    if (opened - closed > jsonDepth) throw pastLimit(`${jsonDepth} levels of nesting`);
+    if (opened > jsonNodes) throw pastLimit(`${jsonNodes} lists and objects`);
   }
-  return depth > FOLDER_LIMITS.jsonDepth;
 }
 
 export function readJson(file, limit) {
   const json = readText(file, limit);
-  const cure = "Save it again from the program that made it.";
-  if (isTooDeep(json)) throw new Refusal(`It is nested past the limit of ${FOLDER_LIMITS.jsonDepth} levels. ${cure}`);
+  checkNesting(json);
   try {
     return JSON.parse(json);
   } catch (error) {
-    throw new Refusal(`It is not valid JSON (${error.message}). ${cure}`);
+    throw new Refusal(`It is not valid JSON (${error.message}). Save it again from the program that made it.`);
   }
 }

@@ -9,9 +9,9 @@ function closableWays({ map, doors }) {
   const cure = "Click it in campus-guide preview to see its id.";
   const ways = new Directory({ noun: "path, door or lift", cure, whole: doors.directory.whole });
   for (const { ids, values } of map.features.filter(feature => feature.kind === "path")) {
-    ids.forEach((id, index) => ways.add(index ? [id] : ids, [id], values.name));
+    ids.forEach((id, index) => ways.addById(index ? [id] : ids, { ...values, id }));
   }
-  for (const { item } of doors.entries) ways.add([item.id], [item.id], item.name);
+  for (const { item } of doors.entries) ways.addById([item.id], item);
   return ways;
 }
 

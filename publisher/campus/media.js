@@ -2,9 +2,9 @@ import { statSync } from "node:fs";
 import path from "node:path";
 import { Refusal } from "../refusal.js";
 import { Directory } from "./directory.js";
-import { fileInside, filesUnder } from "./files.js";
+import { fileInside, filesUnder, isFolder } from "./files.js";
 import { FOLDER_LIMITS, MB } from "./limits.js";
-import { quoted } from "./problems.js";
+import { Origin, quoted } from "./problems.js";
 
 const KINDS = {
   image: {
@@ -35,18 +35,29 @@ function checkedFile(dir, file, { types, limit }) {
   return file;
 }
 
+function directoryOf(dir, noun, problems) {
+  const { folder } = KINDS[noun];
+  const list = () => (isFolder(path.join(dir, folder)) ? filesUnder(fileInside(dir, folder)) : []);
+  const names = new Origin(problems, folder).attempt(null, list);
+  const files = new Directory({
+    noun,
+    cure: `Put the file in ${folder}/, or correct its name.`,
+    whole: Boolean(names),
+  });
+  for (const name of names ?? []) files.add(`${folder}/${name}`, [name]);
+  return files;
+}
+
 /**
  * Finds the images and videos that cells name, as paths from the campus folder. `uses` remembers where each was named.
  *
- * @example mediaIn("riverside").image("eye.jpg", origin, "photo") // "images/eye.jpg"
+ * @example mediaIn("riverside", problems).image("eye.jpg", origin, "photo") // "images/eye.jpg"
  */
-export function mediaIn(dir) {
+export function mediaIn(dir, problems) {
   const uses = [];
   const finder = noun => {
     const kind = KINDS[noun];
-    const files = new Directory({ noun, cure: `Put the file in ${kind.folder}/, or correct its name.` });
-    for (const name of filesUnder(path.join(dir, kind.folder))) files.add(`${kind.folder}/${name}`, [name]);
-
+    const files = directoryOf(dir, noun, problems);
     return (written, origin, column) => {
       const listed =
         written &&

@@ -60,6 +60,6 @@ export function readPlaces(table, campus) {
   if (table.whole && !table.rows.length) table.origin.error(null, "The table lists no places. Add at least one.");
   const entries = table.rows.map(row => ({ item: placeOf(row, campus), origin: row.origin }));
   const directory = new Directory({ noun: "place", cure: "Use an id from the places table.", whole: table.whole });
-  for (const { item } of entries) directory.add(item, [item.id], item.name);
+  for (const { item } of entries) directory.addById(item);
   return { entries, directory };
 }

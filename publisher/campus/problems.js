@@ -21,6 +21,9 @@ export function problemText({ level, file, row, column, message }) {
 
 export const errorsIn = problems => problems.filter(problem => problem.level === "error");
 
+/** Whether something that has an origin, such as a row or a feature, was read with no error. */
+export const isSound = ({ origin }) => !origin.failed;
+
 /** The problems in the order in which someone would mend them: file by file, from the top. */
 export const inReadingOrder = problems =>
   problems.toSorted((a, b) => (a.file === b.file ? a.row - b.row : a.file < b.file ? -1 : 1));

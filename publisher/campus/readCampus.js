@@ -10,11 +10,11 @@ import { groundOf, pathsOf } from "./map/drawn.js";
 import { readMap } from "./map/readMap.js";
 import { mediaIn } from "./media.js";
 import { readPlaces } from "./places.js";
-import { inReadingOrder, Origin } from "./problems.js";
+import { inReadingOrder, isSound, Origin } from "./problems.js";
 import { readSettings } from "./settings.js";
 import { readSitePlan } from "./sitePlan.js";
 
-const sound = entries => entries.filter(entry => !entry.origin.failed).map(entry => entry.item);
+const sound = entries => entries.filter(isSound).map(entry => entry.item);
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
 
@@ -24,7 +24,7 @@ async function readParts(dir, problems) {
   const tables = mapValues(sheets, (sheet, name) => readTable(sheet, TABLES[name], settings.values));
 
   const map = readMap(dir, problems);
-  const media = mediaIn(dir);
+  const media = mediaIn(dir, problems);
   const buildings = readBuildings(tables.buildings, { map, media });
   const doors = readDoors(tables.doors, { map, buildings });
   const places = readPlaces(tables.places, { map, media, buildings, doors });

@@ -17,22 +17,24 @@ const NEEDED = {
 export function readSettings(sheet) {
   const { rows, whole } = readTable(sheet, TABLES.settings);
   const names = rows.map(row => row.values.setting ?? "");
-  const { places, strays } = matchNames(SETTINGS, names);
+  const { indexes, strays } = matchNames(SETTINGS, names);
   for (const stray of strays) {
     reportStray(stray, names[stray.index], { noun: "setting", origin: rows[stray.index].origin, column: "setting" });
   }
 
-  const originOf = name => rows[places.get(name)]?.origin ?? sheet.origin;
+  const originOf = name => rows[indexes.get(name)]?.origin ?? sheet.origin;
   const values = {};
   for (const [name, field] of Object.entries(SETTINGS)) {
-    const cell = places.has(name) ? rows[places.get(name)].values.value : null;
+    const cell = indexes.has(name) ? rows[indexes.get(name)].values.value : null;
     values[name] = cell && readField(field, cell, { origin: originOf(name), column: "value", settings: values });
   }
 
   for (const [name, meaning] of Object.entries(NEEDED)) {
     if (values[name] !== null || !whole) continue;
     const message = `The setting ${name} is missing. Give ${meaning}.`;
-    originOf(name).error(places.has(name) ? "value" : null, message, { stopsOnlyPublishing: !SETTINGS[name].required });
+    originOf(name).error(indexes.has(name) ? "value" : null, message, {
+      stopsOnlyPublishing: !SETTINGS[name].required,
+    });
   }
   return { values, originOf };
 }

@@ -150,8 +150,9 @@ export function webPage({ text, link }) {
 
 /** An abbreviation or an offset would miss the clock changes, and Intl takes BST for Bangladesh. */
 export function timeZone({ text }) {
-  if (/\/|^UTC$/.test(text) && isTimeZone(text)) return text;
-  const hint = didYouMean(nearestName(text, Intl.supportedValuesOf("timeZone")));
+  const zones = Intl.supportedValuesOf("timeZone");
+  if (/\/|^UTC$/.test(text) && isTimeZone(text)) return zones.find(zone => bareName(zone) === bareName(text)) ?? text;
+  const hint = didYouMean(nearestName(text, zones));
   throw new Refusal(`${quoted(text)} is not a time zone.${hint} Write a region and city, such as Europe/London.`);
 }
 

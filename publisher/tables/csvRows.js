@@ -1,5 +1,5 @@
 import { parse } from "csv-parse/sync";
-import { FOLDER_LIMITS } from "../campus/limits.js";
+import { FOLDER_LIMITS, occursOver, pastLimit } from "../campus/limits.js";
 import { Refusal } from "../refusal.js";
 import { findHeader, HEADER_DEPTH } from "./header.js";
 
@@ -36,7 +36,7 @@ function parseRows(text, delimiter, count) {
 /** The delimiter is the one with which most of the table's own columns appear. */
 function delimiterOf(text, columns) {
   const top = text.slice(0, 65536);
-  const found = DELIMITERS.map(each => findHeader(parseRows(top, each, HEADER_DEPTH).rows, columns)?.places.size ?? 0);
+  const found = DELIMITERS.map(each => findHeader(parseRows(top, each, HEADER_DEPTH).rows, columns)?.indexes.size ?? 0);
   return DELIMITERS[found.indexOf(Math.max(...found))];
 }
 
@@ -49,7 +49,10 @@ export function csvRows(written, columns, origin) {
   const text = written.replace(/^"?sep=."?(\r\n?|\n)/i, "");
   if (!text.trim()) throw new Refusal("The file is empty, as when a save fails. Save it again, or delete it.");
   const delimiter = delimiterOf(text, columns);
-  const { rows, whole } = parseRows(text, delimiter, FOLDER_LIMITS.rows + 1);
+  const { csvCells, rows: mostRows } = FOLDER_LIMITS;
+  if (occursOver(csvCells, new RegExp(`[${delimiter}]`, "g"), text)) throw pastLimit(`${csvCells} cells, empty or not`);
+  const { rows, whole } = parseRows(text, delimiter, mostRows + 1);
+  if (rows.length > mostRows) throw pastLimit(`${mostRows} rows, empty or not`);
   if (!whole) origin.atRow(rows.length + 1).error(null, UNCLOSED);
   return { rows, delimiter, whole };
 }

@@ -48,36 +48,39 @@ function readCell(field, cell, where) {
 export const readField = (field, cell, where) => where.origin.attempt(where.column, () => readCell(field, cell, where));
 
 /** Every field's value, given where `matchNames` found each among the cells. */
-export function readFields(fields, cells, { places, origin, settings }) {
+export function readFields(fields, cells, { indexes, origin, settings }) {
   const values = {};
   for (const [column, field] of Object.entries(fields)) {
-    values[column] = places.has(column)
-      ? readField(field, cells[places.get(column)], { origin, column, settings })
+    values[column] = indexes.has(column)
+      ? readField(field, cells[indexes.get(column)], { origin, column, settings })
       : null;
   }
   return values;
 }
 
 /**
- * Finds the fields among the names that the team wrote. `places` maps a field to its index, and `strays` has the rest:
+ * Finds the fields among the names that the team wrote. `indexes` maps a field to its index, and `strays` has the rest:
  * each `repeats` a field, is a slip for one that is `meant`, or is the team's own.
  *
- * @example matchNames(TABLES.places, ["ID", "phoen"]) // { places: Map { id → 0 }, strays: [{ index: 1, meant: "phone" }] }
+ * @example matchNames(TABLES.places, ["ID", "phoen"]) // { indexes: Map { id → 0 }, strays: [{ index: 1, meant: "phone" }] }
  */
 export function matchNames(fields, written) {
   const bare = written.map(bareName);
-  const places = new Map();
-  for (const [name, { otherNames }] of Object.entries(fields)) {
-    const index = [name, ...otherNames].map(each => bare.indexOf(bareName(each))).find(each => each >= 0);
-    if (index !== undefined) places.set(name, index);
+  const indexes = new Map();
+  const fieldNamed = new Map();
+  for (const [field, { otherNames }] of Object.entries(fields)) {
+    for (const name of [field, ...otherNames].map(bareName)) {
+      fieldNamed.set(name, field);
+      if (!indexes.has(field) && bare.includes(name)) indexes.set(field, bare.indexOf(name));
+    }
   }
-  const found = new Map([...places].map(([name, index]) => [bare[index], name]));
-  const absent = Object.keys(fields).filter(name => !places.has(name));
+  const absent = Object.keys(fields).filter(name => !indexes.has(name));
   const strays = bare.flatMap((name, index) => {
-    if (!name || places.get(found.get(name)) === index) return [];
-    return found.has(name) ? { index, repeats: found.get(name) } : { index, meant: slipOf(name, absent) };
+    const repeats = fieldNamed.get(name);
+    if (!name || indexes.get(repeats) === index) return [];
+    return repeats ? { index, repeats } : { index, meant: slipOf(name, absent) };
   });
-  return { places, strays };
+  return { indexes, strays };
 }
 
 /** Says what is wrong with a stray column or setting. One of the team's own is only left unread. */

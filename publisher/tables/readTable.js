@@ -1,4 +1,4 @@
-import { FOLDER_LIMITS } from "../campus/limits.js";
+import { FOLDER_LIMITS, pastLimit } from "../campus/limits.js";
 import { quoted } from "../campus/problems.js";
 import { readFields } from "./fields.js";
 import { checkHeader, findHeader, neededColumns } from "./header.js";
@@ -49,10 +49,8 @@ export function readTable({ rows: written, delimiter, whole, origin }, columns, 
     if (whole) origin.error(null, message);
     return { rows: [], whole: false, origin };
   };
-  if (written.length > FOLDER_LIMITS.rows) {
-    return unread(
-      `The table is past the limit of ${FOLDER_LIMITS.rows} rows. Remove those not in use, and empty ones.`
-    );
+  if (written.some(row => row.cells.findLastIndex(isFilled) >= FOLDER_LIMITS.columns)) {
+    return unread(pastLimit(`${FOLDER_LIMITS.columns} columns`).message);
   }
   const filled = written.filter(row => row.cells.some(isFilled));
   if (!filled.length) return { rows: [], whole, origin };
@@ -70,7 +68,7 @@ export function readTable({ rows: written, delimiter, whole, origin }, columns, 
     const rowOrigin = origin.atRow(number);
     rowOrigin.failed = !hasColumns;
     return {
-      values: readFields(columns, cells, { places: header.places, origin: rowOrigin, settings }),
+      values: readFields(columns, cells, { indexes: header.indexes, origin: rowOrigin, settings }),
       origin: rowOrigin,
     };
   });

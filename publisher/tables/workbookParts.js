@@ -1,6 +1,5 @@
 import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
-import { FOLDER_LIMITS, MB } from "../campus/limits.js";
-import { Refusal } from "../refusal.js";
+import { FOLDER_LIMITS, MB, occursOver, pastLimit } from "../campus/limits.js";
 
 // exceljs unpacks whatever it is given, makes an object for each cell of every merged or named range, and trips over
 // some programs' drawings and comments. So it is given a workbook of cells alone, measured first.
@@ -9,8 +8,6 @@ const CELL_PARTS = /^xl\/(workbook|styles|sharedStrings|worksheets\/[^/]+)\.xml$
 
 /** Deflate can unpack a byte into a thousand, so the size is looked at after each small piece. */
 const PIECE = 8192;
-
-const tooLarge = what => new Refusal(`The workbook is past the limit of ${what}. Remove what the guide does not use.`);
 
 function unpack(bytes) {
   const { workbookParts, workbookUnpackedBytes } = FOLDER_LIMITS;
@@ -30,10 +27,17 @@ function unpack(bytes) {
   unzip.register(UnzipInflate);
   for (let at = 0; at < bytes.length; at += PIECE) {
     unzip.push(bytes.subarray(at, at + PIECE), at + PIECE >= bytes.length);
-    if (count > workbookParts) throw tooLarge(`${workbookParts} parts`);
-    if (size > workbookUnpackedBytes) throw tooLarge(`${workbookUnpackedBytes / MB} MB unpacked`);
+    if (count > workbookParts) throw pastLimit(`${workbookParts} parts`);
+    if (size > workbookUnpackedBytes) throw pastLimit(`${workbookUnpackedBytes / MB} MB unpacked`);
   }
   return [...parts].map(([name, pieces]) => [name, strFromU8(Buffer.concat(pieces))]);
+}
+
+function checkCounts(parts) {
+  const { rows, workbookElements } = FOLDER_LIMITS;
+  const texts = parts.map(([, xml]) => xml);
+  if (texts.some(xml => occursOver(rows, /<\/row>/g, xml))) throw pastLimit(`${rows} rows in a sheet`);
+  if (occursOver(workbookElements, /<[^/]/g, texts.join(""))) throw pastLimit(`about ${workbookElements / 2} cells`);
 }
 
 const columnNumber = letters => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
@@ -47,7 +51,7 @@ function checkMerges(parts) {
         /ref=.([A-Z]+)(\d+)(?::([A-Z]+)(\d+))?["']/.exec(tag) ?? [];
       cells += (Math.abs(columnNumber(right) - columnNumber(left)) + 1) * (Math.abs(bottom - top) + 1);
       const fits = ++ranges <= mergedRanges && cells <= mergedCells;
-      if (!fits) throw tooLarge(`${mergedCells} merged cells in ${mergedRanges} ranges`);
+      if (!fits) throw pastLimit(`${mergedCells} merged cells in ${mergedRanges} ranges`);
     }
   }
 }
@@ -71,6 +75,7 @@ const tidied = xml =>
 /** The bytes of a workbook that has the same cells as this one and nothing else. */
 export function cellsOnly(bytes) {
   const parts = unpack(bytes);
+  checkCounts(parts);
   checkMerges(parts);
   return zipSync(Object.fromEntries(parts.map(([name, xml]) => [name, strToU8(tidied(xml))])), { level: 0 });
 }

@@ -6,10 +6,11 @@ import { Refusal } from "../refusal.js";
 import { cellsOnly } from "./workbookParts.js";
 
 const LAST_ROW = 1048576;
-const DAY_ZERO = Date.parse("1899-12-30");
-const FIRST_REAL_DAY = Date.parse("1905-01-01");
 const NOT_CELLS = ["cols", "conditionalFormatting", "dataValidations", "drawing", "extLst", "picture", "tableParts"];
 const EMPTY = { text: "" };
+
+/** A workbook counts its days from one of these. */
+const DAY_ZEROS = ["1899-12-30", "1904-01-01"].map(Date.parse);
 
 const NO_RESULT = "The formula has no saved result. Open the workbook in a spreadsheet program and save it again.";
 const UNREADABLE = 'It cannot be read as a workbook. Save it again as "Excel Workbook (.xlsx)", with no password.';
@@ -24,8 +25,9 @@ const shown = (number, pattern) =>
  * formula that gives no date comes as day zero itself.
  */
 function dateCell(date, pattern) {
-  if (date.getTime() === DAY_ZERO && /[dy]/i.test(pattern)) return EMPTY;
-  if (date < FIRST_REAL_DAY) return { text: shown((date - DAY_ZERO) / DAY, pattern) };
+  const days = DAY_ZEROS.map(zero => (date - zero) / DAY).find(count => count >= 0 && count < 7);
+  if (days === 0 && /[dy]/i.test(pattern)) return EMPTY;
+  if (days !== undefined) return { text: shown(days, pattern) };
   const [day, time] = (new Date(Math.round(date / 1000) * 1000).toJSON() ?? "#NUM!").split(/T|(?::00)?\.000Z/);
   const hasTime = time && (time !== "00:00" || /h/i.test(pattern));
   return { text: hasTime ? `${day} ${time}` : day, isDate: true };
@@ -53,11 +55,12 @@ function readCell(written) {
 function rowsOf(sheet) {
   const rows = [];
   const lastRow = Math.min(sheet.rowCount, LAST_ROW);
-  for (let number = 1; number <= lastRow && rows.length <= FOLDER_LIMITS.rows; number++) {
+  for (let number = 1; number <= lastRow; number++) {
     const row = sheet.findRow(number);
     if (!row) continue;
-    const length = Math.min(row.cellCount, FOLDER_LIMITS.workbookColumns);
+    const length = Math.min(row.cellCount, FOLDER_LIMITS.columns);
     const cells = Array.from({ length }, (_, index) => readCell(row.findCell(index + 1)));
+    if (row.cellCount > length) cells.push(readCell(row.findCell(row.cellCount)));
     if (cells.some(cell => cell !== EMPTY)) rows.push({ number, cells });
   }
   return rows;

@@ -98,6 +98,12 @@ test.each(["images/eye.png", "alerts.csv", "map.geojson"])("%s cannot be a link 
   expect([...new Set(messages)]).toEqual(saying("leads out of the campus folder"));
 });
 
+test("nor can a whole folder of images be a link out of it", async () => {
+  const folder = scratchFolder(SMALLEST);
+  symlinkSync(scratchFolder(), path.join(folder, "images"));
+  expect((await readCampus(folder)).problems).toMatchObject([{ level: "error", file: "images" }]);
+});
+
 test("a folder with no campus has no content, and says what it lacks", async () => {
   const { content, problems } = await readFiles({});
   expect([content, problems.map(problem => problem.file)]).toEqual([

@@ -79,6 +79,7 @@ test.each([
   ],
   ["id,name,catagory,building", 'Did you mean "category"?'],
   ["id,name,category,building,Name", "error: places.csv, row 1, column Name: The column name is given twice"],
+  ["id,name,category,building,buildingId", "The column building is given twice"],
   ["id,name,floor,building", "error: places.csv, row 1, column category: The column category is missing"],
   ["id,name,category,building,room", 'advice: places.csv, row 1, column room: "room" is not a column of the guide'],
   ["a,b,c,d", "error: places.csv: No row names the columns"],
@@ -91,6 +92,8 @@ test.each([
   ["UTF-16 that does not say so", Buffer.from(SMALLEST["places.csv"], "utf16le"), "not UTF-8 text"],
   ["an empty file", "", "The file is empty"],
   ["too many bytes", Buffer.alloc(FOLDER_LIMITS.tableBytes + 1, "a"), "past the limit of 16 MB"],
+  ["too many cells", ",".repeat(FOLDER_LIMITS.csvCells + 1), "past the limit of 2000000 cells"],
+  ["too many columns", "id,".repeat(FOLDER_LIMITS.columns + 1), "past the limit of 256 columns"],
   ["too many rows", "id\n".repeat(FOLDER_LIMITS.rows + 1), "past the limit of 50000 rows"],
 ])("%s is refused once, and the tables that name its places are not blamed", async (_, bytes, words) => {
   expect((await readFiles({ ...FULL, "places.csv": bytes })).said).toEqual(saying(words));

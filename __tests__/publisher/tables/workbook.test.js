@@ -93,6 +93,14 @@ test("a merge of a whole sheet is refused", async () => {
   expect(said).toEqual(saying("past the limit of 100000 merged cells"));
 });
 
+test.each([
+  ["<row></row>".repeat(FOLDER_LIMITS.rows + 1), "50000 rows in a sheet"],
+  ["<a>".repeat(FOLDER_LIMITS.workbookElements + 1), "about 1000000 cells"],
+])("sheet %# is refused for its size before it is parsed", async (xml, words) => {
+  const { said } = await readWorkbook(zipSync({ [PLACES_PART]: strToU8(xml) }, { level: 0 }));
+  expect(said).toEqual(saying(words));
+});
+
 test("a workbook is refused as soon as it unpacks past the limit", async () => {
   const limit = jest.replaceProperty(FOLDER_LIMITS, "workbookUnpackedBytes", 2 ** 20);
   const { said } = await readWorkbook(zipSync({ [PLACES_PART]: new Uint8Array(2 ** 21) }));

@@ -1,14 +1,13 @@
 import { FEATURES } from "../../tables/columns.js";
+import { isSound } from "../problems.js";
 import { latLngs } from "./shapes.js";
 
 /** Each part of each feature that has no error, with its own id. */
 const soundParts = ({ features }) =>
-  features
-    .filter(feature => !feature.origin.failed)
-    .flatMap(({ kind, ids, values, parts }) => {
-      const type = values.type ?? FEATURES[kind].usualType;
-      return parts.map((coordinates, index) => ({ ...values, kind, type, id: ids[index], coordinates }));
-    });
+  features.filter(isSound).flatMap(({ kind, ids, values, parts }) => {
+    const type = values.type ?? FEATURES[kind].usualType;
+    return parts.map((coordinates, index) => ({ ...values, kind, type, id: ids[index], coordinates }));
+  });
 
 /** The content's paths. */
 export const pathsOf = map =>

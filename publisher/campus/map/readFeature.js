@@ -15,12 +15,12 @@ const isGiven = ([, value]) => value !== null && value !== undefined && value !=
 
 function readProperties(fields, written, origin) {
   const names = written.map(([name]) => name);
-  const { places, strays } = matchNames(fields, names);
+  const { indexes, strays } = matchNames(fields, names);
   for (const stray of strays.filter(each => each.repeats || each.meant)) {
     reportStray(stray, names[stray.index], { noun: "property", origin, column: stray.repeats ?? stray.meant });
   }
   const cells = written.map(([, value]) => cellOf(value));
-  return readFields(fields, cells, { places, origin });
+  return readFields(fields, cells, { indexes, origin });
 }
 
 /** An editor's own count of features would be mistaken for the numbers on the buildings' signs. */

@@ -1,7 +1,7 @@
 import { Refusal } from "../../refusal.js";
 import { checkIds } from "../../tables/readTable.js";
 import { fileInside, namesIn, readJson } from "../files.js";
-import { FOLDER_LIMITS } from "../limits.js";
+import { FOLDER_LIMITS, pastLimit } from "../limits.js";
 import { checkNearby, middleOf, REACH } from "../positions.js";
 import { Origin, quoted } from "../problems.js";
 import { withIds } from "./featureIds.js";
@@ -9,8 +9,6 @@ import { readFeature } from "./readFeature.js";
 import { IN_DEGREES, pointCount } from "./shapes.js";
 
 const MAP_FILE = "map.geojson";
-
-const pastLimit = what => new Refusal(`The map is past the limit of ${what}. Remove what lies outside the campus.`);
 
 function writtenFeatures(dir) {
   const file = namesIn(dir).find(name => name.toLowerCase() === MAP_FILE);
