@@ -24,7 +24,7 @@ export const EVERY_RECORD = {
   ],
   visits: [{ ...eye, id: "1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed", day: "2027-01-07", minutes: 630, arrival: "car" }],
   alertReads: [{ alertId: "cafe-hours", readAt: at }],
-  recentResults: [{ group: "places", id: "eye" }],
+  recentResults: [{ kind: "place", id: "eye" }],
   parkedCar: { placeId: "car-park-a", name: "Car Park A", buildingId: null, building: "", floor: "", parkedAt: at },
   avoidSteps: true,
   syncState: { contentVersion: 5, lastCheckedAt: at, lastSuccessAt: at },

@@ -24,7 +24,7 @@ const SHAPES = {
   }),
   visits: z.looseObject({ ...rememberedPlace, id: text, day: z.iso.date(), minutes: z.int(), arrival: text }),
   alertReads: z.looseObject({ alertId: text, readAt: instant }),
-  recentResults: z.looseObject({ group: text, id: text }),
+  recentResults: z.looseObject({ kind: text, id: text }),
   parkedCar: z.looseObject({ ...rememberedPlace, parkedAt: instant }).nullable(),
   avoidSteps: z.boolean(),
   syncState: z

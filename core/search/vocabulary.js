@@ -22,30 +22,34 @@
  * offers a choice: "chest pain/hurts" matches "chest pain", "pain in my chest" and "my chest hurts".
  */
 export const EMERGENCY_PHRASES = `
-  emergency, 999, 911, 112, 000, call/need/get/send/phone ambulance, urgent/urgently help, life threatening, dying, cpr,
-  chest pain/painful/hurts/hurting/tight/tightness/pressure/crushing/heavy/ache, heart attack/stopped/pain/hurts,
-  cardiac arrest, no pulse/heartbeat, defibrillator/defib/aed,
+  call/need/get/send/phone ambulance, urgent/urgently help, life threatening, dying,
+  chest painful/hurts/hurting/tight/tightness/pressure/crushing/heavy/ache, heart attack/stopped/pain/hurts,
+  cardiac arrest, no pulse/heartbeat,
   cant/cannot/not/isnt/unable/stopped/difficulty/difficult/trouble/struggling/hard/barely breathe/breathing/breath,
   short/shortness/out breath, gasping, choking/choked, suffocating, drowning/drowned, asthma attack,
-  blue lips/turning/turned/going/gone, throat/tongue closing/swelling/swollen, anaphylaxis/anaphylactic,
-  allergic reaction, epipen,
-  stroke, face/facial/mouth droop/drooping/drooped/droopy/dropped/numb, slurred/slurring, side weak/weakness/numb,
-  arm weak/weakness/numb, cant/cannot move/speak, paralysed/paralyzed, worst/thunderclap/severe headache,
+  blue lips/turning/turned, throat/tongue closing/swelling/swollen, anaphylactic, allergic reaction,
+  face/facial/mouth droop/drooping/drooped/droopy/dropped/numb, slurred/slurring, side weak/weakness/numb,
+  arm weak/weakness/numb, cant/cannot move, paralysed/paralyzed, worst/thunderclap/severe headache,
   sudden/suddenly confusion/confused/blind/blindness/weakness/numbness/headache/vision/sight,
   bleeding/bleed heavy/heavily/badly/bad/severe/lot/stop/stopping/uncontrolled/pregnant/pregnancy,
   haemorrhage/haemorrhaging, blood vomiting/coughing/throwing/losing/loss/pouring,
-  stabbed/stabbing/stab, gunshot, been/got shot, deep cut/wound, head injury/hit/banged, broken neck/back,
+  stabbed/stabbing/stab, gunshot, been shot, deep cut/wound, head hit/banged, broken neck/back,
   severe/bad/badly/serious burn/burned/burnt/injury/injured/hurt, severe/unbearable pain, electrocuted, electric shock,
-  car crash/accident/hit, run over,
+  car crash/hit, run over,
   unconscious, unresponsive, not/isnt responding/waking, wont/cant/cannot wake, collapsed/collapse, passed/passing out,
-  fainted, seizure, convulsion/convulsing, having fit, is fitting, floppy baby/child,
-  overdose/overdosed, many/much pills/tablets/paracetamol/insulin/medicine, poisoned/poisoning/poison,
-  swallowed/drank battery/bleach/magnet/chemical/pills/tablets, snake bite, sepsis, meningitis, rash fade/fading,
-  suicide/suicidal, kill/killing/harm/harming/hurt/hurting/hang myself/himself/herself/themselves, self harm/harming,
-  want/wants/going die, end/ending/take my/his/her/their life, end it all, dont want live, mental crisis,
-  waters broke/broken, in labour, baby coming, baby not/isnt/stopped moving`;
+  fainted, convulsion/convulsing, having fit, baby/child floppy/fitting,
+  overdose/overdosed, many/much pills/tablets/paracetamol/insulin/medicine, poisoned/poisoning,
+  swallowed/drank battery/bleach/magnet/chemical/pills/tablets, snake bite, rash fade/fading,
+  suicidal, kill/killing/harm/harming/hurt/hurting/hang myself/himself/herself/themselves,
+  want/going die, end/ending/take my/his/her/their life, end it all, dont want live, mental crisis,
+  waters broken, baby coming, baby not/isnt/stopped moving`;
 
-/** Beside an emergency phrase, these and the PLACE_KINDS show that a place is meant: "stroke ward". */
+/** These raise the card too, unless one of the CALM_WORDS stands beside them, as in "stroke ward". */
+export const EMERGENCY_OR_PLACE = `
+  emergency, 999, 911, 112, 000, stroke, chest pain, seizure, sepsis, meningitis, anaphylaxis, epipen, head injury,
+  poison, suicide, self harm/harming, in/into labour, cpr, defibrillator/defib/aed`;
+
+/** These show that a place is meant. So do the PLACE_KINDS and the NUMBERED words. */
 export const CALM_WORDS = `
   ward, room, team, nurse, doctor, consultant, specialist, medicine, surgery, outpatients, rehab, rehabilitation,
   recovery, therapy, assessment, prevention, support, group, association, class, course, training, research, follow,
@@ -282,7 +286,7 @@ export const CARE = [
   },
   {
     names: `fracture clinic, trauma clinic`,
-    words: `broken, broke, fractured, broken bone, broken arm, broken leg, broken wrist, broken ankle, broken foot,
+    words: `broken, broken bone, broken arm, broken leg, broken wrist, broken ankle, broken foot,
       broken finger, broken toe, broken hand, broken hip, broken collarbone, broken elbow, broken shoulder, dislocated`,
     otherwise: `orthopaedics, minor injuries, emergency department`,
   },
@@ -403,7 +407,7 @@ export const CARE = [
   {
     names: `labour ward, delivery suite, labour and delivery, L&D, delivery room, birth suite, birthing suite`,
     words: `labour, in labour, giving birth, give birth, childbirth, contractions, caesarean, c-section, induction,
-      waters broke, waters broken, having a baby`,
+      waters broken, having a baby`,
     otherwise: `birth centre, maternity`,
   },
   {
@@ -805,6 +809,7 @@ export const SAME_WORDS = {
   st: `saint, street`,
   storey: `story`,
   women: `woman`,
+  broken: `broke, fractured`,
   counselling: `counseling`,
   counsellor: `counselor`,
 };
@@ -838,7 +843,7 @@ export const GENERAL_WORDS = `
 export const BROAD_WORDS = `
   ward, outpatients, inpatients, room, office, desk, reception, entrance, door, lift, stairs, wing, block, house, zone,
   surgery, surgical, surgeon, medicine, medical, therapy, care, health, information, help, lost, appointment, booking,
-  north, south, east, west, car, water, pain, store, paper, broken, broke, hand, drop, baby`;
+  north, south, east, west, car, water, pain, store, paper, broken, hand`;
 
 /** The words of a sentence or a letter that say nothing of where to go. */
 export const FILLER_WORDS = `

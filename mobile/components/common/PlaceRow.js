@@ -17,9 +17,9 @@ import { Strong } from "./Words.js";
  * A place in a list: where it is, whether it is open and any alert, with Call and Directions at hand.
  * - `title` replaces the plain name, and `where` the building and floor.
  * - `note` is one more line, { text, shown? }: `shown` is the same words dressed up.
- * - `onUse` hears of any tap.
+ * - `onUse` hears of any tap, and `bare` leaves out Call and Directions.
  */
-export function PlaceRow({ place, title = place.name, where, note, onUse, ...rest }) {
+export function PlaceRow({ place, title = place.name, where, note, onUse, bare, ...rest }) {
   const content = useContent();
   const now = useNow();
   const open = useOpen();
@@ -57,8 +57,10 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, ...res
       onPress={using(() => open("Place", { id: place.id }))}
       {...rest}
     >
-      {place.phone && <IconButton label={`Call ${place.name}`} icon="phone" onPress={using(() => call(place.phone))} />}
-      {hasWalks(content) && (
+      {!bare && place.phone && (
+        <IconButton label={`Call ${place.name}`} icon="phone" onPress={using(() => call(place.phone))} />
+      )}
+      {!bare && hasWalks(content) && (
         <IconButton
           label={`Directions to ${place.name}`}
           icon="walk"

@@ -1,0 +1,76 @@
+import { oncePer } from "../content/oncePer.js";
+import { addTo, newLexicon } from "./lexicon.js";
+import * as vocabulary from "./vocabulary.js";
+
+const listed = list => list?.split(",").map(phrase => phrase.trim()) ?? [];
+
+function readServices(sections, keyOfPhrase) {
+  const senses = new Map();
+  const byFirstName = new Map();
+
+  for (const [section, services] of Object.entries(sections)) {
+    for (const { names, words, otherwise } of services) {
+      const service = { section, otherwise: listed(otherwise) };
+      const add = isName => text => addTo(senses, keyOfPhrase(text), { service, text, isName });
+      const ownNames = listed(names);
+      ownNames.forEach(add(true));
+      listed(words).forEach(add(false));
+      byFirstName.set(ownNames[0], service);
+    }
+  }
+
+  function serviceNamed(name) {
+    if (!byFirstName.has(name)) throw new Error(`No service in the vocabulary has "${name}" as its first name.`);
+    return byFirstName.get(name);
+  }
+  byFirstName.forEach(service => (service.otherwise = service.otherwise.map(serviceNamed)));
+  return { senses, emergencyService: serviceNamed("emergency department") };
+}
+
+/** Each phrase is filed under every choice for its first word. */
+function readEmergencies({ EMERGENCY_PHRASES, EMERGENCY_OR_PLACE }, lexicon) {
+  const byFirstKey = new Map();
+  const add = mayBePlace => phrase => {
+    const [first, ...others] = phrase.split(/\s+/).map(lexicon.learn);
+    first.forEach(key => addTo(byFirstKey, key, { others, mayBePlace }));
+  };
+  listed(EMERGENCY_PHRASES).forEach(add(false));
+  listed(EMERGENCY_OR_PLACE).forEach(add(true));
+  return byFirstKey;
+}
+
+const readVocabulary = oncePer(lists => {
+  const lexicon = newLexicon();
+  const keysIn = (...some) => new Set(some.flatMap(lexicon.learn));
+  const silent = keysIn(lists.JOINING_WORDS, lists.PLACE_KINDS);
+  const keyOfPhrase = text =>
+    lexicon.learn(text).reduce((phrase, key) => (silent.has(key) ? phrase : phrase + key), "");
+  const { AUDIENCES: audience, CARE: care, TESTS: test, AMENITIES: amenity, SUPPORT: support } = lists;
+  keysIn(lists.OTHER_REAL_WORDS, lists.NUMBERS, ...Object.values(lists.SAME_WORDS));
+
+  return {
+    lexicon,
+    ...readServices({ audience, care, test, amenity, support }, keyOfPhrase),
+    emergencies: readEmergencies(lists, lexicon),
+    silent,
+    joining: keysIn(lists.JOINING_WORDS),
+    general: keysIn(lists.JOINING_WORDS, lists.PLACE_KINDS, lists.GENERAL_WORDS),
+    filler: keysIn(lists.JOINING_WORDS, lists.FILLER_WORDS, lists.DATE_WORDS),
+    broad: keysIn(lists.BROAD_WORDS),
+    numbered: keysIn(lists.NUMBERED),
+    dates: keysIn(lists.DATE_WORDS),
+    tens: keysIn(lists.TENS),
+    calm: keysIn(lists.CALM_WORDS, lists.PLACE_KINDS, lists.NUMBERED),
+  };
+});
+
+/**
+ * The vocabulary made ready for look-up, at first use. `senses` gives what a phrase may mean. A phrase is filed under
+ * its words' keys run together, less the `silent` ones, so that spacing never matters.
+ *
+ * @example knowledge().senses.get("bloodtest") // [{ service, text: "blood test", isName: true }]
+ */
+export const knowledge = () => readVocabulary(vocabulary);
+
+/** No phrase of the vocabulary has more words than this. */
+export const LONGEST_PHRASE = 5;

@@ -1,0 +1,91 @@
+import { knowledge } from "./knowledge.js";
+import { startingWith } from "./lexicon.js";
+import { isKnown, parted, rejoined } from "./respace.js";
+import { corrections, unfinishedCorrections } from "./slips.js";
+import { isNumber, wordKey } from "./wordKey.js";
+import { placedWordsOf, spellingsOf } from "./words.js";
+
+/** Enough for any line of a letter, and few enough for one bit each. */
+const MOST_WORDS = 30;
+
+function typedWord({ written, start, end }, campus) {
+  const spellings = spellingsOf(written);
+  const spelling = spellings.find(each => campus.keyBySpelling.has(each)) ?? spellings[0];
+  return { spelling, key: campus.keyBySpelling.get(spelling) ?? wordKey(spelling), start, end };
+}
+
+const asTyped = (word, begun = []) => ({ ...word, keys: [word.key], begun, guesses: [], slips: 0 });
+
+function corrected(word, candidates) {
+  const slips = Math.min(...candidates.map(({ cost }) => cost));
+  const keys = [...new Set(candidates.filter(({ cost }) => cost === slips).map(({ key }) => key))].slice(0, 3);
+  return { ...asTyped(word), key: keys[0], keys, slips };
+}
+
+/** A word that is probably meant as it is, with the campus's words that it could be if the rest of the query agrees. */
+function withGuesses(word, campus) {
+  const near = corrections(campus, word.spelling).filter(({ cost }) => cost <= 1);
+  return { ...asTyped(word), guesses: near.map(({ key }) => key) };
+}
+
+const sortedLetters = spelling => [...spelling].sort().join("");
+
+/** The vocabulary is so large that most short words lie near one of its own, so it takes only the likeliest slips. */
+const isLikelySlipFor =
+  typed =>
+  ({ spelling, cost }) =>
+    typed.length > 6 ||
+    cost < 1 ||
+    (typed.length > 4 && typed[0] === spelling[0]) ||
+    sortedLetters(typed) === sortedLetters(spelling);
+
+function readUnknown(word, campus, isLast) {
+  const { lexicon } = knowledge();
+  const { spelling } = word;
+  const isCampusWord = part => campus.keyBySpelling.has(part);
+  const near = [
+    ...(spelling.length > 3 ? corrections(campus, spelling) : []),
+    ...corrections(lexicon, spelling).filter(isLikelySlipFor(spelling)),
+  ];
+
+  const isOneSlip = near.some(({ cost }) => cost <= 1);
+  const isLongWord = part => part.length > 2 && (isCampusWord(part) || lexicon.keyBySpelling.has(part));
+  const parts = parted(word, isCampusWord) ?? (isOneSlip ? null : parted(word, isLongWord));
+  if (parts) return parts.map(part => asTyped(part));
+
+  const candidates = near.length === 0 && isLast ? unfinishedCorrections(campus, spelling) : near;
+  return candidates.length > 0 ? corrected(word, candidates) : withGuesses(word, campus);
+}
+
+function readWord(word, campus, isLast) {
+  const { lexicon, senses, filler, general } = knowledge();
+  const { spelling, key } = word;
+  if (isNumber(key)) return asTyped(word);
+
+  const known = isKnown(key, campus);
+  const mayBeCutShort = isLast || (!known && spelling.length > 1);
+  const begun = mayBeCutShort ? startingWith(campus.keyBySpelling, spelling).filter(other => other !== key) : [];
+  const meansSomething = campus.keys.has(key) || senses.has(key) || filler.has(key) || general.has(key);
+  if (meansSomething || begun.length > 0) return asTyped(word, begun);
+
+  const endings = isLast && !known ? startingWith(lexicon.keyBySpelling, spelling) : [];
+  if (!known && endings.length === 0) return readUnknown(word, campus, isLast);
+  return { ...withGuesses(word, campus), mayBeFiller: endings.some(other => filler.has(other) || general.has(other)) };
+}
+
+/**
+ * The words of a query, respaced and corrected. Each has:
+ * - `keys`: what it is, or after `slips` what it most likely is. A real word is never corrected.
+ * - `begun`: the campus's words that it may be the start of.
+ * - `guesses`: campus words one slip away, which count only where the rest of the query agrees.
+ *
+ * @example queryWords("blood tset", index.campus).map(word => word.key) // ["blood", "test"]
+ */
+export function queryWords(query, campus) {
+  const placed = placedWordsOf(query).slice(0, MOST_WORDS);
+  const words = rejoined(
+    placed.map(word => typedWord(word, campus)),
+    campus
+  );
+  return words.flatMap(word => readWord(word, campus, word === words.at(-1))).slice(0, MOST_WORDS);
+}
