@@ -49,3 +49,13 @@ export function holidayCastsDoubt(content, place, at) {
   const schedule = claimedSchedule(place);
   return Boolean(schedule && content.timeZone) && !nextChange(content, schedule, at);
 }
+
+/**
+ * A place's hours as written, or "" where "Open · 24 hours" or a ward's visiting hours stand in their place.
+ *
+ * @example hoursWorthShowing(content, eyeClinic) // "Mon-Fri 08:30-17:00"
+ */
+export function hoursWorthShowing(content, { category, hours, schedule, visitingHours }) {
+  const isReplaced = category === "ward" ? visitingHours : content.timeZone && schedule && neverCloses(schedule);
+  return isReplaced ? "" : hours;
+}

@@ -7,22 +7,32 @@ import { isKnownShut } from "../hours/openState.js";
 import { nearestOf } from "../routes/nearest.js";
 
 /** The ways of arriving, in the order in which they are offered. */
-export const ARRIVALS = { car: "Car", dropOff: "Dropped off", ...MODES, foot: "On foot" };
+export const ARRIVALS = {
+  car: "Car",
+  disabledBay: "Disabled parking",
+  dropOff: "Dropped off",
+  ...MODES,
+  foot: "On foot",
+};
 
-const DROP_OFF = /\b(drop.?off|set.?down|pick.?up|taxis?)\b/i;
-const NOT_FOR_EVERY_CAR = /\b(blue badge|disabled|accessible|ambulances?|(bi|motor)?(cycle|bike)s?|charging)\b/i;
+/** No category tells a car park from a drop-off point or a cycle rack, so the name has to. */
+function wayServedBy({ name, category, buildingId, staffOnly }) {
+  const isParking = category === "parking";
+  if (staffOnly || (buildingId && !isParking)) return null;
+  if (/\b(ambulances?|(bi|motor)?(cycle|bike)s?|charging)\b/i.test(name)) return null;
+  if (/\b(drop.?off|set.?down|taxis?)\b/i.test(name)) return "dropOff";
+  if (!isParking) return null;
+  return /\b(blue badge|disabled|accessible)\b/i.test(name) ? "disabledBay" : "car";
+}
 
 /** The spots at which each way of arriving sets people down. */
 const arrivalSpots = oncePer(content => {
-  const parking = listedPlaces(content)
-    .filter(place => place.category === "parking" && !place.staffOnly && !NOT_FOR_EVERY_CAR.test(place.name))
-    .map(placeSpot);
+  const roadside = listedPlaces(content).filter(wayServedBy).map(placeSpot);
   const stops = content.transport.map(stopSpot);
   return new Map([
-    ["car", parking.filter(spot => !DROP_OFF.test(spot.name))],
-    ["dropOff", parking.filter(spot => DROP_OFF.test(spot.name))],
-    ["anyStop", stops],
+    ...["car", "disabledBay", "dropOff"].map(way => [way, roadside.filter(spot => wayServedBy(spot.item) === way)]),
     ...Object.keys(MODES).map(mode => [mode, stops.filter(spot => spot.category === mode)]),
+    ["anyStop", stops],
     ["foot", content.gettingHere.entrances.map(entranceSpot)],
   ]);
 });

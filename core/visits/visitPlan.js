@@ -14,7 +14,7 @@ const ROUND_TO = 5 * MINUTE;
 function timing(content, visit, place, walk) {
   const needsLift = place.floor !== "" && floorLevel(place.floor) !== 0;
   const allowed = {
-    parking: visit.arrival === "car" ? MINUTES_FOR.parking : 0,
+    parking: ["car", "disabledBay"].includes(visit.arrival) ? MINUTES_FOR.parking : 0,
     walk: Math.ceil(walk.minutes * SLOW_WALKER),
     lift: needsLift ? MINUTES_FOR.lift : 0,
     desk: MINUTES_FOR.desk,

@@ -16,13 +16,20 @@ export function startName({ kind, name, category }) {
 }
 
 /**
+ * A walk's time, which is never split across lines.
+ *
+ * @example walkText({ minutes: 5 }) // "5 min walk"
+ */
+export const walkText = ({ minutes }) => [minutes, "min", "walk"].join("\u00a0");
+
+/**
  * Where and when to arrive, as far as the plan knows.
  *
- * @example arrivalText(plan, locale) // "Be at Car Park A by 10:05 · 4 min walk"
+ * @example arrivalText(plan, locale) // "Be at Car Park A by 10:00 · 5 min walk"
  */
 export function arrivalText({ start, walk, arriveBy }, locale) {
   if (!arriveBy) return start ? `Closest on the map: ${startName(start)}` : "";
-  return dotted(`Be at ${startName(start)} by ${timeText(arriveBy.minutes, locale)}`, `${walk.minutes} min walk`);
+  return dotted(`Be at ${startName(start)} by ${timeText(arriveBy.minutes, locale)}`, walkText(walk));
 }
 
 const ALLOWED_FOR = { parking: "to park", walk: "to walk slowly", lift: "for the lift", desk: "to find the desk" };
@@ -30,7 +37,7 @@ const ALLOWED_FOR = { parking: "to park", walk: "to walk slowly", lift: "for the
 /**
  * What the time between arriving and the visit is for.
  *
- * @example allowanceText(plan) // "This allows 6 min to walk slowly and 5 min to find the desk."
+ * @example allowanceText(plan) // "This allows 8 min to walk slowly and 5 min to find the desk."
  */
 export function allowanceText({ allowed }) {
   if (!allowed) return "The guide cannot time this walk, so arrive early.";

@@ -1,10 +1,11 @@
 import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import { listedPlace } from "../../../core/content/lookup.js";
 import { whereabouts } from "../../../core/content/whereabouts.js";
 import { ARRIVALS } from "../../../core/places/arrivals.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useVisitForm } from "../../hooks/useVisitForm.js";
-import { lookOf } from "../../styles/theme.js";
+import { lookOf, space } from "../../styles/theme.js";
 import { Button } from "../common/Button.js";
 import { ChipChoice } from "../common/Chip.js";
 import { GonePage } from "../common/GonePage.js";
@@ -14,7 +15,7 @@ import { Headline } from "./elements/Headline.js";
 import { DayQuestion } from "./sections/DayQuestion.js";
 import { TimeQuestion } from "./sections/TimeQuestion.js";
 
-const ARRIVAL_ICONS = { car: "car", dropOff: "taxi", foot: "walk" };
+const ARRIVAL_ICONS = { car: "car", disabledBay: "wheelchair-accessibility", dropOff: "taxi", foot: "walk" };
 const arrivalOption = value => ({ value, label: ARRIVALS[value], icon: ARRIVAL_ICONS[value] ?? lookOf(value).icon });
 
 export function PlanVisitPage({ route, navigation }) {
@@ -51,7 +52,7 @@ function VisitForm({ place, id, onSaved }) {
   }
 
   return (
-    <>
+    <View style={styles.form}>
       <Headline title={place.name} text={where} />
       <DayQuestion day={visit.day} error={errors.day} onChoose={chooseDay} />
       <TimeQuestion
@@ -74,6 +75,10 @@ function VisitForm({ place, id, onSaved }) {
       <Words tone="muted" centred>
         This books nothing, and stays on your device.
       </Words>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: space.l },
+});

@@ -40,9 +40,9 @@ function VisitDetails({ visit }) {
       {plan && (
         <>
           {!over && <VisitWarnings warnings={plan.warnings} />}
+          {place && <Timetable plan={plan} />}
           <VisitWay plan={plan} />
           <VisitActions plan={plan} />
-          {place && <Timetable plan={plan} />}
           <RowCard>
             {Boolean(place?.beforeYouCome) && (
               <Row prose icon="bag-personal-outline" title="Before you come" lines={[place.beforeYouCome]} />

@@ -1,17 +1,18 @@
+import { hoursWorthShowing } from "../../../../core/hours/openWords.js";
+import { useContent } from "../../../hooks/useContent.js";
 import { OpenNow } from "../../common/OpenNow.js";
 import { Strong, Words } from "../../common/Words.js";
 
-/** Open or closed, above the hours as the team wrote them. A ward's visiting hours stand in place of both. */
+/** Open or closed, above the hours and visiting hours as the team wrote them. */
 export function HoursLines({ place }) {
-  const { category, hours, visitingHours } = place;
-  const showsHours = hours !== "" && !(category === "ward" && visitingHours);
+  const hours = hoursWorthShowing(useContent(), place);
   return (
     <>
       <OpenNow place={place} />
-      {showsHours && <Words tone="muted">{hours}</Words>}
-      {Boolean(visitingHours) && (
+      {hours !== "" && <Words tone="muted">{hours}</Words>}
+      {place.visitingHours !== "" && (
         <Words>
-          <Strong>Visiting hours</Strong> · {visitingHours}
+          <Strong>Visiting hours</Strong> · {place.visitingHours}
         </Words>
       )}
     </>

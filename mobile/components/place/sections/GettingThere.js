@@ -1,5 +1,6 @@
 import { modeLabel } from "../../../../core/content/categories.js";
 import { videosFor } from "../../../../core/places/linked.js";
+import { walkText } from "../../../../core/visits/visitWords.js";
 import { dotted } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useOpen } from "../../../hooks/useOpen.js";
@@ -24,7 +25,7 @@ export function GettingThere({ place, arrivals = [] }) {
             category={category}
             title={name}
             lines={[
-              dotted(NEAREST[kind], `${minutes} min walk`),
+              dotted(NEAREST[kind], walkText({ minutes })),
               kind === "stop" && dotted(modeLabel(category), item.routes.join(", ")),
             ]}
             mark="chevron-right"

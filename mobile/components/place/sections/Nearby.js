@@ -1,5 +1,6 @@
 import { buildingOf } from "../../../../core/content/lookup.js";
 import { buildingLabel } from "../../../../core/content/whereabouts.js";
+import { walkText } from "../../../../core/visits/visitWords.js";
 import { dotted } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useOpen } from "../../../hooks/useOpen.js";
@@ -24,9 +25,7 @@ export function Nearby({ place, amenities = [] }) {
                 key={category}
                 category={category}
                 title={nearest.spot.name}
-                lines={[
-                  dotted(`Nearest ${category}`, nearest.sameFloor ? "this floor" : `${nearest.minutes} min walk`),
-                ]}
+                lines={[dotted(`Nearest ${category}`, nearest.sameFloor ? "this floor" : walkText(nearest))]}
                 mark="chevron-right"
                 onPress={() => open("Directions", { from: place.id, to: nearest.spot.ref })}
               />

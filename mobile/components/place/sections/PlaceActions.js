@@ -25,7 +25,14 @@ export function PlaceActions({ place }) {
       <WayButton place={place} />
       <Wrap>
         {place.phone && <ActionTile icon="phone-outline" label="Call" onPress={() => call(place.phone)} />}
-        {switchboard && <ActionTile icon="phone-outline" label="Call switchboard" onPress={() => call(switchboard)} />}
+        {switchboard && (
+          <ActionTile
+            icon="phone-outline"
+            label="Switchboard"
+            spoken="Call the switchboard"
+            onPress={() => call(switchboard)}
+          />
+        )}
         {hasWalks(content) && (
           <ActionTile icon="map-outline" label="Show on map" onPress={() => open("Map", { show: place.id })} />
         )}

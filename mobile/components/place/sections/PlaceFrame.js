@@ -10,24 +10,26 @@ import { BAR_HEIGHT, PlaceBar } from "./PlaceBar.js";
 
 /** The photo's share of the window's height, which leaves Directions in sight on a small phone. */
 const PHOTO_SHARE = 0.25;
+const BADGE_SIZE = 56;
 
 /** Scrolls its children under the place's photo or, where there is none, its category's badge. */
 export function PlaceFrame({ place, children }) {
   const photo = photoOf(useContent(), place);
   const hasPhoto = useImageSource(photo) !== null;
   const height = Math.round(useWindowDimensions().height * PHOTO_SHARE);
-  const [pastPhoto, setPastPhoto] = useState(false);
-  const onScroll = ({ nativeEvent }) => setPastPhoto(nativeEvent.contentOffset.y > height - BAR_HEIGHT);
+  const [scrolled, setScrolled] = useState(false);
+  const titleMeetsBarAt = hasPhoto ? height - BAR_HEIGHT + space.l : BADGE_SIZE + space.l;
+  const onScroll = ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > titleMeetsBarAt);
   const description = place.photo ? `Photo of ${place.name}` : "Photo of the building";
 
   return (
     <PageFrame>
       <View style={styles.fill}>
-        <PlaceBar place={place} onPhoto={hasPhoto && !pastPhoto} />
+        <PlaceBar place={place} onPhoto={hasPhoto && !scrolled} named={scrolled} />
         <ScrollView onScroll={onScroll} scrollEventThrottle={16}>
           {hasPhoto && <Picture path={photo} description={description} style={[styles.photo, { height }]} />}
           <View style={[scrollingColumn.contentContainerStyle, !hasPhoto && styles.underBar]}>
-            {!hasPhoto && <Badge category={place.category} size={56} />}
+            {!hasPhoto && <Badge category={place.category} size={BADGE_SIZE} />}
             {children}
           </View>
         </ScrollView>
@@ -45,5 +47,5 @@ const styles = StyleSheet.create({
     marginBottom: space.m,
     backgroundColor: colours.line,
   },
-  underBar: { paddingTop: BAR_HEIGHT },
+  underBar: { marginTop: BAR_HEIGHT },
 });

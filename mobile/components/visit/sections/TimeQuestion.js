@@ -1,14 +1,16 @@
+import { StyleSheet, View } from "react-native";
 import { timeText } from "../../../../core/words/measures.js";
 import { useLocale } from "../../../hooks/useLocale.js";
+import { space } from "../../../styles/theme.js";
 import { Chip, Wrap } from "../../common/Chip.js";
 import { Field } from "../../common/Field.js";
 
 /** Each part of the day, by the hour at which it ends. */
 const PARTS_OF_DAY = [
-  [5, "at night"],
-  [12, "in the morning"],
-  [18, "in the afternoon"],
-  [24, "in the evening"],
+  [5, "night"],
+  [12, "morning"],
+  [18, "afternoon"],
+  [24, "evening"],
 ];
 const partOfDay = minutes => PARTS_OF_DAY.find(([hour]) => minutes < hour * 60)[1];
 
@@ -16,7 +18,7 @@ const partOfDay = minutes => PARTS_OF_DAY.find(([hour]) => minutes < hour * 60)[
 export function TimeQuestion({ typed, meanings, minutes, onAnswer, ...field }) {
   const locale = useLocale();
   return (
-    <>
+    <View style={styles.question}>
       <Field
         label="Time"
         hint="As on your letter. For 10:30, you can type 1030."
@@ -42,6 +44,10 @@ export function TimeQuestion({ typed, meanings, minutes, onAnswer, ...field }) {
           ))}
         </Wrap>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { gap: space.s },
+});

@@ -1,5 +1,5 @@
 import { whereabouts } from "../../../../core/content/whereabouts.js";
-import { allowanceText, startName } from "../../../../core/visits/visitWords.js";
+import { allowanceText, startName, walkText } from "../../../../core/visits/visitWords.js";
 import { timeText } from "../../../../core/words/measures.js";
 import { dotted } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
@@ -29,7 +29,7 @@ export function Timetable({ plan }) {
           <Stage
             category={start.category}
             lead={dotted(arriveBy && `By ${timeText(arriveBy.minutes, locale)}`, startName(start))}
-            lines={[arriveBy ? `${walk.minutes} min walk from here` : "Closest on the map"]}
+            lines={[arriveBy ? `${walkText(walk)} from here` : "Closest on the map"]}
             onPress={() => openSpot(start)}
           />
         )}

@@ -19,7 +19,7 @@ export function VisitActions({ plan }) {
 
   return (
     <Wrap>
-      {place && <ActionTile icon="calendar-export" label="Add to calendar" onPress={addToCalendar} />}
+      {place && <ActionTile icon="calendar-plus" label="Calendar" spoken="Add to calendar" onPress={addToCalendar} />}
       {place && (
         <ActionTile
           icon="pencil-outline"
