@@ -7,11 +7,14 @@ import { embedded } from "./published.js";
 import { riverside, WEDNESDAY_MORNING } from "./riverside.js";
 
 /** Does something to the device, and lets the app answer. */
-export const onDevice = action =>
-  act(async () => {
+export async function onDevice(action) {
+  await act(async () => {
     await action();
     await new Promise(resolve => setTimeout(resolve));
   });
+  // A change of tab finishes two frames later.
+  await act(async () => clock.jump(40));
+}
 
 /** Starts the whole app, with `content` shipped inside it. Storage and files are as the test has left them. */
 export async function launchApp({

@@ -45,3 +45,20 @@ export const tap = (page, name, role = "button") => page.getByRole(role, { name,
 
 /** Waits for these words to be in sight, and fails if they never are. */
 export const see = (page, words) => page.getByText(words).filter({ visible: true }).first().waitFor();
+
+/** Waits for a picture whose address holds this text to have loaded and be in sight. */
+export const seePicture = (page, part) =>
+  page.waitForFunction(
+    text =>
+      [...document.images].some(image => image.src.includes(text) && image.naturalWidth && image.checkVisibility()),
+    part
+  );
+
+/** A list that gathers the tel and mailto links that the page hands to other apps. */
+export async function watchHandOvers(page) {
+  const links = [];
+  const session = await page.context().newCDPSession(page);
+  await session.send("Page.enable");
+  session.on("Page.frameRequestedNavigation", ({ url }) => links.push(url));
+  return links;
+}

@@ -7,6 +7,9 @@ let offset = 0;
 export const clock = {
   install() {
     Date.now = () => real.now() + offset;
+    global.Date = new Proxy(Date, {
+      construct: (RealDate, args, made) => Reflect.construct(RealDate, args.length ? args : [Date.now()], made),
+    });
     global.clearTimeout = timer => {
       pending.delete(timer);
       real.clearTimeout(timer);

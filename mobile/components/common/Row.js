@@ -22,9 +22,9 @@ export function Row({ category, icon, title, lines = [], prose, label, mark, onP
 
   return (
     <View style={!large && styles.beside}>
-      <Body style={[styles.body, !large && styles.fill]} {...asButton} {...rest}>
+      <Body style={[styles.body, !large && styles.fill, prose && styles.fromTop]} {...asButton} {...rest}>
         {!large && Boolean(category || icon) && <Badge category={category} icon={icon} />}
-        <View style={styles.fill}>
+        <View style={[styles.fill, prose && styles.paragraphs]}>
           <Words size="lead">{title}</Words>
           {given.map((line, index) => (
             <Words key={index} size={prose ? "body" : "small"} tone="muted">
@@ -32,7 +32,11 @@ export function Row({ category, icon, title, lines = [], prose, label, mark, onP
             </Words>
           ))}
         </View>
-        {mark && <Icon name={mark} colour={colours.muted} size={22} />}
+        {mark && (
+          <View style={styles.mark}>
+            <Icon name={mark} colour={colours.muted} size={22} />
+          </View>
+        )}
       </Body>
       {children && <View style={styles.buttons}>{children}</View>}
     </View>
@@ -43,5 +47,8 @@ const styles = StyleSheet.create({
   beside: { flexDirection: "row", alignItems: "center" },
   body: { flexDirection: "row", alignItems: "center", gap: space.m, padding: space.m, borderRadius: radius.card },
   fill: { flex: 1 },
+  fromTop: { alignItems: "flex-start" },
+  paragraphs: { alignSelf: "center", gap: 2 },
+  mark: { alignSelf: "center" },
   buttons: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", marginLeft: -space.xs },
 });

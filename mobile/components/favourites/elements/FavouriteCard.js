@@ -37,7 +37,7 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite, editing, i
       </Sortable.Handle>
       <Swipeable
         renderRightActions={behindTheRow}
-        onSwipeableOpen={() => remove(favourite)}
+        onSwipeableWillOpen={() => remove(favourite)}
         containerStyle={styles.swiping}
         childrenContainerStyle={styles.face}
       >

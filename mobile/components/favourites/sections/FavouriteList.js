@@ -37,6 +37,7 @@ export function FavouriteList({ favourites, editing }) {
         rowGap={space.s}
         customHandle
         dragActivationDelay={0}
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         inactiveItemOpacity={1}
         overDrag="vertical"

@@ -3,7 +3,10 @@ import { Section } from "../../common/Card.js";
 import { ChipChoice } from "../../common/Chip.js";
 import { Field } from "../../common/Field.js";
 
-const CATEGORY_OPTIONS = Object.entries(CATEGORIES).map(([value, label]) => ({ value, label, category: value }));
+// "Building" is left out, since the next field has that name.
+const CATEGORY_OPTIONS = Object.entries(CATEGORIES)
+  .filter(([value]) => value !== "building")
+  .map(([value, label]) => ({ value, label, category: value }));
 
 /** Far past what may be sent, so that a long paste gets its error and is not cut, yet a draft always fits in storage. */
 const MOST_TYPED = { line: 500, details: 10000 };
