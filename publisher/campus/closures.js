@@ -29,7 +29,7 @@ function wayText(content, id) {
 /**
  * Lines that say what each alert closes, and when.
  *
- * @example closureLines(content, now) // ['Alert "Lift works" closes, from 4 January 2027 at 00:00 with no end:', "  b3-lift (lift, …)"]
+ * @example closureLines(content, now) // ['Alert "Lift works" closes, from …:', "  b3-lift (lift, …)"]
  */
 export const closureLines = (content, at) =>
   content.alerts

@@ -1,5 +1,6 @@
 import { heartOf } from "../../core/geometry/outlines.js";
 import { holderFinder, nearestFinder } from "../osm/nearby.js";
+import { claimOf } from "../tables/cells.js";
 import { buildingText, isAt, partAt, WALL_METRES, wallsOf } from "./buildings.js";
 import { Directory } from "./directory.js";
 import { scheduleOf } from "./hours.js";
@@ -57,13 +58,9 @@ function whereIs(row, { map, buildings, buildingAt }) {
     return { buildingId: parts[0].id, ...heartOf(parts[0]) };
   }
   const building = parts ? partAt(parts, position) : buildingAt(position);
-  if (!building)
-    return origin.error("building", "This door is not on a building's wall. Move it, or name its building.");
-  if (isAt(position, building, PORCH_METRES)) return { buildingId: building.id, ...position };
-  return origin.error(
-    "building",
-    `This door is not at ${buildingText(building)}. Correct its building or its position.`
-  );
+  if (building && isAt(position, building, PORCH_METRES)) return { buildingId: building.id, ...position };
+  const where = building ? `at ${buildingText(building)}` : "on a building's wall";
+  return origin.error("building", `This door is not ${where}. Correct its position, or name the building it is in.`);
 }
 
 function doorOf(row, campus) {
@@ -71,7 +68,7 @@ function doorOf(row, campus) {
   const schedule = scheduleOf(row, "directions cannot tell when this door is shut");
   const where = whereIs(row, campus);
   row.origin.failed ||= !where;
-  return { id, name, kind: kind ?? "public", floor, wheelchair, hours, schedule, ...where };
+  return { id, name, kind: kind ?? "public", floor, wheelchair: claimOf(wheelchair), hours, schedule, ...where };
 }
 
 /**

@@ -12,7 +12,8 @@ const NOT_FOR_THE_PUBLIC = { fireExit: "a fire exit", lift: "a lift", staff: "a 
 
 function checkInBuilding(position, building, origin) {
   if (isAt(position, building)) return;
-  const message = `The point is outside ${buildingText(building)}. Correct the building or the point, or leave lat and lng empty.`;
+  const cure = "Correct the building or the point, or leave lat and lng empty.";
+  const message = `The point is outside ${buildingText(building)}. ${cure}`;
   origin[isAt(position, building, STRAY_METRES) ? "advise" : "error"]("lat", message);
 }
 

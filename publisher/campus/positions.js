@@ -7,7 +7,7 @@ export const REACH = {
   map: { doubted: Infinity, refused: 50000 },
 };
 
-export const farText = metres => (metres < 1000 ? `${Math.round(metres)} m` : `${Math.round(metres / 1000)} km`);
+const farText = metres => (metres < 1000 ? `${Math.round(metres)} m` : `${Math.round(metres / 1000)} km`);
 
 const median = numbers => numbers.sort((a, b) => a - b)[Math.floor((numbers.length - 1) / 2)];
 

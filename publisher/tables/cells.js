@@ -66,52 +66,14 @@ export function yesNo({ text }) {
   throw new Refusal(`${quoted(text)} is not known. Write yes or no.`);
 }
 
-/** Null where it is not plainly yes or no, so that nothing is claimed. */
-export const yesNoUnknown = cell => (/^(unknown|limited|\?)$/i.test(cell.text) ? null : yesNo(cell));
-
-const decimalIn = text => {
-  const plain = text.replace(",", ".");
-  return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(plain) ? Number(plain) : NaN;
-};
-
-const degrees = (name, most, [positive, negative], example) => {
-  const compass = new RegExp(`^([\\d.,]+) ?°? ?(?:${positive}|(${negative}))$`, "i");
-  return ({ text, number }) => {
-    const [, digits = text.replace(/°$/, ""), isNegative] = compass.exec(text) ?? [];
-    const value = number ?? decimalIn(digits) * (isNegative ? -1 : 1);
-    if (Math.abs(value) <= most) return value;
-    const swapped = Math.abs(value) <= 180 ? " Are lat and lng swapped?" : "";
-    throw new Refusal(`${quoted(text)} is not a ${name}.${swapped} Write decimal degrees, such as ${example}.`);
-  };
-};
-
-export const latitude = degrees("latitude", 90, "NS", "52.20134");
-export const longitude = degrees("longitude", 180, "EW", "-1.49872");
-
-export function metres({ text, number }) {
-  const value = number ?? decimalIn(text.replace(/ ?m$/, ""));
-  if (value > 0 && value < 100) return value;
-  throw new Refusal(`${quoted(text)} is not a width. Write metres, such as 2.5.`);
+/** "unknown" is kept apart from an empty cell, so that a table can take back the map's "yes". */
+export function yesNoUnknown(cell) {
+  if (/^(unknown|limited|\?)$/i.test(cell.text)) return "unknown";
+  return yesNo(cell) ? "yes" : "no";
 }
 
-/** A whole number below 10,000, or null. 1.000 may be one or a thousand. */
-function countIn({ text, number }, unit) {
-  const count = number ?? (/[.,]000\b/.test(text) ? NaN : decimalIn(text.replace(unit, "")));
-  return Number.isInteger(count) && count >= 0 && count < 10000 ? count : null;
-}
-
-export function minutes(cell) {
-  const count = countIn(cell, / ?min(ute)?s?\.?$/i);
-  if (count !== null) return count;
-  throw new Refusal(`${quoted(cell.text)} is not a number of minutes. Write a whole number, such as 5.`);
-}
-
-export function seconds(cell) {
-  const clock = /^(?:00?:)?(\d\d?):([0-5]\d)$/.exec(cell.text);
-  const count = clock ? clock[1] * 60 + Number(clock[2]) : countIn(cell, / ?(s|sec(ond)?s?)$/i);
-  if (count !== null) return count;
-  throw new Refusal(`${quoted(cell.text)} is not a number of seconds. Write digits alone, such as 70.`);
-}
+/** What the content holds for such an answer: true, false, or null for no claim. */
+export const claimOf = answer => ({ yes: true, no: false })[answer] ?? null;
 
 /** Long digits with no 0 or + before them have lost it, except in North America, whose numbers start with neither. */
 function hasLostItsStart(text, { timeZone }) {
@@ -154,11 +116,4 @@ export function timeZone({ text }) {
   if (/\/|^UTC$/.test(text) && isTimeZone(text)) return zones.find(zone => bareName(zone) === bareName(text)) ?? text;
   const hint = didYouMean(nearestName(text, zones));
   throw new Refusal(`${quoted(text)} is not a time zone.${hint} Write a region and city, such as Europe/London.`);
-}
-
-export function planPoint({ text }) {
-  const separator = [/ ?; */, / ?, +/, / ?, */, / +/].find(each => text.split(each).length === 4);
-  const [x, y, lat, lng] = separator ? text.split(separator).map(decimalIn) : [];
-  if (Number.isFinite(x + y) && Math.abs(lat) <= 90 && Math.abs(lng) <= 180) return { x, y, lat, lng };
-  throw new Refusal(`${quoted(text)} is not a point. Write x, y, lat, lng, such as 120, 80, 52.20134, -1.49872.`);
 }

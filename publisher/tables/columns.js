@@ -2,6 +2,7 @@ import { CATEGORIES, MODES } from "../../core/content/categories.js";
 import * as cell from "./cells.js";
 import { days, end, start } from "./dates.js";
 import { optional, required } from "./fields.js";
+import { latitude, longitude, metres, minutes, planPoint, seconds } from "./numbers.js";
 
 const { asTyped, email, id, line, list, oneOf, phone, phrases, prose, yesNo } = cell;
 
@@ -18,8 +19,8 @@ const dateOrder = oneOf(["dmy", "mdy", "ymd"], {
 const doorKind = oneOf(["main", "public", "staff", "fireExit", "lift"], { elevator: "lift" });
 
 const position = need => ({
-  lat: need(cell.latitude, "latitude"),
-  lng: need(cell.longitude, "longitude", "lon", "long"),
+  lat: need(latitude, "latitude"),
+  lng: need(longitude, "longitude", "lon", "long"),
 });
 const building = optional(line, "buildingId");
 const hours = optional(asTyped, "openingHours");
@@ -96,7 +97,7 @@ export const TABLES = {
     stopName: required(line),
     routes: optional(list),
     ...position(required),
-    walkMinutes: optional(cell.minutes),
+    walkMinutes: optional(minutes),
     notes: optional(prose),
   },
   videos: {
@@ -104,7 +105,7 @@ export const TABLES = {
     title: required(line),
     fromPlaceId: required(id),
     toPlaceId: required(id),
-    durationSec: required(cell.seconds),
+    durationSec: required(seconds),
     thumbnail: optional(prose),
     streamPath: required(prose),
   },
@@ -126,14 +127,14 @@ export const SETTINGS = {
   credit: optional(line),
   sample: optional(yesNo),
   sitePlanImage: optional(prose),
-  sitePlanPoint1: optional(cell.planPoint),
-  sitePlanPoint2: optional(cell.planPoint),
-  sitePlanPoint3: optional(cell.planPoint),
+  sitePlanPoint1: optional(planPoint),
+  sitePlanPoint2: optional(planPoint),
+  sitePlanPoint3: optional(planPoint),
 };
 
 const named = { name: optional(line) };
 const groundArea = { shape: "Polygon", properties: named };
-const groundLine = { shape: "LineString", properties: { ...named, width: optional(cell.metres) } };
+const groundLine = { shape: "LineString", properties: { ...named, width: optional(metres) } };
 
 /** The kinds of feature in map.geojson, whose properties a GIS editor shows as columns. */
 export const FEATURES = {

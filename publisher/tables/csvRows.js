@@ -43,7 +43,7 @@ function delimiterOf(text, columns) {
 /**
  * A CSV file's rows, numbered as a spreadsheet would number them. Excel does not show a first line such as "sep=;".
  *
- * @example csvRows("id;name\r\neye;Eye Clinic", TABLES.places, origin).rows[1] // { number: 2, cells: [{ text: "eye" }, …] }
+ * @example csvRows("id;name\r\neye;Eye Clinic", TABLES.places, origin).rows[1].cells[0] // { text: "eye" }
  */
 export function csvRows(written, columns, origin) {
   const text = written.replace(/^"?sep=."?(\r\n?|\n)/i, "");

@@ -62,7 +62,7 @@ export function readFields(fields, cells, { indexes, origin, settings }) {
  * Finds the fields among the names that the team wrote. `indexes` maps a field to its index, and `strays` has the rest:
  * each `repeats` a field, is a slip for one that is `meant`, or is the team's own.
  *
- * @example matchNames(TABLES.places, ["ID", "phoen"]) // { indexes: Map { id → 0 }, strays: [{ index: 1, meant: "phone" }] }
+ * @example matchNames(TABLES.places, ["ID", "phoen"]).strays // [{ index: 1, meant: "phone" }]
  */
 export function matchNames(fields, written) {
   const bare = written.map(bareName);

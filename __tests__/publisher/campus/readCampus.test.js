@@ -5,7 +5,7 @@ import { isInside } from "../../../core/geometry/outlines.js";
 import { readCampus } from "../../../publisher/campus/readCampus.js";
 import { scratchFolder } from "../../support/command.js";
 import { readFiles, saying } from "../../support/reading.js";
-import { FULL, SMALLEST, TABLE_FILES } from "../../support/riversideFolder.js";
+import { feature, FULL, mapOf, OUTPATIENTS, SMALLEST, TABLE_FILES, WALK } from "../../support/riversideFolder.js";
 
 function withEdit(file, before, after) {
   expect(FULL[file]).toContain(before);
@@ -35,8 +35,19 @@ test("buildings, doors, lifts and closures are set from the tables", async () =>
     { id: "back-door", kind: "fireExit", buildingId: "building-3", wheelchair: false },
     { id: "lift", kind: "lift", buildingId: "building-3", wheelchair: null },
   ]);
+  expect(content.paths).toMatchObject([{ id: "walk", kind: "footway", wheelchair: true }]);
   expect(content.alerts[0]).toMatchObject({ endsAt: "2021-07-14T23:00:00.000Z", closes: ["east-door", "walk"] });
   expect(content.gettingHere.entrances.map(entrance => entrance.id)).toEqual(["main-gate", "west-gate"]);
+});
+
+test.each([
+  ["", true],
+  ["limited", null],
+  ["no", false],
+])("wheelchair %j in the doors table makes the map's yes %s", async (written, wheelchair) => {
+  const door = feature({ kind: "door", id: "east", wheelchair: "yes" }, "Point", WALK[2]);
+  const files = { "map.geojson": mapOf([OUTPATIENTS, door]), "doors.csv": `id,wheelchair\neast,${written}\n` };
+  expect((await readFiles({ ...SMALLEST, ...files })).content.doors).toMatchObject([{ wheelchair }]);
 });
 
 test.each(["3", "03", "Building 3", "OUTPATIENTS", "building-3"])("%s names the building", async name => {

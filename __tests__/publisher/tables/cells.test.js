@@ -30,7 +30,7 @@ test.each([
   ["category", "Car Parks", "parking"],
   ["mode", "Buses", "bus"],
   ["kind", "Fire exit", "fireExit"],
-  ["wheelchair", "limited", null],
+  ["wheelchair", "limited", "unknown"],
   ["phone", "\u202A+44 1632 960114\u202C", "+44 1632 960114"],
   ["phone", "'+441632960114", "+441632960114"],
   ["phone", "000", "000"],

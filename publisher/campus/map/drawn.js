@@ -1,3 +1,4 @@
+import { claimOf } from "../../tables/cells.js";
 import { FEATURES } from "../../tables/columns.js";
 import { isSound } from "../problems.js";
 import { latLngs } from "./shapes.js";
@@ -13,9 +14,7 @@ const soundParts = ({ features }) =>
 export const pathsOf = map =>
   soundParts(map)
     .filter(part => part.kind === "path")
-    .map(path => ({ ...path, kind: path.type, line: latLngs(path.coordinates) }));
-
-const asWritten = ([name, value]) => [name, typeof value === "boolean" ? (value ? "yes" : "no") : value];
+    .map(path => ({ ...path, kind: path.type, wheelchair: claimOf(path.wheelchair), line: latLngs(path.coordinates) }));
 
 /** The map as plain GeoJSON features, none of them Multi, with the properties that were given. */
 export const groundOf = map =>
@@ -23,7 +22,7 @@ export const groundOf = map =>
     type: "Feature",
     properties: Object.fromEntries(
       Object.entries(properties)
-        .map(asWritten)
+
         .filter(([, value]) => value)
     ),
     geometry: { type: FEATURES[properties.kind].shape, coordinates },
