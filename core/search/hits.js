@@ -36,7 +36,8 @@ function hitOf(entry, terms, { position, name, audience }, asked) {
     const guessed = match.way === WAYS.guess;
     corrected ||= guessed || term.slips > 0;
     byTeam ||= field === FIELDS.keyword || field === FIELDS.formerName;
-    hit.sure ||= !guessed || term.code.length > 0;
+    // Not everything in the Heart Centre is a cardiologist.
+    hit.sure ||= guessed ? term.code.length > 0 : !(match.sense && field === FIELDS.building);
     hit.leads ||= term.leads && !guessed && match.way !== WAYS.start && (field.own || field === FIELDS.category);
   });
 

@@ -59,6 +59,7 @@ const readVocabulary = oncePer(lists => {
     broad: keysIn(lists.BROAD_WORDS),
     numbered: keysIn(lists.NUMBERED),
     dates: keysIn(lists.DATE_WORDS),
+    titles: keysIn(lists.TITLES),
     tens: keysIn(lists.TENS),
     calm: keysIn(lists.CALM_WORDS, lists.PLACE_KINDS, lists.NUMBERED),
   };

@@ -1,8 +1,8 @@
 import { FIELDS } from "./fields.js";
 import { knowledge } from "./knowledge.js";
 
-// A term's matches are a map from each entry to { quality, bits, label, way, sense }: how good the best match is, which
-// words of the entry's name the term accounts for, and where and how the best match was made.
+// A term's matches are a map from each entry to { quality, bits, label, way, sense, step }: how good the best match is,
+// which words of the entry's name the term accounts for, and where and how the best match was made.
 
 /** The ways in which a term can match, and how good each is. */
 export const WAYS = {
@@ -16,30 +16,38 @@ export const WAYS = {
 
 /** Each fall-back is worth this much of the one before it. */
 const STEP_DOWN = 0.85;
+/** For a name that has the word and means it too: for "parking", North Parking and not Parking Office. */
+const MEANT_TOO = 0.1;
 
-function addMatches(matches, postings, way, sense = null, step = 0) {
-  const worth = way.quality * STEP_DOWN ** step;
-  postings?.forEach(({ label, bits: labelBits }) => {
-    const bits = label.field === FIELDS.name ? labelBits : 0;
-    const match = { quality: worth * label.field.quality, bits, label, way, sense, step };
-    label.entries.forEach(entry => {
-      const other = matches.get(entry);
-      if (!other) return matches.set(entry, match);
-      const best = other.quality >= match.quality ? other : match;
-      const allBits = other.bits | bits;
-      matches.set(entry, allBits === best.bits ? best : { ...best, bits: allBits });
-    });
-  });
-  return matches;
+const matchAt = ({ label, bits }, way, sense = null, step = 0) => ({
+  quality: way.quality * label.field.quality * STEP_DOWN ** step,
+  bits: label.field === FIELDS.name ? bits : 0,
+  label,
+  way,
+  sense,
+  step,
+});
+
+function better(a, b) {
+  const best = a.quality >= b.quality ? a : b;
+  const bits = a.bits | b.bits;
+  return bits === best.bits ? best : { ...best, bits };
 }
 
-function wordMatches(index, { keys, begun, guesses }, isWanted) {
+function add(matches, match) {
+  match.label.entries.forEach(entry => {
+    const other = matches.get(entry);
+    matches.set(entry, other ? better(other, match) : match);
+  });
+}
+
+function wordMatches(index, { keys, begun, guesses }, isWanted = () => true) {
   const matches = new Map();
-  const add = way => key =>
-    addMatches(matches, isWanted ? index.byKey.get(key)?.filter(isWanted) : index.byKey.get(key), way);
-  keys.forEach(add(WAYS.word));
-  begun.forEach(add(WAYS.start));
-  guesses.forEach(add(WAYS.guess));
+  const addAs = way => key =>
+    index.byKey.get(key)?.forEach(posting => isWanted(posting.label) && add(matches, matchAt(posting, way)));
+  keys.forEach(addAs(WAYS.word));
+  begun.forEach(addAs(WAYS.start));
+  guesses.forEach(addAs(WAYS.guess));
   return matches;
 }
 
@@ -48,37 +56,41 @@ function both(some, others) {
   const matches = new Map();
   others.forEach((other, entry) => {
     const match = some.get(entry);
-    if (match)
-      matches.set(entry, { ...(other.quality < match.quality ? other : match), bits: match.bits | other.bits });
+    if (!match) return;
+    matches.set(entry, { ...(other.quality < match.quality ? other : match), bits: match.bits | other.bits });
   });
   return matches;
 }
 
-const isForEveryone =
-  index =>
-  ({ label }) =>
-    label.field.own &&
-    label.entries.some(entry => entry.kind === "place" && !index.facts.get(entry).audience?.field.own);
-
 /**
- * Adds the places that offer a service, and then its fall-backs until one is for everyone.
+ * The entries that offer the service of any of these senses, and then its fall-backs until one is a place for everyone.
  *
- * @example addService(new Map(), index, mri) // MRI Suite, or where there is none, Radiology
+ * @example serviceMatches(index, [mri]) // MRI Suite, or where there is none, Radiology
  */
-export function addService(matches, index, sense, way = sense.isName ? WAYS.otherName : WAYS.everydayWord) {
-  [sense.service, ...sense.service.otherwise].some((service, step) => {
-    const postings = index.byService.get(service);
-    addMatches(matches, postings, way, sense, step);
-    return postings?.some(isForEveryone(index));
-  });
+export function serviceMatches(index, senses, unfinished = false) {
+  const matches = new Map();
+  const isForEveryone = entry => entry.kind === "place" && !index.facts.get(entry).audience?.field.own;
+  for (const sense of senses) {
+    const finished = sense.isName ? WAYS.otherName : WAYS.everydayWord;
+    [sense.service, ...sense.service.otherwise].some((service, step) => {
+      const postings = index.byService.get(service) ?? [];
+      postings.forEach(posting => {
+        if (unfinished) add(matches, matchAt(posting, WAYS.start, sense, step));
+        else
+          add(matches, posting.sense === sense ? matchAt(posting, WAYS.word) : matchAt(posting, finished, sense, step));
+      });
+      return postings.some(({ label }) => label.field.own && label.entries.some(isForEveryone));
+    });
+  }
   return matches;
 }
 
 /** The 2 of "level 2" must be the floor's, and the 9 of "ward 9" the ward's own and not its floor's or building's. */
 function codeMatches(index, { words, code, isAddress }) {
   const addresses = isAddress && new Set(index.byKey.get(words[0].key)?.map(({ label }) => label));
-  const isWanted = ({ label }) => (addresses ? addresses.has(label) : label.field.own);
-  return code.map(word => wordMatches(index, word, isWanted));
+  const isWanted = label => (addresses ? addresses.has(label) : label.field.own);
+  // "Ward 7w" may be 7 West, but "car park c" is never Car Park A for the c of Car.
+  return code.map((word, position) => wordMatches(index, position === 0 ? { ...word, begun: [] } : word, isWanted));
 }
 
 /**
@@ -87,14 +99,22 @@ function codeMatches(index, { words, code, isAddress }) {
  * @example matchesOf(index, bloodTest).get(phlebotomy).sense.text // "blood test"
  */
 export function matchesOf(index, term) {
-  const { words, senses, unfinished } = term;
-  const matches = words
-    .filter(word => words.length === 1 || !knowledge().silent.has(word.key))
+  const { silent, lexicon } = knowledge();
+  const [first, ...others] = term.words;
+  const matches = others
+    .filter(word => !silent.has(word.key))
     .map(word => wordMatches(index, word))
-    .reduce(both);
-  senses.forEach(sense => addService(matches, index, sense, unfinished ? WAYS.start : undefined));
-  if (words.length === 1 && !knowledge().lexicon.keyBySpelling.has(words[0].spelling)) {
-    addMatches(matches, index.byInitials.get(words[0].spelling), WAYS.initials);
+    .reduce(both, wordMatches(index, first));
+
+  serviceMatches(index, term.senses, term.unfinished).forEach((meant, entry) => {
+    const worded = matches.get(entry);
+    const best = worded ? better(worded, meant) : meant;
+    const agree = worded?.way === WAYS.word && worded.label === meant.label && meant.step === 0;
+    matches.set(entry, agree ? { ...worded, bits: best.bits, quality: best.quality + MEANT_TOO } : best);
+  });
+
+  if (others.length === 0 && !lexicon.keyBySpelling.has(first.spelling)) {
+    index.byInitials.get(first.spelling)?.forEach(posting => add(matches, matchAt(posting, WAYS.initials)));
   }
   return codeMatches(index, term).reduce(both, matches);
 }

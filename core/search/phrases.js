@@ -2,6 +2,7 @@ import { knowledge, LONGEST_PHRASE } from "./knowledge.js";
 import { startingWith } from "./lexicon.js";
 
 const sensesOf = phrases => phrases.flatMap(phrase => knowledge().senses.get(phrase) ?? []);
+const sensesStarting = phrases => phrases.flatMap(phrase => startingWith(knowledge().senses, phrase).flat());
 
 /** The last word of a query may be half typed. A word alone is finished by the campus's own words, if it can be. */
 function isUnfinished({ spelling, key, begun, slips }, isAlone) {
@@ -24,11 +25,13 @@ export function phraseAt(words, from) {
   let phrases = [""];
   words.slice(from, from + LONGEST_PHRASE).forEach((word, position) => {
     if (silent.has(word.key)) return;
+    // A corrected word may be any of several. Dead ends are dropped before they multiply.
+    if (phrases.length > 1) phrases = phrases.filter(phrase => sensesStarting([phrase]).length > 0);
     phrases = phrases.flatMap(phrase => word.keys.map(key => phrase + key));
     const mayTurn = position === 1 && !filler.has(word.key);
     const whole = sensesOf(mayTurn ? [...phrases, word.key + words[from].key] : phrases);
     const unfinished = whole.length === 0 && word === words.at(-1) && isUnfinished(word, position === 0);
-    const senses = unfinished ? startingWith(knowledge().senses, phrases[0]).flat() : whole;
+    const senses = unfinished ? sensesStarting(phrases) : whole;
     if (senses.length > 0) longest = { length: position + 1, senses, unfinished };
   });
   return longest;

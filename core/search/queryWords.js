@@ -18,7 +18,7 @@ const asTyped = (word, begun = []) => ({ ...word, keys: [word.key], begun, guess
 
 function corrected(word, candidates) {
   const slips = Math.min(...candidates.map(({ cost }) => cost));
-  const keys = [...new Set(candidates.filter(({ cost }) => cost === slips).map(({ key }) => key))].slice(0, 3);
+  const keys = [...new Set(candidates.filter(({ cost }) => cost === slips).map(({ key }) => key))];
   return { ...asTyped(word), key: keys[0], keys, slips };
 }
 
@@ -36,7 +36,7 @@ const isLikelySlipFor =
   ({ spelling, cost }) =>
     typed.length > 6 ||
     cost < 1 ||
-    (typed.length > 4 && typed[0] === spelling[0]) ||
+    (Math.max(typed.length, spelling.length) > 4 && typed[0] === spelling[0]) ||
     sortedLetters(typed) === sortedLetters(spelling);
 
 function readUnknown(word, campus, isLast) {

@@ -2,7 +2,7 @@ import { soundsUrgent } from "./emergency.js";
 import { isCurrent } from "./entries.js";
 import { hitsOf } from "./hits.js";
 import { knowledge } from "./knowledge.js";
-import { addService, matchesOf } from "./matches.js";
+import { matchesOf, serviceMatches } from "./matches.js";
 import { inOrder, rankByMeaning, soleTerm } from "./order.js";
 import { plainRanks } from "./plainRule.js";
 import { queryWords } from "./queryWords.js";
@@ -38,7 +38,7 @@ function keepWhole(hits, index, entry) {
 }
 
 function addEmergencyDepartment(hits, index) {
-  const department = addService(new Map(), index, { service: knowledge().emergencyService });
+  const department = serviceMatches(index, [{ service: knowledge().emergencyService }]);
   department.forEach(({ quality, label }, entry) => {
     if (entry.kind !== "place" || !(label.field.own || entry.item.category === "emergency")) return;
     const hit = keepWhole(hits, index, entry);
@@ -46,11 +46,11 @@ function addEmergencyDepartment(hits, index) {
   });
 }
 
-/** The needed words that no hit matches, as they were typed. Neighbours stay together, as in "St Mary's". */
+/** The telling words that no hit matches, as they were typed. Neighbours stay together, as in "St Mary's". */
 function ignoredWords(query, terms, hits) {
   const runs = [];
   terms.forEach((term, position) => {
-    if (!term.needed || hits.some(({ entry }) => term.matches.has(entry))) return;
+    if (!term.telling || hits.some(({ entry }) => term.matches.has(entry))) return;
     const edges = [...term.words, ...term.code].flatMap(({ start, end }) => [start, end]);
     const start = runs.at(-1)?.position === position - 1 ? runs.pop().start : Math.min(...edges);
     runs.push({ position, start, end: Math.max(...edges) });

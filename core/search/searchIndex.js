@@ -43,9 +43,9 @@ function fileServices(index, label, keys) {
       to = last + 1;
     }
     if (!longest) continue;
-    for (const { service } of senses.get(longest).filter(isName)) {
-      addTo(index.byService, service, { label, bits: (1 << to) - (1 << from) });
-      if (service.section === "audience") label.audience = service;
+    for (const sense of senses.get(longest).filter(isName)) {
+      addTo(index.byService, sense.service, { label, bits: (1 << to) - (1 << from), sense });
+      if (sense.service.section === "audience") label.audience = sense.service;
     }
   }
 }

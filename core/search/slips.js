@@ -64,7 +64,7 @@ export function corrections(lexicon, spelling) {
   const shelves = shelvesOf(lexicon);
   const isNear = word => Math.abs(word.spelling.length - spelling.length) <= allowed + 1 && sharesLetters(typed, word);
 
-  return [...new Set([typed.heard[0], typed.heard[1], `-${spelling.slice(-3)}`])]
+  return [...new Set([spelling[0], typed.heard[0], typed.heard[1], `-${spelling.slice(-3)}`])]
     .flatMap(shelf => shelves.get(shelf)?.filter(isNear) ?? [])
     .map(word => ({ spelling: word.spelling, key: word.key, cost: costOf(typed, word, allowed) }))
     .filter(({ cost }) => cost <= allowed);

@@ -9,6 +9,7 @@ const SOUNDS = [
   [/x/g, "ks"],
   [/\Bh/g, ""],
   [/e[uw]|oo|\byou?|\byu/g, "u"],
+  [/a[uw]|or(?![aeiouy])/g, "o"],
   [/[ao]e|ea/g, "e"],
   [/ey\b|ie\b|ee\b|y/g, "i"],
   [/([a-z])\1+/g, "$1"],

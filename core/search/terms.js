@@ -4,15 +4,16 @@ import { isNumber } from "./wordKey.js";
 
 /**
  * How much a term counts. A result must match every term that is `needed`. When nothing does, a term that `leads` is
- * enough by itself.
+ * enough by itself, and the user is told of any `telling` one that was left out.
  */
 const ROLES = {
-  filler: { weight: 0.1, needed: false, leads: false },
-  general: { weight: 0.4, needed: false, leads: false },
-  broad: { weight: 0.5, needed: true, leads: false },
-  plain: { weight: 1, needed: true, leads: false },
-  leading: { weight: 1, needed: true, leads: true },
-  decisive: { weight: 1.25, needed: true, leads: true },
+  filler: { weight: 0.1, needed: false, telling: false, leads: false },
+  general: { weight: 0.4, needed: false, telling: false, leads: false },
+  broad: { weight: 0.5, needed: true, telling: false, leads: false },
+  narrowing: { weight: 0.5, needed: true, telling: true, leads: false },
+  plain: { weight: 1, needed: true, telling: true, leads: false },
+  leading: { weight: 1, needed: true, telling: true, leads: true },
+  decisive: { weight: 1.25, needed: true, telling: true, leads: true },
 };
 
 /** People name what they want first and what it is near afterwards. */
@@ -29,6 +30,10 @@ function withFloorsFirst(words) {
   return at < 0 ? words : words.toSpliced(at - 1, 2, words[at], words[at - 1]);
 }
 
+/** Reads "ward no. 2" as "ward 2". */
+const withoutNumberSigns = words =>
+  words.filter(({ key }, position) => !((key === "no" || key === "number") && isCode(words[position + 1])));
+
 function withoutDates(words) {
   const { dates } = knowledge();
   const isDate = (word, position) =>
@@ -38,12 +43,14 @@ function withoutDates(words) {
   return words.filter((word, position) => !isDate(word, position));
 }
 
+function takesCode({ keys, guesses }, senses) {
+  const lastWords = senses.map(({ text }) => text.slice(text.lastIndexOf(" ") + 1));
+  return [...keys, ...guesses, ...lastWords].some(key => knowledge().numbered.has(key));
+}
+
 /** The "4" and "b" of "ward 4b", but not the "a" of "park a car" or the "x" of "outpatients x-ray". */
 function codeAt(words, from) {
-  const { numbered, filler } = knowledge();
-  const { keys, guesses } = words[from - 1];
-  if (![...keys, ...guesses].some(key => numbered.has(key))) return [];
-
+  const { filler } = knowledge();
   function belongs(position) {
     const word = words[position];
     if (!isCode(word)) return false;
@@ -56,19 +63,20 @@ function codeAt(words, from) {
   return words.slice(from, to);
 }
 
-function roleOf({ words, code, senses, unfinished, isAddress }, index) {
+function roleOf({ words, code, senses, unfinished, isAddress, isPerson }, index) {
   const { filler, general, broad, lexicon } = knowledge();
-  if (code.length > 0) return isAddress ? ROLES.broad : ROLES.decisive;
+  if (code.length > 0) return isAddress ? ROLES.narrowing : ROLES.decisive;
 
   const [first] = words;
   if (words.length === 1) {
     if (filler.has(first.key)) return ROLES.filler;
     const namesCampus = senses.length === 0 && index.campusNameKeys.includes(first.key);
-    if (general.has(first.key) || namesCampus || first.mayBeFiller || isLetter(first)) return ROLES.general;
+    if (general.has(first.key) || namesCampus || isPerson || first.mayBeFiller || isLetter(first)) return ROLES.general;
   }
 
   const isIn = (...sections) => senses.some(({ service }) => sections.includes(service.section));
-  if (isIn("audience") || words.every(({ key }) => broad.has(key) || filler.has(key))) return ROLES.broad;
+  if (isIn("audience")) return senses.some(sense => sense.isName) ? ROLES.narrowing : ROLES.broad;
+  if (words.every(({ key }) => broad.has(key) || filler.has(key))) return ROLES.broad;
   if (unfinished) return ROLES.plain;
   if (isIn("test", "amenity")) return ROLES.decisive;
   const isProperName = index.campus.keys.has(first.key) && !lexicon.keys.has(first.key) && !isNumber(first.key);
@@ -78,10 +86,11 @@ function roleOf({ words, code, senses, unfinished, isAddress }, index) {
 function termAt(words, from) {
   const { length, senses, unfinished } = phraseAt(words, from);
   const own = words.slice(from, from + length);
-  const code = codeAt(words, from + length);
+  const code = takesCode(own.at(-1), senses) ? codeAt(words, from + length) : [];
   const isAddress = code.length > 0 && ["floor", "building"].includes(own[0].key);
   const slips = own.reduce((sum, word) => sum + word.slips, 0);
-  return { words: own, code, senses, unfinished, isAddress, slips };
+  const isPerson = senses.length === 0 && knowledge().titles.has(words[from - 1]?.key);
+  return { words: own, code, senses, unfinished, isAddress, isPerson, slips };
 }
 
 /**
@@ -90,7 +99,7 @@ function termAt(words, from) {
  * @example termsOf(queryWords("blood test, level 2", campus), index).length // 2
  */
 export function termsOf(typed, index) {
-  const words = withFloorsFirst(withoutDates(typed));
+  const words = withFloorsFirst(withoutDates(withoutNumberSigns(typed)));
   const terms = [];
   for (let from = 0, share = 1; from < words.length;) {
     const term = termAt(words, from);

@@ -62,7 +62,8 @@ export const CALM_WORDS = `
 export const AUDIENCES = [
   {
     names: `children's, paediatrics, paeds, child, child health, kids, young people, children and young people`,
-    words: `son, daughter, toddler, infant, boy, girl, little one, grandson, granddaughter, teenager, teen, adolescent`,
+    words: `son, daughter, toddler, infant, boy, girl, little one, grandson, granddaughter, teenager, teen, adolescent,
+      PICU`,
   },
   { names: `staff, employee, staff only, permit holders, permit only` },
   { names: `private, private patients, private wing, private care, self pay` },
@@ -105,7 +106,7 @@ export const CARE = [
   { names: `clinical decisions unit, CDU, observation unit, short stay, SSU` },
   {
     names: `intensive care, ICU, ITU, critical care, intensive therapy unit, intensive treatment unit`,
-    words: `life support, ventilator, coma, intensivist, MICU, SICU`,
+    words: `life support, ventilator, coma, intensivist, MICU, SICU, PICU`,
     otherwise: `high dependency`,
   },
   { names: `high dependency, HDU, step down, progressive care`, otherwise: `intensive care` },
@@ -119,7 +120,7 @@ export const CARE = [
   },
   { names: `coronary care, CCU, cardiac care, cardiac intensive care, CICU`, otherwise: `intensive care, cardiology` },
   {
-    names: `cath lab, catheter lab, catheter laboratory, cardiac catheter, cardiac catheter lab, cardiac cath lab,
+    names: `cath lab, catheter lab, cardiac catheter, cardiac catheter lab, cardiac cath lab,
       cardiac catheterisation, angiography, interventional cardiology`,
     words: `angiogram, angioplasty, stent, PCI, ablation, cardioversion`,
     otherwise: `cardiology`,
@@ -477,8 +478,8 @@ export const CARE = [
   { names: `occupational therapy, OT`, words: `home adaptations, daily living aids`, otherwise: `rehabilitation` },
   {
     names: `speech and language therapy, speech therapy, speech pathology, speech and language, SALT, SLT, SLP,
-      speech language pathology`,
-    words: `speech, stammer, stutter, swallowing, dysphagia, aphasia`,
+      speech language pathology, speech clinic`,
+    words: `stammer, stutter, swallowing, dysphagia, aphasia`,
   },
   {
     names: `rehabilitation, rehab, therapies, allied health, physical medicine, physiatry`,
@@ -520,7 +521,7 @@ export const TESTS = [
     otherwise: `pathology`,
   },
   {
-    names: `pathology, laboratory, lab, path lab, laboratory medicine, clinical laboratory`,
+    names: `pathology, laboratory, path lab, laboratory medicine, clinical laboratory`,
     words: `specimen, sample, urine sample, urine test, stool sample, sample drop off, drop off sample, swab, histology,
       histopathology, microbiology, biochemistry, cytology, virology`,
     otherwise: `phlebotomy`,
@@ -608,6 +609,7 @@ export const AMENITIES = [
   {
     names: `toilets, restroom, WC, loo, lavatory, bathroom, washroom, public conveniences`,
     words: `gents, ladies, men's room, ladies' room, women's room, dunny, lav, wee, pee`,
+    otherwise: `accessible toilet`,
   },
   {
     names: `accessible toilet, disabled toilet, accessible restroom, accessible WC, Changing Places`,
@@ -644,7 +646,7 @@ export const AMENITIES = [
     words: `store, gifts, present, newspaper, paper, magazine, toiletries, toothbrush, toothpaste, sweets, candy,
       lollies, chocolate, get well card, greeting card, balloons, groceries, stamps, shopping`,
   },
-  { names: `florist, flower shop`, words: `flowers, bouquet`, otherwise: `shop` },
+  { names: `florist, flower shop, flowers`, words: `bouquet`, otherwise: `shop` },
   {
     names: `cash machine, ATM, cashpoint, cash dispenser`,
     words: `cash, money, withdraw, hole in the wall, bank machine`,
@@ -668,14 +670,14 @@ export const AMENITIES = [
   { names: `electric vehicle charging, EV charging, EV charger, car charging`, words: `electric car, charge car, EV` },
   { names: `drop-off, set down, kiss and ride, pick-up point, pick-up and drop-off`, words: `drop, dropping off` },
   {
-    names: `cycle parking, bike rack, bicycle parking, bike parking, cycle rack, bike shed, cycle shelter, cycle store`,
-    words: `bike, bicycle, cycle, cycling, park bike`,
+    names: `bike parking, bike, bike rack, bike shed, bike shelter, bike store, bike park`,
+    words: `cycling`,
   },
   { names: `taxi rank, taxi, cab, taxi stand, rideshare`, words: `Uber, minicab`, otherwise: `drop-off` },
   {
     names: `chapel, prayer room, multi-faith, multi-faith room, chaplaincy, spiritual care, pastoral care, faith centre,
-      sanctuary, interfaith, meditation room, reflection room, sacred space`,
-    words: `pray, prayer, praying, church, mosque, synagogue, temple, chaplain, priest, imam, rabbi, vicar, worship,
+      sanctuary, interfaith, meditation room, reflection room, sacred space, prayer`,
+    words: `pray, praying, church, mosque, synagogue, temple, chaplain, priest, imam, rabbi, vicar, worship,
       quiet room, mass, communion, religion, religious, Muslim, Christian, Jewish, Hindu, Sikh, wudu`,
   },
   {
@@ -726,7 +728,8 @@ export const SUPPORT = [
   { names: `switchboard, operator, main number, main line` },
   {
     names: `cashier, cash office, cashier's office, billing, patient accounts, general office, patient financial services`,
-    words: `bill, pay bill, payment, invoice, insurance, travel costs, travel expenses, expenses, refund, reimbursement`,
+    words: `pay, fees,
+      bill, pay bill, payment, invoice, insurance, travel costs, travel expenses, expenses, refund, reimbursement`,
   },
   {
     names: `medical records, health records, health information, release of information`,
@@ -805,6 +808,8 @@ export const SAME_WORDS = {
   appointment: `appt`,
   hospital: `hosp`,
   room: `rm`,
+  laboratory: `lab, labs`,
+  bike: `bicycle, bicycles, cycle, cycles`,
   road: `rd`,
   st: `saint, street`,
   storey: `story`,
@@ -837,7 +842,10 @@ export const PLACE_KINDS = `clinic, department, unit, centre, service, suite`;
 /** These do not make a place any less the general one, and a query loses nothing without them. */
 export const GENERAL_WORDS = `
   main, general, adult, public, visitor, patient, hospital, campus, site, central, building, floor, area, point, team,
-  facility, route, number`;
+  facility, route, number, clinical`;
+
+/** The word after one of these is somebody's name, which a place need not match. */
+export const TITLES = `Dr, Mr, Mrs, Miss, Prof, Professor`;
 
 /** These narrow a search, but are too broad to be its answer when the rest was not found: "nephrology ward". */
 export const BROAD_WORDS = `
