@@ -1,12 +1,18 @@
 import { spawnSync } from "node:child_process";
+import { existsSync } from "node:fs";
 import { problemText } from "../campus/problems.js";
 import { inPackage, IS_CHECKOUT, WEB_BUILD } from "../packageRoot.js";
 import { previewCampus } from "../preview/previewCampus.js";
 import { Refusal } from "../refusal.js";
 
-function buildWebApp() {
-  const { status } = spawnSync(process.execPath, [inPackage("scripts/buildWeb.js")], { stdio: "inherit" });
-  if (status !== 0) throw new Refusal("So there is no preview.");
+const buildWebApp = () => spawnSync(process.execPath, [inPackage("scripts/buildWeb.js")], { stdio: "inherit" });
+
+/** A checkout builds the browser app when it has to. An installed package came with it. */
+function requireWebApp() {
+  if (IS_CHECKOUT && buildWebApp().status !== 0) throw new Refusal("There can be no preview until that is mended.");
+  if (!existsSync(WEB_BUILD)) {
+    throw new Refusal("This copy of campus-guide came without the app. Install it again, without --ignore-scripts.");
+  }
 }
 
 /** Prints the errors when they differ from the last page load's. */
@@ -23,9 +29,14 @@ function errorPrinter() {
 }
 
 export async function run(dir, { port }) {
-  if (IS_CHECKOUT) buildWebApp();
   console.error(`Reading ${dir}…`);
-  const { url } = await previewCampus(dir, { webBuild: WEB_BUILD, port, onErrors: errorPrinter() });
+  const { url, close } = await previewCampus(dir, { webBuild: WEB_BUILD, port, onErrors: errorPrinter() });
+  try {
+    requireWebApp();
+  } catch (error) {
+    await close();
+    throw error;
+  }
   console.error("Open this in a browser, and reload it after you save a change. Ctrl-C stops it.");
   console.log(url);
 }

@@ -5,7 +5,12 @@ import { inPackage } from "../../publisher/packageRoot.js";
 const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
 /** Expo then needs no account, contacts no server and downloads no debugger. */
-const EXPO_BY_ITSELF = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+const EXPO_BY_ITSELF = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+  EXPO_NO_WEB_SETUP: "0",
+};
 
 /** Runs Node in the checkout, passes on any request to stop, and gives the exit code. */
 export async function runNode(args, { env, stdio = "inherit" } = {}) {

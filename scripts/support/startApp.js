@@ -37,9 +37,11 @@ async function contentHost(folder, listen) {
   return serveHost(folder, { listen, port: await getPort({ port: HOST_PORT, host: listen }) });
 }
 
-async function untilAnswering(url) {
-  while (!(await fetch(url).catch(() => null))?.ok) await sleep(250, null, { ref: false });
-}
+/** What the development server answers, or "" while it is not running. */
+const answerAt = url =>
+  fetch(url)
+    .then(response => response.text())
+    .catch(() => "");
 
 function printWhereToOpen({ phone, address, port, hostUrl }) {
   const onPhone = phone
@@ -54,6 +56,16 @@ function printWhereToOpen({ phone, address, port, hostUrl }) {
 `);
 }
 
+/** Says where the app is once it answers, and has it built for the browser while the user reads that. */
+async function welcome(where) {
+  const app = `http://${where.address}:${where.port}`;
+  while (!(await answerAt(`${app}/status`))) await sleep(250, null, { ref: false });
+  printWhereToOpen(where);
+  if (where.phone) return;
+  const script = /<script src="(\/[^"]+)"/.exec(await answerAt(app));
+  if (script) await answerAt(app + script[1]);
+}
+
 /** Runs the content host and Expo's development server until they are stopped, and gives the exit code. */
 export async function startApp(argv) {
   const { phone, port: wantedPort } = command.parse(argv, { from: "user" }).opts();
@@ -64,9 +76,7 @@ export async function startApp(argv) {
   const client = command.args.includes("--dev-client") ? [] : ["--go"];
   const args = ["start", phone ? "--lan" : "--localhost", "--port", String(port), ...client, ...command.args];
   const env = { NODE_ENV: "development", EXPO_PUBLIC_CONTENT_URL: host.url };
-  untilAnswering(`http://${address}:${port}/status`).then(() =>
-    printWhereToOpen({ phone, address, port, hostUrl: host.url })
-  );
+  welcome({ phone, address, port, hostUrl: host.url });
   try {
     return await runExpo(args, { env });
   } finally {
