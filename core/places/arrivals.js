@@ -15,6 +15,9 @@ export const ARRIVALS = {
   foot: "On foot",
 };
 
+/** @example needsParking("bus") // false */
+export const needsParking = way => way === "car" || way === "disabledBay";
+
 /** No category tells a car park from a drop-off point or a cycle rack, so the name has to. */
 function wayServedBy({ name, category, buildingId, staffOnly }) {
   const isParking = category === "parking";
@@ -38,11 +41,12 @@ const arrivalSpots = oncePer(content => {
 });
 
 /**
- * The ways of arriving for which this campus lists somewhere to arrive.
+ * The ways of arriving for which this campus lists somewhere to arrive. People drive and walk to any hospital.
  *
  * @example arrivalsOf(content) // ["car", "bus", "foot"]
  */
-export const arrivalsOf = content => Object.keys(ARRIVALS).filter(way => arrivalSpots(content).get(way).length > 0);
+export const arrivalsOf = content =>
+  Object.keys(ARRIVALS).filter(way => ["car", "foot"].includes(way) || arrivalSpots(content).get(way).length > 0);
 
 const openSpots = (content, way, at) =>
   (arrivalSpots(content).get(way) ?? []).filter(({ item }) => !isKnownShut(content, item.schedule, at));

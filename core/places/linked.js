@@ -1,4 +1,4 @@
-import { buildingOf } from "../content/lookup.js";
+import { buildingOf, listedPlaces } from "../content/lookup.js";
 
 /**
  * A place's own photo, or else its building's, or null.
@@ -6,6 +6,16 @@ import { buildingOf } from "../content/lookup.js";
  * @example photoOf(content, eyeClinic) // "images/outpatients.77b0d3aa.jpg"
  */
 export const photoOf = (content, place) => place.photo ?? buildingOf(content, place)?.photo ?? null;
+
+/**
+ * A place's building if it holds other places too, and otherwise null.
+ *
+ * @example sharedBuildingOf(content, eyeClinic).name // "Outpatients"
+ */
+export function sharedBuildingOf(content, place) {
+  const isShared = listedPlaces(content).some(other => other !== place && other.buildingId === place.buildingId);
+  return isShared ? buildingOf(content, place) : null;
+}
 
 /** @example contactsFor(content, eyeClinic)[0].name // "Appointments Line" */
 export const contactsFor = (content, { id }) => content.contacts.filter(contact => contact.placeIds.includes(id));

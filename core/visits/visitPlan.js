@@ -1,7 +1,7 @@
 import { floorLevel } from "../content/floors.js";
 import { whatBecameOf } from "../content/remembered.js";
 import { placeSpot } from "../content/spots.js";
-import { bestArrival, closestArrival } from "../places/arrivals.js";
+import { bestArrival, closestArrival, needsParking } from "../places/arrivals.js";
 import { findWalk } from "../routes/findWalk.js";
 import { hasWalks } from "../routes/network.js";
 import { MINUTE } from "../time/campusClock.js";
@@ -14,7 +14,7 @@ const ROUND_TO = 5 * MINUTE;
 function timing(content, visit, place, walk) {
   const needsLift = place.floor !== "" && floorLevel(place.floor) !== 0;
   const allowed = {
-    parking: ["car", "disabledBay"].includes(visit.arrival) ? MINUTES_FOR.parking : 0,
+    parking: needsParking(visit.arrival) ? MINUTES_FOR.parking : 0,
     walk: Math.ceil(walk.minutes * SLOW_WALKER),
     lift: needsLift ? MINUTES_FOR.lift : 0,
     desk: MINUTES_FOR.desk,
@@ -37,8 +37,8 @@ export function visitPlan(content, visit, { avoidSteps }) {
   if (!place) return { visit, at, place, moved, start: null, walk: null };
 
   const options = { at, avoidSteps };
-  const start =
-    bestArrival(content, place, visit.arrival, options)?.spot ?? closestArrival(content, place, visit.arrival, at);
+  const startFor = way => bestArrival(content, place, way, options)?.spot ?? closestArrival(content, place, way, at);
+  const start = startFor(visit.arrival) ?? startFor("foot");
   const walk = start && hasWalks(content) ? findWalk(content, start, placeSpot(place), options) : null;
   return { visit, at, place, moved, start, walk, ...(walk?.found && timing(content, visit, place, walk)) };
 }

@@ -5,6 +5,7 @@ import { isKnownShut } from "../hours/openState.js";
 import { holidayCastsDoubt } from "../hours/openWords.js";
 import { readHours } from "../hours/readHours.js";
 import { DAY_MINUTES } from "../hours/spans.js";
+import { needsParking } from "../places/arrivals.js";
 import { dotted } from "../words/phrases.js";
 import { visitInstant } from "./visitTime.js";
 
@@ -25,6 +26,11 @@ function hoursWarning(content, { place, at }) {
   return holidayCastsDoubt(content, place, at)
     ? warning("That day is a holiday", "The usual hours may not apply.")
     : null;
+}
+
+function parkingWarning({ visit, start }) {
+  if (!needsParking(visit.arrival) || start?.category === "parking") return null;
+  return { key: "parking", title: "No visitor parking is listed for then", text: "Ask the hospital where to park." };
 }
 
 function wayWarning({ start, walk }) {
@@ -55,6 +61,6 @@ export function visitWarnings(content, plan) {
   if (!plan.place) {
     return [{ key: "gone", title: `${plan.visit.name} is no longer listed`, text: "Ask the hospital where to go." }];
   }
-  const warnings = [moveWarning(content, plan), hoursWarning(content, plan), wayWarning(plan)];
+  const warnings = [moveWarning(content, plan), hoursWarning(content, plan), parkingWarning(plan), wayWarning(plan)];
   return [...warnings.filter(Boolean), ...alertWarnings(content, plan)];
 }

@@ -23,7 +23,7 @@ export function useVisitForm(place, id) {
 
   const { typed, half, ...chosen } = answers;
   const { meanings, minutes } = readTypedTime(typed, half);
-  const arrival = arrivals.includes(chosen.arrival) ? chosen.arrival : (arrivals[0] ?? "foot");
+  const arrival = arrivals.includes(chosen.arrival) ? chosen.arrival : arrivals[0];
   const visit = { ...chosen, ...rememberPlace(content, place), minutes, arrival };
   const errors = visitErrors(content, visit, now);
 

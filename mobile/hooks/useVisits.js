@@ -4,9 +4,9 @@ import { nextVisit, withoutVisit, withVisit } from "../../core/visits/visits.js"
 import { visitClock } from "../../core/visits/visitTime.js";
 import { visitWarnings } from "../../core/visits/visitWarnings.js";
 import { useContent } from "./useContent.js";
+import { useDeferredAvoidSteps } from "./useDeferredAvoidSteps.js";
 import { useMessages } from "./useMessages.js";
 import { useNow } from "./useNow.js";
-import { usePainted } from "./usePainted.js";
 import { useRecord } from "./useRecord.js";
 
 /** The day that it is on the campus. */
@@ -29,12 +29,11 @@ export function useVisits() {
 /** A visit's plan, with its `warnings`. Null until the screen is painted. */
 export function useVisitPlan(visit) {
   const content = useContent();
-  const [avoidSteps] = useRecord("avoidSteps");
-  const painted = usePainted();
+  const avoidSteps = useDeferredAvoidSteps();
 
   return useMemo(() => {
-    if (!painted) return null;
+    if (avoidSteps === null) return null;
     const plan = visitPlan(content, visit, { avoidSteps });
     return { ...plan, warnings: visitWarnings(content, plan) };
-  }, [painted, content, visit, avoidSteps]);
+  }, [content, visit, avoidSteps]);
 }

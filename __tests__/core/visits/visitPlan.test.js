@@ -53,6 +53,12 @@ describe("a visit warns", () => {
     expect(titlesOn(withPlace(riverside(), "eye", { schedule: null }), { day: "2027-01-16" })).toEqual([]);
   });
 
+  test("a driver who has nowhere to park, and starts the walk at an entrance", () => {
+    const content = withPlace(riverside(), "car-park-a", { staffOnly: true });
+    expect(titlesOn(content)).toEqual(["No visitor parking is listed for then"]);
+    expect(planOn(content).start.name).toBe("Main Gate");
+  });
+
   test("of a holiday", () => {
     expect(titlesOn(riverside({ holidays: ["2027-01-14"] }))).toEqual(["That day is a holiday"]);
   });

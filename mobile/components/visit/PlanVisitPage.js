@@ -49,6 +49,7 @@ function VisitForm({ place, id, onSaved }) {
 
   async function save() {
     if (await submit()) onSaved(visit);
+    else timeBox.current.focus(); // Both errors are beside it, and may have scrolled out of sight.
   }
 
   return (
@@ -63,14 +64,12 @@ function VisitForm({ place, id, onSaved }) {
         error={errors.time}
         onAnswer={answer}
       />
-      {arrivals.length > 0 && (
-        <ChipChoice
-          label="How will you arrive?"
-          options={arrivals.map(arrivalOption)}
-          value={visit.arrival}
-          onChoose={arrival => answer({ arrival })}
-        />
-      )}
+      <ChipChoice
+        label="How will you arrive?"
+        options={arrivals.map(arrivalOption)}
+        value={visit.arrival}
+        onChoose={arrival => answer({ arrival })}
+      />
       <Button kind="main" label="Save visit" onPress={save} />
       <Words tone="muted" centred>
         This books nothing, and stays on your device.

@@ -3,6 +3,7 @@ import { whereabouts } from "../../../../core/content/whereabouts.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useOpen } from "../../../hooks/useOpen.js";
 import { useReachOut } from "../../../hooks/useReachOut.js";
+import { space } from "../../../styles/theme.js";
 import { Button } from "../../common/Button.js";
 import { Card } from "../../common/Card.js";
 import { Wrap } from "../../common/Chip.js";
@@ -45,6 +46,6 @@ export function EmergencyPlace({ place }) {
 }
 
 const styles = StyleSheet.create({
-  lines: { gap: 2, marginBottom: 4 },
-  links: { justifyContent: "space-around", gap: 0, marginBottom: -8 },
+  lines: { gap: 2, marginBottom: space.xs },
+  links: { justifyContent: "space-around", gap: 0, marginBottom: -space.s },
 });

@@ -18,25 +18,27 @@ export function EmergencyCall() {
   const label = `Call ${emergencyNumber}`;
   return (
     <Tappable label={`${label}. ${WHEN}`} onPress={() => call(emergencyNumber)} style={styles.button}>
-      <Icon name="phone" size={36} colour={colours.onBrand} />
-      <View style={styles.words}>
-        <Words size="display" tone="onBrand">
+      <View style={styles.number}>
+        <Icon name="phone" size={32} colour={colours.onBrand} />
+        <Words size="display" tone="onBrand" centred style={styles.words}>
           {label}
         </Words>
-        <Words tone="onBrand">{WHEN}</Words>
       </View>
+      <Words tone="onBrand" centred>
+        {WHEN}
+      </Words>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.l,
-    padding: 20,
+    gap: 2,
+    paddingVertical: space.l,
+    paddingHorizontal: space.s,
     borderRadius: radius.card,
     backgroundColor: colours.emergency,
   },
-  words: { flex: 1 },
+  number: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.s },
+  words: { flexShrink: 1 },
 });

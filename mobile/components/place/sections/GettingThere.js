@@ -26,7 +26,7 @@ export function GettingThere({ place, arrivals = [] }) {
             title={name}
             lines={[
               dotted(NEAREST[kind], walkText({ minutes })),
-              kind === "stop" && dotted(modeLabel(category), item.routes.join(", ")),
+              item.routes?.length > 0 && dotted(modeLabel(category), item.routes.join(", ")),
             ]}
             mark="chevron-right"
             onPress={() => open("Directions", { from: ref, to: place.id })}

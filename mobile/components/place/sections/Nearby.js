@@ -1,5 +1,5 @@
-import { buildingOf } from "../../../../core/content/lookup.js";
 import { buildingLabel } from "../../../../core/content/whereabouts.js";
+import { sharedBuildingOf } from "../../../../core/places/linked.js";
 import { walkText } from "../../../../core/visits/visitWords.js";
 import { dotted } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
@@ -10,7 +10,7 @@ import { Words } from "../../common/Words.js";
 
 /** The nearest toilets and food, and the rest of the place's building. */
 export function Nearby({ place, amenities = [] }) {
-  const building = buildingOf(useContent(), place);
+  const building = sharedBuildingOf(useContent(), place);
   const open = useOpen();
   if (!building && amenities.length === 0) return null;
 
@@ -34,7 +34,7 @@ export function Nearby({ place, amenities = [] }) {
         {building && (
           <Row
             category="building"
-            title="All in this building"
+            title="Also in this building"
             lines={[buildingLabel(building)]}
             mark="chevron-right"
             onPress={() => open("Building", { id: building.id })}

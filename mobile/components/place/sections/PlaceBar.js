@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useSharePlace } from "../../../hooks/useSharePlace.js";
+import { useTextScale } from "../../../styles/textSize";
 import { colours, size, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
 import { BackButton } from "../../common/Page.js";
@@ -11,13 +12,14 @@ export const BAR_HEIGHT = size.target + 2 * space.m;
 /** Back, Share and the star. They stay in reach: afloat on the photo, and then beside the place's name. */
 export function PlaceBar({ place, onPhoto, named }) {
   const share = useSharePlace(place);
+  const hasRoom = useTextScale() <= 1.15;
   return (
     <View style={[styles.bar, onPhoto ? styles.passive : styles.solid, named && styles.ruled]}>
       <View style={[styles.buttons, styles.passive]}>
         <BackButton raised={onPhoto} />
         <View aria-hidden style={styles.name}>
-          {named && (
-            <Words size="heading" numberOfLines={1} maxFontSizeMultiplier={1.8}>
+          {named && hasRoom && (
+            <Words size="heading" numberOfLines={1}>
               {place.name}
             </Words>
           )}

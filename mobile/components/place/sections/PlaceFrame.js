@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { photoOf } from "../../../../core/places/linked.js";
 import { useContent, useImageSource } from "../../../hooks/useContent.js";
+import { useTablet } from "../../../hooks/useTablet.js";
 import { colours, size, space } from "../../../styles/theme.js";
 import { Badge } from "../../common/Icon.js";
 import { PageFrame, scrollingColumn } from "../../common/Page.js";
@@ -9,14 +10,15 @@ import { Picture } from "../../common/Picture.js";
 import { BAR_HEIGHT, PlaceBar } from "./PlaceBar.js";
 
 /** The photo's share of the window's height, which leaves Directions in sight on a small phone. */
-const PHOTO_SHARE = 0.25;
+const PHOTO_SHARE = { phone: 0.25, tablet: 0.35 };
 const BADGE_SIZE = 56;
 
 /** Scrolls its children under the place's photo or, where there is none, its category's badge. */
 export function PlaceFrame({ place, children }) {
   const photo = photoOf(useContent(), place);
   const hasPhoto = useImageSource(photo) !== null;
-  const height = Math.round(useWindowDimensions().height * PHOTO_SHARE);
+  const share = useTablet() ? PHOTO_SHARE.tablet : PHOTO_SHARE.phone;
+  const height = Math.round(useWindowDimensions().height * share);
   const [scrolled, setScrolled] = useState(false);
   const titleMeetsBarAt = hasPhoto ? height - BAR_HEIGHT + space.l : BADGE_SIZE + space.l;
   const onScroll = ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > titleMeetsBarAt);

@@ -4,6 +4,7 @@ import { monthStart, weeksFrom } from "../../../../core/visits/months.js";
 import { letterDayText } from "../../../../core/visits/visitTime.js";
 import { dayText } from "../../../../core/words/measures.js";
 import { useLocale } from "../../../hooks/useLocale.js";
+import { useTextScale } from "../../../styles/textSize";
 import { colours, radius, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
 import { Spoken } from "../../common/Spoken.js";
@@ -14,6 +15,7 @@ const [MONDAY, SUNDAY] = [0, 6];
 
 function Day({ day, today, chosen, onChoose }) {
   const name = letterDayText(day, today, useLocale());
+  const size = useTextScale() > 1.5 ? "small" : "lead";
   const isToday = day === today;
   return (
     <Tappable
@@ -21,7 +23,7 @@ function Day({ day, today, chosen, onChoose }) {
       onPress={() => onChoose(day)}
       style={[styles.cell, isToday && styles.today, chosen && styles.chosen]}
     >
-      <Words size="lead" tone={chosen ? "onBrand" : "ink"} bold={chosen || isToday} maxFontSizeMultiplier={2} centred>
+      <Words size={size} tone={chosen ? "onBrand" : "ink"} bold={chosen || isToday} maxFontSizeMultiplier={2} centred>
         {Number(day.slice(-2))}
       </Words>
     </Tappable>
@@ -79,6 +81,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   letters: { paddingVertical: space.xs },
   cell: { flex: 1, minWidth: 0, borderRadius: radius.field },
-  today: { backgroundColor: colours.selected },
+  today: { borderWidth: 1.5, borderColor: colours.brand },
   chosen: { backgroundColor: colours.brand },
 });
