@@ -62,5 +62,6 @@ export function hoursPhrases(tokens, on24HourClock) {
     else phrases.push(spans ? { kind: "spans", spans: spans.items } : tokens[start]);
     start = (days ?? spans)?.end ?? start + 1;
   }
-  return phrases;
+  // "Open" only keeps two lists of days apart, as in "closed Sunday, open Saturday".
+  return phrases.filter(phrase => phrase.kind !== "open");
 }

@@ -4,17 +4,19 @@ import { DAY_MINUTES, overlap, withBreak } from "./spans.js";
 
 const timed = shape => ["spans", "allDay"].map(times => shape.replace("times", times).split(" "));
 
-const DAYS_FIRST = [...timed("days times"), ...timed("days and times"), ["days", "closed"]];
+const DAYS_FIRST = [...timed("days times"), ...timed("days and times"), ...timed("days to times")];
 const DAYS_LAST = [...timed("times days"), ...timed("times and days")];
-const SHAPES = [...DAYS_FIRST, ...DAYS_LAST, ["closed", "days"]];
+const SHAPES = [...DAYS_FIRST, ...DAYS_LAST, ["days", "closed"], ["days", "to", "closed"], ["closed", "days"]];
 
 /** "24 hours" and "Closed" need no days when they come first. Other times do: "9-5" may well mean weekdays. */
 const OPENING_SHAPES = [...SHAPES, ["allDay"], ["closed"]];
 
+const together = phrases => Object.assign({}, ...phrases);
+
 function ruleFrom(phrases) {
-  const said = Object.assign({ days: [...WEEK, HOLIDAY], spans: [] }, ...phrases);
+  const { days = [...WEEK, HOLIDAY], spans = [] } = together(phrases);
   const allDay = phrases.some(phrase => phrase.kind === "allDay");
-  return { days: said.days, spans: allDay ? [[0, DAY_MINUTES]] : said.spans, except: [] };
+  return { days, spans: allDay ? [[0, DAY_MINUTES]] : spans, except: [] };
 }
 
 function takeBreak(rule, { spans: breaks }, earlier) {
@@ -37,6 +39,8 @@ function takeIn(rule, { days }) {
 }
 
 const AMENDMENTS = [
+  [["lunch", "spans"], takeBreak],
+  [["closed", "spans", "lunch"], takeBreak],
   [["closed", "spans"], takeBreak],
   [["except", "spans"], takeBreak],
   [["except", "days"], leaveOut],
@@ -53,8 +57,8 @@ function ruleAt(phrases, start, earlier) {
   while (rule) {
     const [amendment, amend] = AMENDMENTS.find(([each]) => runsAs(phrases, end, ...each)) ?? [];
     if (!amendment) return { rule, end };
+    rule = amend(rule, together(phrases.slice(end, end + amendment.length)), earlier);
     end += amendment.length;
-    rule = amend(rule, phrases[end - 1], earlier);
   }
   return null;
 }
