@@ -3,7 +3,9 @@ import { calendar } from "./device/calendar.js";
 import { clock } from "./device/clock.js";
 import { disk } from "./device/files.js";
 import { locale } from "./device/locale.js";
+import { location } from "./device/location.js";
 import { mail } from "./device/mail.js";
+import { maps } from "./device/maps.js";
 import { network } from "./device/network.js";
 import { otherApps } from "./device/otherApps.js";
 import { shareSheet } from "./device/shareSheet.js";
@@ -21,8 +23,10 @@ jest.mock("expo-crypto", () => require("./device/crypto.js"));
 jest.mock("expo-file-system", () => require("./device/files.js"));
 jest.mock("expo-linking", () => require("./device/otherApps.js"));
 jest.mock("expo-localization", () => require("./device/locale.js"));
+jest.mock("expo-location", () => require("./device/location.js"));
 jest.mock("expo-mail-composer", () => require("./device/mail.js"));
 jest.mock("expo-video", () => require("./device/video.js"));
+jest.mock("react-native-maps", () => require("./device/maps.js"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
 configure({ asyncUtilTimeout: 15000 });
@@ -31,5 +35,7 @@ global.fetch = network.fetch;
 
 beforeEach(() => {
   delete process.env.EXPO_PUBLIC_CONTENT_URL;
-  [calendar, disk, locale, mail, network, otherApps, shareSheet, shell, storage, video].forEach(part => part.reset());
+  [calendar, disk, locale, location, mail, maps, network, otherApps, shareSheet, shell, storage, video].forEach(part =>
+    part.reset()
+  );
 });

@@ -39,6 +39,7 @@ export function emptyBoard(sheet, scale, textScale) {
   const [marks, leaders] = [[], []];
   const typesets = typesetFor(sheet.content);
 
+  const inkOf = ({ x, y, width, height }) => boxAround({ x, y, width: width + GAP, height: height + GAP });
   const isClear = box => !inked.collides(box);
   const keepClear = box => inked.insert(box);
 
@@ -47,7 +48,7 @@ export function emptyBoard(sheet, scale, textScale) {
     for (const [right, down] of offsets) {
       const x = Math.round(mark.x + right);
       const y = Math.round(mark.y + down);
-      const ink = boxAround({ x, y, width: mark.width + GAP, height: mark.height + GAP });
+      const ink = inkOf({ x, y, width: mark.width, height: mark.height });
       if (!isClear(ink)) continue;
       const button = isButton(mark) && boxAround({ x, y, width: BUTTON_SPACING });
       if ((button && buttons.collides(button)) || !allowed({ x, y })) continue;
@@ -68,6 +69,12 @@ export function emptyBoard(sheet, scale, textScale) {
     return placed;
   }
 
+  /** Turns a mark that has been put into one that is no larger, and frees the room that this saves. */
+  function shrink(placed, smaller) {
+    inked.remove(inkOf(placed), (a, b) => a.minX === b.minX && a.minY === b.minY);
+    keepClear(inkOf(Object.assign(placed, smaller)));
+  }
+
   function pointOf({ lat, lng }) {
     const [x, y] = sheet.toSheet(lat, lng);
     return { x: x * scale, y: y * scale };
@@ -84,5 +91,5 @@ export function emptyBoard(sheet, scale, textScale) {
     return isInside({ lat, lng }, building);
   };
 
-  return { sheet, scale, marks, leaders, put, insist, isClear, keepClear, pointOf, words, within };
+  return { sheet, scale, marks, leaders, put, insist, shrink, isClear, keepClear, pointOf, words, within };
 }

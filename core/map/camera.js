@@ -56,7 +56,10 @@ export const middleOf = view => ({ x: view.width / 2, y: view.height / 2 });
  *
  * @example pointUnder({ x: 10, y: 0, scale: 2 }, { x: 30, y: 8 }) // [10, 4]
  */
-export const pointUnder = (camera, { x, y }) => [(x - camera.x) / camera.scale, (y - camera.y) / camera.scale];
+export function pointUnder(camera, { x, y }) {
+  "worklet";
+  return [(x - camera.x) / camera.scale, (y - camera.y) / camera.scale];
+}
 
 /**
  * The camera that puts a sheet's point at a point of the screen.

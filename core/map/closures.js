@@ -17,6 +17,16 @@ const found = (items, ids) => ids.map(id => byId(items, id)).filter(Boolean);
 export const closingAlerts = (content, at) => activeAlerts(content, at).filter(alert => alert.closes.length > 0);
 
 /**
+ * The alerts that close a building's doors or lifts at an instant.
+ *
+ * @example closuresIn(content, outpatients, now)[0].title // "East door shut"
+ */
+export const closuresIn = (content, building, at) =>
+  closingAlerts(content, at).filter(({ closes }) =>
+    found(content.doors, closes).some(door => door.buildingId === building.id)
+  );
+
+/**
  * The paths that an alert closes, as lines on a sheet.
  *
  * @example closedLines(sheet, resurfacing) // [[[40, 80], [140, 80]]]

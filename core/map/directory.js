@@ -19,6 +19,9 @@ function runsOf(items, order) {
   return runs;
 }
 
+/** @example alphabetical([ward10, ward9]) // [ward9, ward10] */
+export const alphabetical = spots => [...spots].sort(byName);
+
 /**
  * A building's places, floor by floor. "G", "Ground" and "0" are one floor.
  *

@@ -6,7 +6,7 @@ import { lookingAt } from "./camera.js";
 // A view here also has the `insets` that cards cover, and the size of the `buttons` in its lower right corner.
 
 /** Room for a pin and a few words at the edge of what is framed. */
-const MARGIN = 30;
+export const MARGIN = 30;
 const CLOSEST_FRAMING = 5;
 const SMALLEST_ROOM = 48;
 

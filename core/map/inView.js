@@ -1,3 +1,5 @@
+import { buildingOf, listedPlaces } from "../content/lookup.js";
+import { buildingSpot, pointSpot } from "../content/spots.js";
 import { isButton } from "./board.js";
 import { boxAround, grown, holds, overlap } from "./boxes.js";
 import { buttonsBox, clearBox } from "./framing.js";
@@ -21,6 +23,19 @@ export function targetOf(mark) {
  */
 export const isOnMark = ({ marks, scale }, [x, y]) =>
   marks.some(mark => mark.opens && holds(targetOf(mark), x * scale, y * scale));
+
+/**
+ * The building under a tap, as a spot. One with no number, name or place has nothing to show, and gives null.
+ *
+ * @example buildingUnder(content, eyeClinic).ref // "building:b3"
+ */
+export function buildingUnder(content, point) {
+  const building = buildingOf(content, pointSpot(content, point));
+  if (!building) return null;
+  const isKnown =
+    building.number || building.name || listedPlaces(content).some(place => place.buildingId === building.id);
+  return isKnown ? buildingSpot(building) : null;
+}
 
 /**
  * The marks on the screen, and those that one drag could bring onto it.

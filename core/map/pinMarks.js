@@ -11,6 +11,7 @@ const COUNT_SIZE = 14;
 const COUNT_ICON = 18;
 const CAPTION_SIZE = 13;
 const CHOSEN_CAPTION_SIZE = 15;
+const STOPS_NAMED_FROM = 1.2;
 
 /** Outdoors a pin must still touch its spot. Indoors it may move about, so long as it stays in its building. */
 const OUTDOOR_NUDGES = nudges(8, PIN / 2);
@@ -89,7 +90,7 @@ export function putIndoors(board, crowds, { favourites, mustShow }) {
     const seat = seats[index] ?? [...seated.keys()].reduce((a, b) => (away(b) < away(a) ? b : a));
     seated.get(seat).push(...crowd.members);
   });
-  for (const [seat, members] of seated) Object.assign(seat, markFor(board, { ...seat, members }, options));
+  for (const [seat, members] of seated) board.shrink(seat, markFor(board, { ...seat, members }, options));
 }
 
 /**
@@ -98,7 +99,9 @@ export function putIndoors(board, crowds, { favourites, mustShow }) {
  * @example namePin(board, pin) // adds "Café" beneath the cup
  */
 export function namePin(board, pin) {
-  const { name, item } = pin.opens.spots[0];
+  const { name, kind, item } = pin.opens.spots[0];
+  const isChosen = pin.width === CHOSEN_PIN;
+  if (kind === "stop" && !isChosen && board.scale < STOPS_NAMED_FROM) return;
   const text = item?.staffOnly && !/staff/i.test(name) ? `${name} (staff)` : name;
-  putCaption(board, pin, text, pin.width === CHOSEN_PIN ? CHOSEN_CAPTION_SIZE : CAPTION_SIZE);
+  putCaption(board, pin, text, isChosen ? CHOSEN_CAPTION_SIZE : CAPTION_SIZE);
 }

@@ -1,7 +1,7 @@
 import { buildingOf } from "../content/lookup.js";
 import { pointSpot } from "../content/spots.js";
 import { buildingLabel } from "../content/whereabouts.js";
-import { distanceText } from "../words/measures.js";
+import { metresBetween } from "../geometry/flatGround.js";
 import { grown, holds } from "./boxes.js";
 import { groundSheet, surroundsOf } from "./sheet.js";
 
@@ -19,6 +19,15 @@ export function fixStatus(content, { lat, lng, accuracy }) {
   return accuracy !== null && accuracy >= 0 && accuracy <= VAGUEST ? "found" : "vague";
 }
 
+const JITTER = 2;
+
+/**
+ * Whether a fix differs from the last by no more than a still phone's does, so that the map need not be redrawn.
+ *
+ * @example isSameFix(fix, { ...fix, accuracy: fix.accuracy + 1 }) // true
+ */
+export const isSameFix = (a, b) => metresBetween(a, b) < JITTER && Math.abs(a.accuracy - b.accuracy) < JITTER;
+
 const MESSAGES = {
   off: () => "",
   finding: () => "Finding your position…",
@@ -27,15 +36,15 @@ const MESSAGES = {
   slow: () => "Still looking for your position. It is harder to find indoors.",
   vague: () => "Your position is too rough to show. Go outside, or turn on precise location.",
   far: content => `You seem to be a long way from ${content.campusName}.`,
-  found(content, position, locale) {
+  found(content, position) {
     const building = buildingLabel(buildingOf(content, pointSpot(content, position)));
-    return `You are ${building ? `in ${building}` : "at the blue dot"}, to within ${distanceText(position.accuracy, locale)}.`;
+    return building ? `You are in ${building}.` : "You are at the blue dot.";
   },
 };
 
 /**
  * What to tell the user about their position.
  *
- * @example positionMessage(content, "found", position, locale) // "You are in Building 3, Outpatients, to within 10 m."
+ * @example positionMessage(content, "found", position) // "You are in Building 3, Outpatients."
  */
-export const positionMessage = (content, status, position, locale) => MESSAGES[status](content, position, locale);
+export const positionMessage = (content, status, position) => MESSAGES[status](content, position);

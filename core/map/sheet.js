@@ -74,8 +74,9 @@ export const looseSheet = oncePer(content => {
 const MARGIN_METRES = 500;
 
 /**
- * The box that holds every mark. Someone outside it is too far away for the map to be of use.
+ * The box that holds every mark, starting at a whole metre. Someone outside it is too far away to be shown.
  *
  * @example holds(surroundsOf(sheet), ...sheet.toSheet(52.2, -1.5)) // true
  */
-export const surroundsOf = sheet => grown(sheet.reach, MARGIN_METRES);
+export const surroundsOf = ({ reach }) =>
+  grown({ ...reach, minX: Math.floor(reach.minX), minY: Math.floor(reach.minY) }, MARGIN_METRES);

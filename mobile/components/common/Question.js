@@ -5,7 +5,7 @@ import { Button } from "./Button.js";
 import { Card } from "./Card.js";
 import { Heading, Words } from "./Words.js";
 
-const ANY_WAY_UP = ["portrait", "portrait-upside-down", "landscape"];
+export const ANY_WAY_UP = ["portrait", "portrait-upside-down", "landscape"];
 
 /** The app's one dialog. Its first choice is the main one. */
 export function Question() {

@@ -1,0 +1,44 @@
+import { buildingOf } from "../content/lookup.js";
+import { pointSpot } from "../content/spots.js";
+import { buildingLabel } from "../content/whereabouts.js";
+import { flatGround, metresBetween } from "../geometry/flatGround.js";
+import { dotted } from "../words/phrases.js";
+
+/** How far from a path or a door, in points on the screen, a click still means it. */
+const REACH = 12;
+
+function metresToLine(point, line) {
+  const { toMetres } = flatGround(point);
+  const corners = line.map(([lat, lng]) => toMetres(lat, lng));
+  const gaps = corners.slice(1).map(([toX, toY], index) => {
+    const [x, y] = corners[index];
+    const [across, down] = [toX - x, toY - y];
+    const share = Math.max(0, Math.min(1, -(x * across + y * down) / (across ** 2 + down ** 2 || 1)));
+    return Math.hypot(x + share * across, y + share * down);
+  });
+  return Math.min(...gaps);
+}
+
+/**
+ * What the content team may want to copy from a click at some scale: its coordinates, and the ids of the door, path and
+ * building there.
+ *
+ * @example thingsAt(content, onTheMainWalk, 2)[1] // { what: "Path id · Main Walk", text: "main-walk" }
+ */
+export function thingsAt(content, point, scale) {
+  const nearest = (items, metresTo) =>
+    items
+      .map(item => ({ item, metres: metresTo(item) }))
+      .filter(({ metres }) => metres * scale <= REACH)
+      .sort((a, b) => a.metres - b.metres)[0]?.item;
+
+  const door = nearest(content.doors, each => metresBetween(point, each));
+  const path = nearest(content.paths, each => metresToLine(point, each.line));
+  const building = buildingOf(content, pointSpot(content, point));
+  return [
+    { what: "lat, lng", text: `${point.lat.toFixed(6)}, ${point.lng.toFixed(6)}` },
+    door && { what: dotted(door.kind === "lift" ? "Lift id" : "Door id", door.name), text: door.id },
+    path && { what: dotted("Path id", path.name), text: path.id },
+    building && { what: dotted("Building id", buildingLabel(building)), text: building.id },
+  ].filter(Boolean);
+}

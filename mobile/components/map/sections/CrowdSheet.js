@@ -1,0 +1,49 @@
+import { FlatList, Modal, Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { alphabetical } from "../../../../core/map/directory.js";
+import { colours, radius, space } from "../../../styles/theme.js";
+import { IconButton } from "../../common/Button.js";
+import { ANY_WAY_UP } from "../../common/Question.js";
+import { Heading } from "../../common/Words.js";
+import { SpotRow } from "../elements/SpotRow.js";
+
+/** The places that a count stands for. They are listed, since no zoom can part those that lie above each other. */
+export function CrowdSheet({ count: { label, opens }, onClose }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent aria-label={label} supportedOrientations={ANY_WAY_UP} onRequestClose={onClose}>
+      <View style={styles.foot}>
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <View style={styles.header}>
+            <Heading style={styles.title}>{label}</Heading>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </View>
+          <FlatList
+            data={alphabetical(opens.spots)}
+            keyExtractor={spot => spot.ref}
+            initialNumToRender={25}
+            renderItem={({ item }) => <SpotRow spot={item} onUse={onClose} />}
+          />
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { flex: 1, justifyContent: "flex-end", alignItems: "center", backgroundColor: colours.scrim },
+  outside: { position: "absolute", inset: 0 },
+  sheet: {
+    zIndex: 1,
+    width: "100%",
+    maxWidth: 560,
+    maxHeight: "80%",
+    paddingHorizontal: space.xs,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colours.card,
+  },
+  header: { flexDirection: "row", alignItems: "center", paddingLeft: space.m, paddingVertical: space.s },
+  title: { flex: 1 },
+});

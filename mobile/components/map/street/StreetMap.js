@@ -1,0 +1,79 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useMemo, useRef, useState } from "react";
+import MapView, { PROVIDER_GOOGLE } from "react-native-maps";
+import { marksNear } from "../../../../core/map/inView.js";
+import { cameraOf, regionOf } from "../../../../core/map/region.js";
+import { useArrivalOrder } from "../../../hooks/useArrivalOrder.js";
+import { useGlideTime } from "../../../hooks/useGlideTime.js";
+import { useTablet } from "../../../hooks/useTablet.js";
+import { radius } from "../../../styles/theme.js";
+import { markFeatures, shapeFeatures } from "./streetFeatures.js";
+
+/** Flat, north up, and with none of its own places or buttons, which would compete with the campus's. */
+const QUIET = {
+  rotateEnabled: false,
+  pitchEnabled: false,
+  toolbarEnabled: false,
+  moveOnMarkerPress: false,
+  showsBuildings: false,
+  showsIndoors: false,
+  showsPointsOfInterests: false,
+  userInterfaceStyle: "light",
+  customMapStyle: ["poi", "transit"].map(featureType => ({
+    featureType,
+    elementType: "labels",
+    stylers: [{ visibility: "off" }],
+  })),
+};
+
+/**
+ * The street map, with a scene drawn over it.
+ *
+ * react-native-maps can corrupt its list of children when one is put into the middle of it, or when it changes off
+ * screen. Pins change with every zoom, too often to mount the map afresh. So children only ever join at the end, with a
+ * zIndex that says the same, since React Native sorts by that; and nothing changes while another screen covers the map.
+ */
+export function StreetMap({ maker, sheet, scene, view, camera, aim, steering, onOpen, onTap }) {
+  const map = useRef(null);
+  const glideTime = useGlideTime();
+  const [ready, setReady] = useState(false);
+
+  // The map ends just under any card at its foot, so that its maker's name stays in sight.
+  const size = { width: view.width, height: view.height - Math.max(0, view.insets.bottom - radius.card / 2) };
+  const [initialRegion] = useState(() => regionOf(sheet, aim, size));
+
+  const reached = useRef(aim);
+  useEffect(() => {
+    if (!ready || reached.current === aim) return;
+    reached.current = aim;
+    map.current.animateToRegion(regionOf(sheet, aim, size), glideTime.current);
+  });
+
+  const shapes = useMemo(() => shapeFeatures(sheet, scene, maker), [sheet, scene, maker]);
+  const features = useMemo(
+    () => [...shapes, ...markFeatures(sheet, marksNear(scene, camera, view), scene.scale, onOpen)],
+    [shapes, sheet, scene, camera, view, onOpen]
+  );
+  const [focused, besideItsDetail] = [useIsFocused(), useTablet()];
+  const queue = useArrivalOrder(features, !focused && !besideItsDetail);
+
+  return (
+    <MapView
+      {...QUIET}
+      ref={map}
+      accessibilityLabel="Street map"
+      provider={maker === "google" ? PROVIDER_GOOGLE : undefined}
+      style={size}
+      initialRegion={initialRegion}
+      onMapReady={() => setReady(true)}
+      onRegionChangeComplete={region =>
+        region.longitudeDelta > 0 && steering.rest(cameraOf(sheet, region, size, [aim.scale, camera.scale]))
+      }
+      onPress={({ nativeEvent: { coordinate } }) => onTap(sheet.toSheet(coordinate.latitude, coordinate.longitude))}
+    >
+      {queue.map(({ item: { key, Drawn, props }, turn }) => (
+        <Drawn key={key} zIndex={turn} {...props} />
+      ))}
+    </MapView>
+  );
+}

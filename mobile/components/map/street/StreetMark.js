@@ -1,0 +1,40 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Marker } from "react-native-maps";
+import { targetOf } from "../../../../core/map/inView.js";
+import { MarkFace } from "../elements/MarkFace.js";
+
+const BY_ITS_MIDDLE = { x: 0.5, y: 0.5 };
+const DRAWN_WITHIN = 300;
+
+/** One mark on the street map. Google's map keeps photographing it, which is slow, until told that it is drawn. */
+export function StreetMark({ mark, coordinate, zIndex, onOpen }) {
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(true), DRAWN_WITHIN);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const { minX, minY, maxX, maxY } = targetOf(mark);
+  const named = mark.label
+    ? { accessible: true, role: mark.opens ? "button" : "img", "aria-label": mark.label }
+    : { "aria-hidden": true };
+  return (
+    <Marker
+      coordinate={coordinate}
+      anchor={BY_ITS_MIDDLE}
+      zIndex={zIndex}
+      tracksViewChanges={!drawn}
+      stopPropagation
+      onPress={() => mark.opens && onOpen(mark)}
+    >
+      <View collapsable={false} style={[styles.target, { width: maxX - minX, height: maxY - minY }]} {...named}>
+        <MarkFace mark={mark} />
+      </View>
+    </Marker>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,18 @@
+import { useState } from "react";
+
+function withArrivals(last, items) {
+  const turns = new Map(last.queue.map(({ item, turn }) => [item.key, turn]));
+  let { nextTurn } = last;
+  const queue = items.map(item => ({ item, turn: turns.get(item.key) ?? nextTurn++ }));
+  return { items, queue: queue.sort((a, b) => a.turn - b.turn), nextTurn };
+}
+
+/**
+ * Keyed items as { item, turn }, in the order in which they first appeared, so that a new one is always last. While
+ * `paused`, the last answer stands.
+ */
+export function useArrivalOrder(items, paused) {
+  const [last, setLast] = useState(() => withArrivals({ queue: [], nextTurn: 1 }, items));
+  if (!paused && last.items !== items) setLast(withArrivals(last, items));
+  return last.queue;
+}

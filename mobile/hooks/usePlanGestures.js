@@ -1,0 +1,78 @@
+import { useEffect, useMemo } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { cancelAnimation, Easing, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { panned, pointUnder, zoomed } from "../../core/map/camera.js";
+import { useGlideTime } from "./useGlideTime.js";
+
+const ZOOM_TIME = 250;
+const SLOWEST_FLING = 150;
+const FASTEST_FLING = 2400;
+
+/** A cubic ease starts at three times its mean speed, so a fling that coasts this far leaves at the finger's speed. */
+const FLING_TIME = 600;
+const COASTING_SECONDS = FLING_TIME / 3 / 1000;
+
+function glide(live, to, duration, onRest) {
+  "worklet";
+  const easing = Easing.out(Easing.cubic);
+  live.set(withTiming(to, { duration, easing }, arrived => arrived && scheduleOnRN(onRest, to)));
+}
+
+/**
+ * Moves a `live` camera on the UI thread: by drags, pinches and double taps, and to each new `aim`. React hears nothing
+ * until the plan is still, when `onRest` gets the camera. `onTap` gets the point of the sheet under a single tap.
+ */
+export function usePlanGestures({ aim, limits, onRest, onTap }) {
+  const live = useSharedValue(aim);
+  const pinched = useSharedValue(false);
+  const glideTime = useGlideTime();
+  const coasts = !useReducedMotion();
+
+  useEffect(() => {
+    if (glideTime.current > 0) return glide(live, aim, glideTime.current, onRest);
+    live.set(aim);
+    onRest(aim);
+  }, [aim, live, glideTime, onRest]);
+
+  const gesture = useMemo(() => {
+    const drag = Gesture.Pan()
+      .withTestId("drag")
+      .averageTouches(true)
+      .minDistance(8)
+      .onBegin(() => {
+        cancelAnimation(live);
+        pinched.set(false);
+      })
+      .onChange(({ changeX, changeY }) => live.set(panned(live.get(), changeX, changeY, limits)))
+      .onFinalize(({ velocityX, velocityY }, dragged) => {
+        const speed = dragged && coasts && !pinched.get() ? Math.hypot(velocityX, velocityY) : 0;
+        if (speed < SLOWEST_FLING) return scheduleOnRN(onRest, live.get());
+        const seconds = COASTING_SECONDS * Math.min(1, FASTEST_FLING / speed);
+        glide(live, panned(live.get(), velocityX * seconds, velocityY * seconds, limits), FLING_TIME, onRest);
+      });
+
+    const pinch = Gesture.Pinch()
+      .withTestId("pinch")
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        pinched.set(true);
+        live.set(zoomed(live.get(), scaleChange, { x: focalX, y: focalY }, limits));
+      });
+
+    const doubleTap = Gesture.Tap()
+      .numberOfTaps(2)
+      .maxDelay(250)
+      .maxDistance(30)
+      .onStart(({ x, y }) => glide(live, zoomed(live.get(), 2, { x, y }, limits), ZOOM_TIME, onRest));
+
+    // An unsteady hand may rest on the screen for a while before it lifts.
+    const tap = Gesture.Tap()
+      .withTestId("tap")
+      .maxDuration(1500)
+      .onStart(({ x, y }) => scheduleOnRN(onTap, pointUnder(live.get(), { x, y })));
+
+    return Gesture.Race(Gesture.Simultaneous(drag, pinch), Gesture.Exclusive(doubleTap, tap));
+  }, [live, pinched, coasts, limits, onRest, onTap]);
+
+  return { live, gesture };
+}
