@@ -10,7 +10,7 @@ import { FavouriteRow } from "./FavouriteRow.js";
 
 const behindTheRow = () => (
   <View style={styles.behind}>
-    <Icon name="trash-can-outline" colour={colours.onBrand} size={28} />
+    <Icon name="trash-can-outline" size={28} />
   </View>
 );
 
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.card,
   },
   handle: { width: size.target, alignItems: "center", justifyContent: "center", backgroundColor: colours.page },
-  swiping: { flex: 1, backgroundColor: colours.brand },
+  swiping: { flex: 1, backgroundColor: colours.selected },
   face: { backgroundColor: colours.card },
   behind: { width: 160, alignItems: "flex-end", justifyContent: "center", paddingRight: space.xl },
 });
