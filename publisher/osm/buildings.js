@@ -1,14 +1,14 @@
 import { readSigns } from "./buildingSigns.js";
 import { holderFinder, nearestFinder } from "./nearby.js";
 import { edgesOf, positionOf, shapesOf, squareMetres } from "./shapes.js";
-import { isSet, nameOf } from "./tags.js";
+import { isBuried, isSet, nameOf } from "./tags.js";
 
 /** Tagged as buildings, but with no walls to walk around or nothing to go into. */
 const NOT_ENTERED = new Set(["roof", "canopy", "carport", "storage_tank", "silo", "ruins", "demolished", "proposed"]);
 
 export function isBuilding(element) {
-  const { building, location } = element.tags;
-  return isSet(building) && !NOT_ENTERED.has(building) && location !== "underground" && shapesOf(element).length > 0;
+  const { tags } = element;
+  return isSet(tags.building) && !NOT_ENTERED.has(tags.building) && !isBuried(tags) && shapesOf(element).length > 0;
 }
 
 /** A named wing or block, drawn within a building's outline. */

@@ -2,19 +2,21 @@ import { oncePer } from "../../core/content/oncePer.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
 import { groupBy } from "./groupBy.js";
 import { between } from "./shapes.js";
-import { endsOf, isNamedStreet } from "./streetNetwork.js";
+import { endsOf, isNamedStreet, streetFinder } from "./streetNetwork.js";
 import { isRestricted } from "./tags.js";
 import { tellApart } from "./tellApart.js";
 
 /** A boundary is often drawn along a street, which then strays in and out of it without leading anywhere. */
 const STRAYS_METRES = 8;
-const LEADS_IN_METRES = 15;
+const LEADS_IN_METRES = 10;
 const FOLLOWED_METRES = 40;
 const ON_THE_LINE_METRES = 0.5;
 const STREET_METRES = 60;
 
 /** Crossings closer than this are one entrance to a visitor: two lanes, or a road and its pavements. */
 const APART_METRES = { byCar: 50, onFoot: 120 };
+
+const isPublicStreet = link => isNamedStreet(link) && link.way.tags.highway !== "service";
 
 const isForCars = ({ type, way: { tags } }, inward) =>
   type === "road" &&
@@ -31,8 +33,12 @@ function crossingPoint(outer, inner, isWithin) {
 function findCrossings(links, grounds) {
   const linksAt = groupBy(links, endsOf);
   const isDeeperThan = (metres, point) => grounds.holds(point) && grounds.metresToEdge(point, metres) === Infinity;
-  const slack = point => (linksAt.get(point)?.some(isNamedStreet) ? STRAYS_METRES : ON_THE_LINE_METRES);
+  const slack = point => (linksAt.get(point)?.some(isPublicStreet) ? STRAYS_METRES : ON_THE_LINE_METRES);
   const isWithin = oncePer(point => isDeeperThan(slack(point), point));
+
+  const streetOutside = streetFinder(links.filter(link => !endsOf(link).some(isWithin)));
+
+  const leadsOut = ({ link, outer }) => isPublicStreet(link) || linksAt.get(outer).length > 1;
 
   function leadsIn(crossing) {
     const reached = new Set([crossing.inner]);
@@ -49,9 +55,12 @@ function findCrossings(links, grounds) {
     .map(link => {
       const [outer, inner] = isWithin(link.to) ? endsOf(link) : endsOf(link).reverse();
       const mode = isForCars(link, inner === link.to) ? "byCar" : "onFoot";
-      return { link, outer, inner, mode, ...crossingPoint(outer, inner, isWithin) };
+      const point = crossingPoint(outer, inner, isWithin);
+      const comesFromOutside = isPublicStreet(link) && grounds.metresAway(outer, LEADS_IN_METRES) === Infinity;
+      const street = comesFromOutside ? link.way.tags.name : streetOutside(point, STREET_METRES);
+      return { link, outer, inner, mode, street, ...point };
     })
-    .filter(crossing => linksAt.get(crossing.outer).length > 1 && leadsIn(crossing));
+    .filter(crossing => crossing.street && leadsOut(crossing) && leadsIn(crossing));
 }
 
 const rank = ({ mode, link }) =>
@@ -63,17 +72,16 @@ function notesFor({ mode, link }) {
 }
 
 /** Where ways that the public may use cross the boundary from a named street and lead into the grounds, roads first. */
-export function findEntrances(links, { grounds, nearestStreet }) {
+export function findEntrances(links, grounds) {
   if (!grounds.isBounded) return [];
   const chosen = [];
   for (const crossing of findCrossings(links, grounds).sort((a, b) => rank(a) - rank(b))) {
-    const { link, outer, inner, mode, lat, lng } = crossing;
-    const street = nearestStreet(crossing, STREET_METRES);
-    if (!street || chosen.some(other => metresBetween(other, crossing) < APART_METRES[mode])) continue;
+    const { link, outer, inner, mode, street, lat, lng } = crossing;
+    if (chosen.some(other => metresBetween(other, crossing) < APART_METRES[mode])) continue;
     const node = metresBetween(crossing, outer) < metresBetween(crossing, inner) ? outer : inner;
-    const id = `${link.way.id}-${outer.id}`;
-    if (chosen.some(other => other.id === id)) continue;
-    chosen.push({ id, name: `${street} entrance`, street, notes: notesFor(crossing), lat, lng, node });
+    const id = `${outer.id}-${inner.id}`;
+    const wayIn = link.way.tags.name !== street && link.way.tags.name;
+    chosen.push({ id, name: `${street} entrance`, street, wayIn, notes: notesFor(crossing), lat, lng, node });
   }
-  return tellApart(chosen);
+  return tellApart(chosen, [entrance => entrance.wayIn]);
 }

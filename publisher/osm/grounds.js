@@ -2,6 +2,7 @@ import { oncePer } from "../../core/content/oncePer.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
 import { isInside } from "../../core/geometry/outlines.js";
 import { isBuilding } from "./buildings.js";
+import { isHospital } from "./hospitals.js";
 import { holderFinder, nearestFinder } from "./nearby.js";
 import { edgesOf, positionOf, shapesOf, toPair } from "./shapes.js";
 
@@ -9,7 +10,9 @@ const OWN_BUILDING_METRES = 200;
 
 /** With no boundary, a hospital is the building that it is mapped in and the hospital buildings around it. */
 function ownBuildings(hospital, hospitals, elements) {
-  const rivals = hospitals.filter(each => each !== hospital && each !== hospital.parent && each.parent !== hospital);
+  const rivals = hospitals
+    .filter(isHospital)
+    .filter(each => each !== hospital && each !== hospital.parent && each.parent !== hospital);
   const rivalAt = holderFinder(rivals);
   const isOwn = position => {
     const metres = metresBetween(hospital.position, position);

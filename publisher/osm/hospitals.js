@@ -1,6 +1,7 @@
 import { campusIdFrom } from "../../core/content/campusId.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
 import { heartOf } from "../../core/geometry/outlines.js";
+import { REACH } from "../campus/positions.js";
 import { Refusal } from "../refusal.js";
 import { groupBy } from "./groupBy.js";
 import { holderFinder } from "./nearby.js";
@@ -11,7 +12,7 @@ import { isSet, nameOf, otherNames } from "./tags.js";
 const SAME_SITE_METRES = 1000;
 const PERIMETER_ROLES = new Set(["perimeter", "outer", "boundary"]);
 
-const isHospital = ({ tags }) => [tags.amenity, tags.healthcare, tags.site].includes("hospital");
+export const isHospital = ({ tags }) => [tags.amenity, tags.healthcare, tags.site].includes("hospital");
 
 /** A site relation gives its perimeter or, failing that, lists what belongs to it. */
 function areasOfSite({ members }) {
@@ -25,11 +26,18 @@ function areasOfSite({ members }) {
   }));
 }
 
+/** One relation may hold a hospital's sites all over a city. A campus is the largest, and those a walk from it. */
+function onMainSite(areas) {
+  const [main] = areas.flatMap(area => area.shapes).sort((a, b) => squareMetres(b) - squareMetres(a));
+  const isNear = shape => metresBetween(heartOf(main), heartOf(shape)) < REACH.campus.doubted;
+  return areas.map(area => ({ ...area, shapes: area.shapes.filter(isNear), hasFarParts: !area.shapes.every(isNear) }));
+}
+
 function toHospital(element) {
   const isSite = element.type === "relation" && element.tags.type === "site";
-  const areas = isSite
-    ? areasOfSite(element)
-    : [{ shapes: mendedShapesOf(element), isBoundary: !isSet(element.tags.building) }];
+  const areas = onMainSite(
+    isSite ? areasOfSite(element) : [{ shapes: mendedShapesOf(element), isBoundary: !isSet(element.tags.building) }]
+  );
   const shapes = areas.flatMap(area => area.shapes);
   const members = isSite ? element.members.map(member => member.element) : [];
   return {
@@ -40,6 +48,7 @@ function toHospital(element) {
     members,
     shapes,
     boundary: areas.flatMap(area => (area.isBoundary ? area.shapes : [])),
+    hasOtherSites: areas.some(area => area.hasFarParts),
     size: shapes.reduce((sum, shape) => sum + squareMetres(shape), 0),
     position: shapes.length ? heartOf(shapes[0]) : [element, ...members].map(positionOf).find(Boolean),
   };
@@ -64,12 +73,23 @@ function mergeNamesakes(hospitals) {
   return [...merged];
 }
 
+const largestFirst = elements =>
+  elements
+    .map(toHospital)
+    .filter(hospital => hospital.position)
+    .sort((a, b) => b.size - a.size);
+
+/** Where nothing is tagged as a hospital, a hospital building stands for one. */
+function fromBuildings(elements) {
+  const buildings = largestFirst(elements.filter(({ tags }) => tags.building === "hospital"));
+  const named = buildings.filter(building => building.name);
+  return named.length ? named : buildings.slice(0, 1);
+}
+
 /** The file's hospitals, largest first. One that lies on another's grounds, as a unit does, has it as its `parent`. */
 export function findHospitals(elements) {
-  const tagged = elements.filter(isHospital);
-  const found = tagged.length ? tagged : elements.filter(({ tags }) => tags.building === "hospital");
-  const placed = found.map(toHospital).filter(hospital => hospital.position);
-  const hospitals = mergeNamesakes(placed.sort((a, b) => b.size - a.size));
+  const tagged = largestFirst(elements.filter(isHospital));
+  const hospitals = mergeNamesakes(tagged.length ? tagged : fromBuildings(elements));
 
   const holderOf = holderFinder(hospitals);
   for (const hospital of hospitals) {

@@ -10,11 +10,13 @@ function settingsGaps({ hospital }, { email, emergency }) {
   ];
 }
 
-function buildingGaps({ buildings, isBounded }) {
+function buildingGaps({ hospital, buildings, isBounded }) {
   const disputed = buildings.filter(building => building.rivals.length);
   const unsigned = buildings.filter(building => !building.name && !building.number).length;
   const unnumbered = buildings.filter(building => !building.number).length;
   return [
+    hospital.hasOtherSites &&
+      "map.geojson: only the largest of this hospital's sites is here. The rest are too far off.",
     !isBounded && "map.geojson: no boundary is mapped, so see that every building and car park is there, and is yours.",
     unnumbered &&
       `buildings.csv: the numbers on your signs, if they have any. Without a number: ${unnumbered} of ${counted(buildings.length, "building")}${unsigned ? `, ${unsigned} of them without a name too` : ""}.`,

@@ -1,6 +1,7 @@
 import Flatbush from "flatbush";
 import { flatGround } from "../../core/geometry/flatGround.js";
 import { boundsOf, isInside } from "../../core/geometry/outlines.js";
+import { nearestOn } from "../../core/routes/ground/plane.js";
 
 /** Finds the entries whose `line` has a box that meets another box, in the entries' own order. */
 function boxSearch(entries) {
@@ -19,9 +20,8 @@ function boxSearch(entries) {
 }
 
 function metresFromOrigin([ax, ay], [bx, by]) {
-  const [dx, dy] = [bx - ax, by - ay];
-  const share = Math.min(1, Math.max(0, -(ax * dx + ay * dy) / (dx * dx + dy * dy || 1)));
-  return Math.hypot(ax + dx * share, ay + dy * share);
+  const { x, y } = nearestOn({ a: { x: ax, y: ay }, b: { x: bx, y: by } }, { x: 0, y: 0 });
+  return Math.hypot(x, y);
 }
 
 /**

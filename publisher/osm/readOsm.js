@@ -26,12 +26,14 @@ export async function readOsm(file) {
   const parser = sax.parser(true);
   const collector = elementCollector();
   const open = [];
+  let isXml = false;
   let started = false;
 
   const refuse = fault => {
-    throw started ? new Refusal(`${file} ${fault}. ${EXPORT_AGAIN}`) : notOsm(file);
+    throw isXml || started ? new Refusal(`${file} ${fault}. ${EXPORT_AGAIN}`) : notOsm(file);
   };
   parser.onerror = error => refuse(`is damaged at line ${parser.line + 1} (${error.message.split("\n")[0]})`);
+  parser.onprocessinginstruction = () => (isXml = true);
   parser.onclosetag = () => open.pop();
   parser.onopentag = ({ name, attributes }) => {
     started ||= name === "osm";

@@ -4,7 +4,7 @@ import { FOLDER_LIMITS } from "../campus/limits.js";
 import { REACH } from "../campus/positions.js";
 import { isBuilding } from "./buildings.js";
 import { edgesOf, shapesOf, toPair, toPoint } from "./shapes.js";
-import { isSet } from "./tags.js";
+import { isBuried, isSet } from "./tags.js";
 import { isRoad } from "./walkways.js";
 
 const AROUND_METRES = 120;
@@ -16,8 +16,6 @@ const GREEN = {
   natural: /^(wood|scrub|grassland|heath|shrubbery|wetland)$/,
 };
 const RAIL = /^(rail|tram|light_rail|subway|narrow_gauge|monorail)$/;
-
-const isBuried = tags => tags.tunnel === "yes" || [tags.location, tags.parking].includes("underground");
 
 function areaKind(element) {
   const { tags, type } = element;

@@ -3,6 +3,9 @@ import { flatGround, metresBetween } from "../../core/geometry/flatGround.js";
 import { heartOf, isInside } from "../../core/geometry/outlines.js";
 import { groupBy } from "./groupBy.js";
 
+/** A boundary in more pieces than this is too broken to guess at. */
+const MAX_GAPS = 50;
+
 export const toPair = ({ lat, lng }) => [lat, lng];
 export const toPoint = ([lat, lng]) => ({ lat, lng });
 
@@ -26,6 +29,7 @@ function chainsOf(runs) {
 
 /** Makes rings of open chains, by a straight line from each open end to the nearest other one. */
 function bridgeGaps(chains) {
+  if (chains.length > MAX_GAPS) return [];
   const left = new Set(chains.toSorted((a, b) => b.length - a.length));
   const rings = [];
   for (let ring of left) {

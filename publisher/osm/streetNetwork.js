@@ -40,9 +40,11 @@ export function connectedParts(links) {
 /** Makes a function that gives the links of the shortest walk between two nodes, or null when there is none. */
 export function walkFinder(links) {
   const graph = createGraph();
+  for (const node of new Set(links.flatMap(endsOf))) graph.addNode(node.id, node);
   for (const link of links) graph.addLink(link.from.id, link.to.id, link);
   const search = pathSearch.nba(graph, {
     distance: (_from, _to, { data }) => data.metres,
+    heuristic: (from, to) => metresBetween(from.data, to.data),
   });
   const linkBetween = (a, b) => (graph.getLink(a.id, b.id) ?? graph.getLink(b.id, a.id)).data;
   return (from, to) => {

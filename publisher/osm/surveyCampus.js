@@ -18,9 +18,8 @@ export function surveyCampus(elements, wanted) {
   const grounds = groundsOf(hospital, hospitals, elements);
   const buildings = findBuildings(elements, grounds);
   const links = findLinks(elements, buildings);
-  const nearestStreet = streetFinder(links);
-  const entrances = findEntrances(links, { grounds, nearestStreet });
-  const stops = findStops(elements, { grounds, nearestStreet });
+  const entrances = findEntrances(links, grounds);
+  const stops = findStops(elements, { grounds, nearestStreet: streetFinder(links) });
   const { paths, metresFrom } = choosePaths(links, { grounds, stops, entrances });
   return {
     hospital,

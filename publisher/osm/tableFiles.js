@@ -1,10 +1,10 @@
 import timeZoneAt from "@photostructure/tz-lookup";
 import { stringify } from "csv-stringify/sync";
+import { METRES_A_SECOND, wholeMinutes } from "../../core/routes/course.js";
 import { rounded } from "./mapFile.js";
 import { phoneOf } from "./tags.js";
 
 const CREDIT = "© OpenStreetMap contributors";
-const METRES_PER_MINUTE = 60;
 
 /** Where a house's number is written after its street. */
 const STREET_FIRST = /^Europe\/(?!London|Dublin|Paris|Luxembourg)/;
@@ -60,7 +60,7 @@ function placeRows(places) {
 const stopRow = stop => ({
   ...stop,
   stopName: stop.name,
-  walkMinutes: stop.walkMetres && Math.ceil(stop.walkMetres / METRES_PER_MINUTE),
+  walkMinutes: stop.walkMetres && wholeMinutes(stop.walkMetres / METRES_A_SECOND),
   notes: stop.towards && `Towards ${stop.towards}.`,
 });
 

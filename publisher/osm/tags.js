@@ -11,6 +11,8 @@ export const lookUp = (table, value) => (Object.hasOwn(table, value) ? table[val
 
 export const isSet = value => value !== undefined && value !== "no";
 
+export const isBuried = tags => tags.tunnel === "yes" || [tags.location, tags.parking].includes("underground");
+
 /** Whether an access tag keeps the public out. */
 export const isRestricted = access => RESTRICTED.has(access);
 
@@ -22,7 +24,9 @@ export const nameOf = tags => tags.name ?? tags["name:en"] ?? tags.official_name
 /** "yes", "no" or nothing: "limited" promises too little to count as either. */
 export const wheelchairOf = tags => lookUp({ yes: "yes", designated: "yes", no: "no" }, tags.wheelchair);
 
-export const phoneOf = tags => valuesOf(tags.phone ?? tags["contact:phone"]).find(readPhone);
+/** The first number that is written in full. Bare digits may lack their area code, and would dial somebody else. */
+export const phoneOf = tags =>
+  valuesOf(tags.phone ?? tags["contact:phone"]).find(text => /^([+(0]|\d{3}[ -]\d{3})/.test(text) && readPhone(text));
 
 export const emailOf = tags => valuesOf(tags.email ?? tags["contact:email"]).find(isEmail);
 

@@ -1,5 +1,7 @@
 import { flatGround } from "../../core/geometry/flatGround.js";
 import { boundsOf } from "../../core/geometry/outlines.js";
+import { latLngs } from "../campus/map/shapes.js";
+import { toPair } from "../osm/shapes.js";
 
 const MAX_PIXELS = 4096;
 const MAX_PIXELS_PER_METRE = 6;
@@ -8,11 +10,9 @@ const MARGIN = { share: 0.1, least: 45, most: 90 };
 /** A far-off stop is left off the picture rather than blur all of it. Its pin still lands in the right spot. */
 const STOP_REACH = { share: 0.5, least: 400 };
 
-const toPair = ({ lat, lng }) => [lat, lng];
-
 function campusPoints({ buildings, places, doors, gettingHere }, ground) {
   const boundary = ground.flatMap(({ properties, geometry }) =>
-    properties.kind === "grounds" ? geometry.coordinates[0].map(([lng, lat]) => [lat, lng]) : []
+    properties.kind === "grounds" ? latLngs(geometry.coordinates[0]) : []
   );
   const spots = [...places, ...doors, ...gettingHere.entrances].map(toPair);
   return [...buildings.flatMap(building => building.outline), ...spots, ...boundary];

@@ -6,20 +6,25 @@ import { area, disc, line, lineData, tag } from "./svg.js";
 
 const WIDTHS = { street: 7, road: 6, footway: 2.2, crossing: 2.2, steps: 2.4, corridor: 3 };
 const KERB = 0.45;
-const APRON = 22;
+const APRON = 16;
+const SKIRT = 1.4;
 const TREE_RADIUS = 2.6;
-
-function grounds({ kinds, buildings, scale }) {
-  const edged = { fill: PALETTE.grounds, stroke: PALETTE.groundsEdge, strokeWidth: 0.7 * scale };
-  if (kinds("grounds").length) return kinds("grounds").map(({ pixels }) => area(pixels, edged));
-  const apron = { fill: PALETTE.grounds, stroke: PALETTE.grounds, strokeWidth: 2 * APRON * scale };
-  return buildings.map(([outline]) => area([outline], apron));
-}
 
 const areas =
   (kind, fill, stroke = "none") =>
   ({ kinds, scale }) =>
     kinds(kind).map(({ pixels }) => area(pixels, { fill, stroke, strokeWidth: KERB * scale }));
+
+/** A band of colour around each building. */
+const surrounds = ({ buildings, scale }, metres, colour) =>
+  buildings.map(rings => area(rings, { fill: colour, stroke: colour, strokeWidth: 2 * metres * scale }));
+
+/** A campus with no boundary stands on an apron, so that its buildings do not float. */
+function grounds(scene) {
+  const drawn = areas("grounds", PALETTE.grounds, PALETTE.groundsEdge)(scene);
+  if (drawn.length) return drawn;
+  return [surrounds(scene, APRON + KERB, PALETTE.groundsEdge), surrounds(scene, APRON, PALETTE.grounds)];
+}
 
 function bays({ kinds, scale }) {
   return kinds("parking").map(({ pixels }, index) => [
@@ -85,7 +90,7 @@ function trees({ kinds, scale }) {
 const footprints = ({ buildings }) => buildings.map(rings => area(rings, { fill: PALETTE.building }));
 
 function fadingEdges({ width, height, margin }) {
-  const depth = Math.round(margin * 0.7);
+  const depth = Math.round(margin * 0.6);
   const sides = [
     [{ width, height: depth }, [0, 0, 0, 1]],
     [{ width, height: depth, y: height - depth }, [0, 1, 0, 0]],
@@ -102,6 +107,7 @@ function fadingEdges({ width, height, margin }) {
 const LAYERS = [
   grounds,
   areas("green", PALETTE.green),
+  scene => surrounds(scene, SKIRT, PALETTE.plaza),
   areas("water", PALETTE.water, PALETTE.waterEdge),
   areas("plaza", PALETTE.plaza, PALETTE.kerb),
   areas("parking", PALETTE.parking, PALETTE.parkingEdge),
