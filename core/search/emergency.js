@@ -1,4 +1,5 @@
 import { knowledge } from "./knowledge.js";
+import { serviceMatches } from "./matches.js";
 import { isNumber } from "./wordKey.js";
 
 /** How far apart the words of a phrase may lie, as in "pain in the middle of my chest". */
@@ -16,13 +17,43 @@ function isSaidAt(keys, first, { others, mayBePlace }) {
 }
 
 /**
- * Whether a query holds one of the vocabulary's emergency phrases.
+ * The vocabulary's emergency phrases that a query holds.
  *
- * @example soundsUrgent(queryWords("pain in my chest", campus)) // true
- * @example soundsUrgent(queryWords("chest pain clinic", campus)) // false
+ * @example urgentPhrases(queryWords("pain in my chest", campus)).length // 1
+ * @example urgentPhrases(queryWords("chest pain clinic", campus)).length // 0
  */
-export function soundsUrgent(words) {
+export function urgentPhrases(words) {
   const { emergencies } = knowledge();
   const keys = words.map(word => word.keys.find(key => emergencies.has(key)) ?? word.key);
-  return keys.some((key, position) => emergencies.get(key)?.some(phrase => isSaidAt(keys, position, phrase)));
+  return keys.flatMap(
+    (key, position) => emergencies.get(key)?.filter(phrase => isSaidAt(keys, position, phrase)) ?? []
+  );
+}
+
+/** More than words can score, so that "chest pain" never puts the Pain Clinic first. */
+const BEFORE_ALL_OTHERS = 50;
+
+const mayBePlace = phrase => phrase.mayBePlace;
+
+/**
+ * Where to go when a question sounds urgent and does not itself ask for that, each with its least score. A query that
+ * names just one service, such as "stroke" or "in labour", has that service first and these after it.
+ *
+ * @example emergencyPlaces(index, questionOf(index, "chest pain"))[0].entry.name // "Emergency Department"
+ */
+export function emergencyPlaces(index, { urgent, services, terms }) {
+  const { emergencyService: service } = knowledge();
+  const namesIt = term => term.senses.some(sense => sense.isName && sense.service === service);
+  if (urgent.length === 0 || (urgent.every(mayBePlace) && terms.some(namesIt))) return [];
+
+  const named = [...serviceMatches(index, [{ service }])].filter(([entry]) => entry.kind === "place");
+  const filed = named.filter(([entry]) => entry.item.category === "emergency");
+  const namesOneService = urgent.every(mayBePlace) && terms.filter(term => term.needed).length === 1;
+  const head = namesOneService ? 0 : BEFORE_ALL_OTHERS;
+
+  return (filed.length > 0 ? filed : named.filter(([, match]) => match.label.field.own)).map(([entry, match]) => {
+    const audience = index.facts.get(entry).audience?.audience;
+    const suitability = audience ? (services.has(audience) ? 2 : 0.5) : 1;
+    return { entry, score: head + suitability * match.quality };
+  });
 }

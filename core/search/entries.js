@@ -50,7 +50,12 @@ const KINDS = {
     describe: (building, add) => add("shortName", building.name),
     toSpot: buildingSpot,
   },
-  video: { group: "videos", itemsOf: content => content.videos, nameOf: video => video.title },
+  video: {
+    group: "videos",
+    itemsOf: content => content.videos,
+    nameOf: video => video.title,
+    describe: (video, add) => add("category", "Video guide"),
+  },
   alert: { group: "alerts", itemsOf: content => content.alerts, nameOf: alert => alert.title },
   contact: {
     group: "contacts",

@@ -8,7 +8,8 @@ function reasonOfLabel({ field, text }) {
 }
 
 function reasonOfMatch({ label, sense, step }) {
-  if (!sense || label.field === FIELDS.building || sense.service.section === "audience") return reasonOfLabel(label);
+  if (label.field === FIELDS.building) return { lead: "In", words: label.text };
+  if (!sense || sense.service.section === "audience") return reasonOfLabel(label);
   if (step > 0) return { lead: "Try here for", words: sense.text };
   return { lead: sense.isName && label.field.own ? "Also called" : "For", words: sense.text };
 }
@@ -29,7 +30,7 @@ function reasonInsideWords({ name, item }, query) {
  */
 export function reasonFor({ query, terms }, entry) {
   if (entry.kind !== "place") return null;
-  const matches = terms.filter(term => term.needed).flatMap(term => term.matches.get(entry) ?? []);
+  const matches = terms.filter(term => term.needed && !term.isAddress).flatMap(term => term.matches.get(entry) ?? []);
   return matches.map(reasonOfMatch).find(Boolean) ?? reasonInsideWords(entry, query);
 }
 
@@ -43,6 +44,9 @@ function spanOf(text, letters) {
 function spanInWord({ written, start, end }, words) {
   const key = wordKey(spellingsOf(written)[0]);
   if (words.some(({ keys, guesses }) => keys.includes(key) || guesses.includes(key))) return [start, end];
+  // The "car" and the "park" of "carpark".
+  const isRunInto = word => key.length > 2 && (word.key.startsWith(key) || word.key.endsWith(key));
+  if (words.some(isRunInto)) return [start, end];
   const begun = words.find(word => word.begun.includes(key));
   return begun ? [start, Math.min(end, start + begun.spelling.length)] : null;
 }
@@ -63,5 +67,10 @@ export function markedParts({ query, terms }, text) {
     .filter(part => part.text);
 }
 
+const MOST_QUOTED = 60;
+
 /** @example ignoredText(["St Mary's"]) // "These results leave out “St Mary's”" */
-export const ignoredText = ignored => `These results leave out ${ignored.map(words => `“${words}”`).join(", ")}`;
+export function ignoredText(ignored) {
+  const words = ignored.join("”, “");
+  return `These results leave out “${words.length > MOST_QUOTED ? `${words.slice(0, MOST_QUOTED)}…` : words}”`;
+}

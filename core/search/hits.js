@@ -10,6 +10,8 @@ const SPARE_SMALL_WORD = -0.01;
 const TEAMS_WORD = 0.45;
 /** For a children's, staff or private place that was not asked for. */
 const OTHER_AUDIENCE = -0.7;
+/** The same for a place that merely stands in such a building. */
+const OTHER_AUDIENCES_BUILDING = -0.1;
 /** A building or a gate is seldom where the walk should end. */
 const NOT_A_PLACE = -0.05;
 /** More than any score, so that what was corrected always comes below what matches as typed. */
@@ -21,52 +23,89 @@ function count(bits) {
   return ones;
 }
 
-function hitOf(entry, terms, { position, name, audience }, asked) {
-  const hit = { entry, position, score: 0, rank: 0, complete: true, sure: false, leads: false, whole: false };
-  let bits = 0;
-  let corrected = false;
-  let byTeam = false;
+const AMENITIES = ["food", "shop", "toilets", "parking"];
+
+/** Not everything in the Heart Centre is cardiology, and the Emergency Car Park is not A&E. */
+const isOnlyNextDoor = ({ item }, { sense, label }) =>
+  sense !== null &&
+  (label.field === FIELDS.building || (sense.service.section === "care" && AMENITIES.includes(item.category)));
+
+function tally(entry, terms) {
+  const sum = { score: 0, bits: 0, corrected: false, byTeam: false, sure: false };
   terms.forEach(term => {
     const match = term.matches.get(entry);
-    if (!match) return (hit.complete &&= !term.needed);
-    hit.score += term.weight * match.quality;
-    bits |= match.bits;
+    if (!match) return;
+    sum.score += term.weight * match.quality;
+    if (!term.isLandmark) sum.bits |= match.bits;
     if (!term.needed) return;
     const { field } = match.label;
     const guessed = match.way === WAYS.guess;
-    corrected ||= guessed || term.slips > 0;
-    byTeam ||= field === FIELDS.keyword || field === FIELDS.formerName;
-    // Not everything in the Heart Centre is a cardiologist.
-    hit.sure ||= guessed ? term.code.length > 0 : !(match.sense && field === FIELDS.building);
-    hit.leads ||= term.leads && !guessed && match.way !== WAYS.start && (field.own || field === FIELDS.category);
+    sum.corrected ||= guessed || term.slips > 0;
+    sum.byTeam ||= field === FIELDS.keyword || field === FIELDS.formerName;
+    sum.sure ||= guessed ? term.code.length > 0 : !isOnlyNextDoor(entry, match);
   });
-
-  const words = name.telling || name.minor;
-  const share = words && count(words & bits) / count(words);
-  const spare = count(name.minor & ~bits);
-  const forOthers = audience !== null && !asked.has(audience.audience);
-  hit.whole = share === 1 && !forOthers;
-  hit.leads ||= share === 1 && (spare === 0 || !/\d|\b\w\b/.test(name.text));
-  hit.score += Math.max(WHOLE_NAME * share, byTeam ? TEAMS_WORD : 0) + SPARE_SMALL_WORD * spare;
-  if (forOthers) hit.score += OTHER_AUDIENCE * audience.field.quality ** 2;
-  if (entry.kind !== "place") hit.score += NOT_A_PLACE;
-  if (corrected) hit.score += CORRECTED;
-  return hit;
+  return sum;
 }
 
 /**
- * Scores each entry that matches a needed term. A hit is `complete` when it matches them all, `leads` when it could be
- * the answer without the rest, and is `whole` when the query accounts for its name. `asked` holds the services that
- * the query names.
+ * An entry with its score for a question. It is `sure` when there is enough to show it for, and `whole` when the query
+ * accounts for all of its name.
  *
- * @example hitsOf(index, terms, asked).get(eyeClinic) // { entry: eyeClinic, score: 2, complete: true, … }
+ * @example hitOf(index, question, eyeClinic) // { entry: eyeClinic, score: 2.1, rank: 0, sure: true, whole: true, … }
  */
-export function hitsOf(index, terms, asked) {
-  const hits = new Map();
-  for (const term of terms.filter(({ needed }) => needed)) {
-    term.matches.forEach((match, entry) => {
-      if (!hits.has(entry)) hits.set(entry, hitOf(entry, terms, index.facts.get(entry), asked));
-    });
-  }
-  return hits;
+export function hitOf(index, { terms, services }, entry) {
+  const { position, name, audience } = index.facts.get(entry);
+  const sum = tally(entry, terms);
+  const words = name.telling || name.minor;
+  const share = words && count(words & sum.bits) / count(words);
+  const forOthers = audience !== null && !services.has(audience.audience);
+
+  let score = sum.score + Math.max(WHOLE_NAME * share, sum.byTeam ? TEAMS_WORD : 0);
+  score += SPARE_SMALL_WORD * count(name.minor & ~sum.bits);
+  if (forOthers) score += audience.field === FIELDS.building ? OTHER_AUDIENCES_BUILDING : OTHER_AUDIENCE;
+  if (entry.kind !== "place") score += NOT_A_PLACE;
+  if (sum.corrected) score += CORRECTED;
+  return {
+    entry,
+    position,
+    score,
+    rank: 0,
+    sure: sum.sure,
+    forOthers,
+    whole: share === 1 && !forOthers,
+    bits: sum.bits,
+  };
+}
+
+/**
+ * The hits that match every needed term.
+ *
+ * @example completeHits(index, childrensBloodTest).map(hit => hit.entry.name) // ["Paediatric Phlebotomy"]
+ */
+export function completeHits(index, question) {
+  const needed = question.terms.filter(term => term.needed).map(term => term.matches);
+  const [fewest = new Map(), ...others] = needed.sort((a, b) => a.size - b.size);
+  return others
+    .reduce((entries, matches) => entries.filter(entry => matches.has(entry)), [...fewest.keys()])
+    .map(entry => hitOf(index, question, entry))
+    .filter(hit => hit.sure);
+}
+
+function leadsTo(entry, { leads, matches }) {
+  const match = leads && matches.get(entry);
+  if (!match || match.way === WAYS.guess || match.way === WAYS.start) return false;
+  return match.label.field.own || match.label.field === FIELDS.category;
+}
+
+/**
+ * The hits that could be the answer though they match only a part of the query: a leading term, or their whole name.
+ *
+ * @example partialHits(index, dermatologyStMarys).map(hit => hit.entry.name) // ["Dermatology"]
+ */
+export function partialHits(index, question) {
+  const needed = question.terms.filter(term => term.needed);
+  const isNamed = ({ entry, whole, bits }) => whole && (index.facts.get(entry).name.codes & ~bits) === 0;
+  return [...new Set(needed.flatMap(term => [...term.matches.keys()]))]
+    .map(entry => hitOf(index, question, entry))
+    .filter(hit => hit.sure && (isNamed(hit) || needed.some(term => leadsTo(hit.entry, term))));
 }

@@ -18,6 +18,8 @@ export const WAYS = {
 const STEP_DOWN = 0.85;
 /** For a name that has the word and means it too: for "parking", North Parking and not Parking Office. */
 const MEANT_TOO = 0.1;
+/** What is left for a name that has the word and means something else by it: for "bloods", Blood Bank. */
+const MEANT_OTHERWISE = 0.5;
 
 const matchAt = ({ label, bits }, way, sense = null, step = 0) => ({
   quality: way.quality * label.field.quality * STEP_DOWN ** step,
@@ -41,13 +43,16 @@ function add(matches, match) {
   });
 }
 
-function wordMatches(index, { keys, begun, guesses }, isWanted = () => true) {
+function wordMatches(index, { spelling, keys, begun, guesses }, isWanted = () => true) {
   const matches = new Map();
-  const addAs = way => key =>
-    index.byKey.get(key)?.forEach(posting => isWanted(posting.label) && add(matches, matchAt(posting, way)));
-  keys.forEach(addAs(WAYS.word));
-  begun.forEach(addAs(WAYS.start));
-  guesses.forEach(addAs(WAYS.guess));
+  const postingsOf = some => some.flatMap(key => index.byKey.get(key) ?? []).filter(isWanted);
+  const addAs = way => posting => add(matches, matchAt(posting, way));
+  // "bu" is not everything that is in a building, nor "cl" every clinic.
+  const mayBeBegun = ({ label, bits }) => label.field.own || (spelling.length > 2 && label.telling & bits);
+
+  postingsOf(keys).forEach(addAs(WAYS.word));
+  postingsOf(begun).filter(mayBeBegun).forEach(addAs(WAYS.start));
+  postingsOf(guesses).forEach(addAs(WAYS.guess));
   return matches;
 }
 
@@ -85,10 +90,23 @@ export function serviceMatches(index, senses, unfinished = false) {
   return matches;
 }
 
+function addMeanings(matches, meanings) {
+  matches.forEach((worded, entry) => {
+    const isIdiom = worded.bits & worded.label.idioms && !meanings.has(entry);
+    if (isIdiom) matches.set(entry, { ...worded, quality: worded.quality * MEANT_OTHERWISE });
+  });
+  meanings.forEach((meant, entry) => {
+    const worded = matches.get(entry);
+    const best = worded ? better(worded, meant) : meant;
+    const agree = worded?.way === WAYS.word && worded.label === meant.label && meant.step === 0;
+    matches.set(entry, agree ? { ...worded, bits: best.bits, quality: best.quality + MEANT_TOO } : best);
+  });
+}
+
 /** The 2 of "level 2" must be the floor's, and the 9 of "ward 9" the ward's own and not its floor's or building's. */
 function codeMatches(index, { words, code, isAddress }) {
   const addresses = isAddress && new Set(index.byKey.get(words[0].key)?.map(({ label }) => label));
-  const isWanted = label => (addresses ? addresses.has(label) : label.field.own);
+  const isWanted = ({ label }) => (addresses ? addresses.has(label) : label.field.own);
   // "Ward 7w" may be 7 West, but "car park c" is never Car Park A for the c of Car.
   return code.map((word, position) => wordMatches(index, position === 0 ? { ...word, begun: [] } : word, isWanted));
 }
@@ -105,14 +123,7 @@ export function matchesOf(index, term) {
     .filter(word => !silent.has(word.key))
     .map(word => wordMatches(index, word))
     .reduce(both, wordMatches(index, first));
-
-  serviceMatches(index, term.senses, term.unfinished).forEach((meant, entry) => {
-    const worded = matches.get(entry);
-    const best = worded ? better(worded, meant) : meant;
-    const agree = worded?.way === WAYS.word && worded.label === meant.label && meant.step === 0;
-    matches.set(entry, agree ? { ...worded, bits: best.bits, quality: best.quality + MEANT_TOO } : best);
-  });
-
+  if (term.senses.length > 0) addMeanings(matches, serviceMatches(index, term.senses, term.unfinished));
   if (others.length === 0 && !lexicon.keyBySpelling.has(first.spelling)) {
     index.byInitials.get(first.spelling)?.forEach(posting => add(matches, matchAt(posting, WAYS.initials)));
   }

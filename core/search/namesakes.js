@@ -1,7 +1,8 @@
 import { categoryLabel } from "../content/categories.js";
-import { listedPlaces } from "../content/lookup.js";
+import { floorLabel } from "../content/floors.js";
+import { buildingOf, listedPlaces } from "../content/lookup.js";
 import { oncePer } from "../content/oncePer.js";
-import { whereabouts } from "../content/whereabouts.js";
+import { buildingShortLabel } from "../content/whereabouts.js";
 import { metresBetween } from "../geometry/flatGround.js";
 import { dotted } from "../words/phrases.js";
 import { addTo } from "./lexicon.js";
@@ -21,14 +22,20 @@ const landmarkFinder = oncePer(content => {
   });
 });
 
+function whereInShort(content, place) {
+  const building = buildingShortLabel(buildingOf(content, place));
+  return dotted(building !== place.name && building, floorLabel(place.floor));
+}
+
 /**
  * Where a place is, with what it is near when another of its name would read just the same.
  *
  * @example whereExactly(content, oneOfTwoCarParks) // "Parking · Near Eye Clinic"
  */
 export function whereExactly(content, place) {
-  const where = whereabouts(content, place);
-  const readsTheSame = other => other !== place && other.floor === place.floor && whereabouts(content, other) === where;
+  const where = whereInShort(content, place);
+  const readsTheSame = other =>
+    other !== place && other.floor === place.floor && whereInShort(content, other) === where;
   const landmark = placesByName(content).get(place.name)?.some(readsTheSame) && landmarkFinder(content)(place);
   return dotted(where || categoryLabel(place.category), landmark && `Near ${landmark.name}`);
 }

@@ -8,10 +8,11 @@ import { placedWordsOf, spellingsOf } from "./words.js";
 /** Enough for any line of a letter, and few enough for one bit each. */
 const MOST_WORDS = 30;
 
-function typedWord({ written, start, end }, campus) {
+function typedWord({ written, start, end }, before, after, campus) {
   const spellings = spellingsOf(written);
   const spelling = spellings.find(each => campus.keyBySpelling.has(each)) ?? spellings[0];
-  return { spelling, key: campus.keyBySpelling.get(spelling) ?? wordKey(spelling), start, end };
+  const inCode = before?.end === start || after?.start === end;
+  return { spelling, key: campus.keyBySpelling.get(spelling) ?? wordKey(spelling), start, end, inCode };
 }
 
 const asTyped = (word, begun = []) => ({ ...word, keys: [word.key], begun, guesses: [], slips: 0 });
@@ -63,14 +64,17 @@ function readWord(word, campus, isLast) {
   if (isNumber(key)) return asTyped(word);
 
   const known = isKnown(key, campus);
-  const mayBeCutShort = isLast || (!known && spelling.length > 1);
+  const mayBeCutShort = isLast || (spelling.length > 1 ? !known : word.inCode);
   const begun = mayBeCutShort ? startingWith(campus.keyBySpelling, spelling).filter(other => other !== key) : [];
   const meansSomething = campus.keys.has(key) || senses.has(key) || filler.has(key) || general.has(key);
-  if (meansSomething || begun.length > 0) return asTyped(word, begun);
+  if (meansSomething) return asTyped(word, begun);
 
   const endings = isLast && !known ? startingWith(lexicon.keyBySpelling, spelling) : [];
-  if (!known && endings.length === 0) return readUnknown(word, campus, isLast);
-  return { ...withGuesses(word, campus), mayBeFiller: endings.some(other => filler.has(other) || general.has(other)) };
+  const mayBeFiller = endings.some(other => filler.has(other) || general.has(other));
+  if (begun.length > 0) return { ...asTyped(word, begun), mayBeFiller };
+  return known || endings.length > 0
+    ? { ...withGuesses(word, campus), mayBeFiller }
+    : readUnknown(word, campus, isLast);
 }
 
 /**
@@ -78,13 +82,15 @@ function readWord(word, campus, isLast) {
  * - `keys`: what it is, or after `slips` what it most likely is. A real word is never corrected.
  * - `begun`: the campus's words that it may be the start of.
  * - `guesses`: campus words one slip away, which count only where the rest of the query agrees.
+ * - `mayBeFiller`: whether it could be the start of a small word, as "depar" could.
+ * - `inCode`: whether it touches its neighbour, as the X and the 5 of "X5" do.
  *
  * @example queryWords("blood tset", index.campus).map(word => word.key) // ["blood", "test"]
  */
 export function queryWords(query, campus) {
   const placed = placedWordsOf(query).slice(0, MOST_WORDS);
   const words = rejoined(
-    placed.map(word => typedWord(word, campus)),
+    placed.map((word, position) => typedWord(word, placed[position - 1], placed[position + 1], campus)),
     campus
   );
   return words.flatMap(word => readWord(word, campus, word === words.at(-1))).slice(0, MOST_WORDS);

@@ -1,13 +1,10 @@
-import { soundsUrgent } from "./emergency.js";
+import { emergencyPlaces } from "./emergency.js";
 import { isCurrent } from "./entries.js";
-import { hitsOf } from "./hits.js";
-import { knowledge } from "./knowledge.js";
-import { matchesOf, serviceMatches } from "./matches.js";
+import { completeHits, hitOf, partialHits } from "./hits.js";
 import { inOrder, rankByMeaning, soleTerm } from "./order.js";
 import { plainRanks } from "./plainRule.js";
-import { queryWords } from "./queryWords.js";
+import { ignoredWords, questionOf } from "./question.js";
 import { searchIndex } from "./searchIndex.js";
-import { termsOf } from "./terms.js";
 
 /** The groups of results and their headings, in the order in which they are shown. */
 export const GROUPS = {
@@ -22,40 +19,23 @@ export const GROUPS = {
 /** Only this much of a query is read, so a pasted page costs no more than a paragraph. */
 export const LONGEST_QUERY = 500;
 
-/** In an emergency its department comes after a place that bears the very words, and before any other. */
-const EMERGENCY_SCORE = 0.75;
-
 /** @example isSearchable("p ") // false: a query needs two characters */
 export const isSearchable = query => query.trim().length >= 2;
 
-/** An entry found by more than its terms matches the whole query as typed. */
-function keepWhole(hits, index, entry) {
-  if (!hits.has(entry)) hits.set(entry, { entry, position: index.facts.get(entry).position, score: 0, rank: 0 });
-  const hit = hits.get(entry);
-  hit.score = Math.max(hit.score, 0);
-  hit.complete = hit.sure = true;
-  return hit;
-}
+/** The hits that answer all of a query: by its terms, by the plain rule, or as where to go in an emergency. */
+function answersTo(index, question) {
+  const hits = new Map();
+  completeHits(index, question).forEach(hit => hits.set(hit.entry, hit));
 
-function addEmergencyDepartment(hits, index) {
-  const department = serviceMatches(index, [{ service: knowledge().emergencyService }]);
-  department.forEach(({ quality, label }, entry) => {
-    if (entry.kind !== "place" || !(label.field.own || entry.item.category === "emergency")) return;
-    const hit = keepWhole(hits, index, entry);
-    hit.score += index.facts.get(entry).audience ? quality : EMERGENCY_SCORE + quality;
-  });
-}
-
-/** The telling words that no hit matches, as they were typed. Neighbours stay together, as in "St Mary's". */
-function ignoredWords(query, terms, hits) {
-  const runs = [];
-  terms.forEach((term, position) => {
-    if (!term.telling || hits.some(({ entry }) => term.matches.has(entry))) return;
-    const edges = [...term.words, ...term.code].flatMap(({ start, end }) => [start, end]);
-    const start = runs.at(-1)?.position === position - 1 ? runs.pop().start : Math.min(...edges);
-    runs.push({ position, start, end: Math.max(...edges) });
-  });
-  return runs.map(({ start, end }) => query.slice(start, end));
+  function keep(entry, leastScore) {
+    const hit = hits.get(entry) ?? hitOf(index, question, entry);
+    hit.score = Math.max(hit.score, leastScore);
+    hits.set(entry, hit);
+    return hit;
+  }
+  plainRanks(index, question.query).forEach((rank, entry) => (keep(entry, 0).rank = rank));
+  emergencyPlaces(index, question).forEach(({ entry, score }) => keep(entry, score));
+  return hits;
 }
 
 function grouped(hits) {
@@ -78,21 +58,17 @@ export function search(content, typed, at) {
   if (!isSearchable(query)) return { query, terms: [], emergency: false, ignored: [], groups: grouped([]) };
 
   const index = searchIndex(content);
-  const words = queryWords(query, index.campus);
-  const terms = termsOf(words, index).map(term => ({ ...term, matches: matchesOf(index, term) }));
-  const emergency = soundsUrgent(words);
+  const question = questionOf(index, query);
+  const { terms, urgent } = question;
+  const current = hits => hits.filter(hit => isCurrent(hit.entry, at));
 
-  const asked = new Set(terms.flatMap(term => term.senses.map(sense => sense.service)));
-  const hits = hitsOf(index, terms, asked);
-  plainRanks(index, query).forEach((rank, entry) => (keepWhole(hits, index, entry).rank = rank));
-  if (emergency && !asked.has(knowledge().emergencyService)) addEmergencyDepartment(hits, index);
-
-  const current = [...hits.values()].filter(hit => hit.sure && isCurrent(hit.entry, at));
-  const hasAnswer = current.some(hit => hit.complete && hit.entry.kind === "place");
-  const kept = current.filter(hit => hit.complete || (!hasAnswer && hit.leads));
-  const ignored = kept.length === 0 || kept.some(hit => hit.complete) ? [] : ignoredWords(query, terms, kept);
+  const answers = answersTo(index, question);
+  const whole = current([...answers.values()]);
+  const hasPlace = whole.some(hit => hit.entry.kind === "place" && !hit.forOthers);
+  const partial = hasPlace ? [] : current(partialHits(index, question).filter(hit => !answers.has(hit.entry)));
+  const ignored = whole.length === 0 && partial.length > 0 ? ignoredWords(question, partial) : [];
 
   const sole = soleTerm(terms);
-  if (sole) kept.forEach(hit => (hit.rank = rankByMeaning(hit, sole)));
-  return { query, terms, emergency, ignored, groups: grouped(kept) };
+  if (sole) whole.forEach(hit => (hit.rank = rankByMeaning(hit, sole)));
+  return { query, terms, emergency: urgent.length > 0, ignored, groups: grouped([...whole, ...partial]) };
 }

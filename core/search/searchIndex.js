@@ -7,7 +7,8 @@ import { isNumber } from "./wordKey.js";
 import { fold } from "./words.js";
 
 // A label is one text in one field, read once however many entries bear it. A posting is a label with the words in it
-// that matter, one bit for each.
+// that matter, one bit for each. A label's words are `telling`, as Eye is, or `minor`, as Clinic and its `codes` are.
+// Its `idioms` are those that name a service only together.
 
 const FEWEST_INITIALS = 3;
 
@@ -19,7 +20,9 @@ function fileWords(index, label, keys) {
     addTo(index.byKey, key, { label, bits });
     if (joining.has(key)) return;
     initials += key[0];
-    if (general.has(key) || key.length === 1 || isNumber(key)) label.minor |= bits;
+    const isCode = key.length === 1 || isNumber(key);
+    if (isCode) label.codes |= bits;
+    if (isCode || general.has(key)) label.minor |= bits;
     else label.telling |= bits;
   });
   if (label.field === FIELDS.name && initials.length >= FEWEST_INITIALS) {
@@ -43,15 +46,27 @@ function fileServices(index, label, keys) {
       to = last + 1;
     }
     if (!longest) continue;
+    const bits = (1 << to) - (1 << from);
+    if (to - from > 1) label.idioms |= bits;
     for (const sense of senses.get(longest).filter(isName)) {
-      addTo(index.byService, sense.service, { label, bits: (1 << to) - (1 << from), sense });
+      addTo(index.byService, sense.service, { label, bits, sense });
       if (sense.service.section === "audience") label.audience = sense.service;
     }
   }
 }
 
 function newLabel(index, field, text) {
-  const label = { field, text, folded: fold(text), entries: [], telling: 0, minor: 0, audience: null };
+  const label = {
+    field,
+    text,
+    folded: fold(text),
+    entries: [],
+    telling: 0,
+    minor: 0,
+    codes: 0,
+    idioms: 0,
+    audience: null,
+  };
   const keys = index.campus.learn(field === FIELDS.floor ? floorWords(text) : text);
   fileWords(index, label, keys);
   fileServices(index, label, keys);

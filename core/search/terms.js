@@ -1,3 +1,4 @@
+import { codeAt, isLetter, withTidyCodes } from "./codes.js";
 import { knowledge } from "./knowledge.js";
 import { phraseAt } from "./phrases.js";
 import { isNumber } from "./wordKey.js";
@@ -18,50 +19,7 @@ const ROLES = {
 
 /** People name what they want first and what it is near afterwards. */
 const LATER_TERM = 0.92;
-
-const isLetter = word => /^[a-z]$/.test(word.key);
-const isCode = word => Boolean(word) && (isNumber(word.key) || isLetter(word) || word.key === "ground");
-
-/** Reads "second floor" as "floor 2". */
-function withFloorsFirst(words) {
-  const at = words.findIndex(
-    (word, position) => word.key === "floor" && isCode(words[position - 1]) && !isCode(words[position + 1])
-  );
-  return at < 0 ? words : words.toSpliced(at - 1, 2, words[at], words[at - 1]);
-}
-
-/** Reads "ward no. 2" as "ward 2". */
-const withoutNumberSigns = words =>
-  words.filter(({ key }, position) => !((key === "no" || key === "number") && isCode(words[position + 1])));
-
-function withoutDates(words) {
-  const { dates } = knowledge();
-  const isDate = (word, position) =>
-    isNumber(word.key) &&
-    !knowledge().numbered.has(words[position - 1]?.key) &&
-    (word.key.includes(":") || dates.has(words[position - 1]?.key) || dates.has(words[position + 1]?.key));
-  return words.filter((word, position) => !isDate(word, position));
-}
-
-function takesCode({ keys, guesses }, senses) {
-  const lastWords = senses.map(({ text }) => text.slice(text.lastIndexOf(" ") + 1));
-  return [...keys, ...guesses, ...lastWords].some(key => knowledge().numbered.has(key));
-}
-
-/** The "4" and "b" of "ward 4b", but not the "a" of "park a car" or the "x" of "outpatients x-ray". */
-function codeAt(words, from) {
-  const { filler } = knowledge();
-  function belongs(position) {
-    const word = words[position];
-    if (!isCode(word)) return false;
-    if (word.start === words[position - 1].end) return true;
-    if (!isLetter(word)) return position === from;
-    return word === words.at(-1) || (!filler.has(word.key) && phraseAt(words, position).length === 1);
-  }
-  let to = from;
-  while (belongs(to)) to++;
-  return words.slice(from, to);
-}
+const LANDMARK = 0.4;
 
 function roleOf({ words, code, senses, unfinished, isAddress, isPerson }, index) {
   const { filler, general, broad, lexicon } = knowledge();
@@ -70,8 +28,10 @@ function roleOf({ words, code, senses, unfinished, isAddress, isPerson }, index)
   const [first] = words;
   if (words.length === 1) {
     if (filler.has(first.key)) return ROLES.filler;
+    if (first.mayBeFiller && !isLetter(first)) return first.begun.length > 0 ? ROLES.broad : ROLES.general;
     const namesCampus = senses.length === 0 && index.campusNameKeys.includes(first.key);
-    if (general.has(first.key) || namesCampus || isPerson || first.mayBeFiller || isLetter(first)) return ROLES.general;
+    const isStrayLetter = isLetter(first) && !first.inCode;
+    if (general.has(first.key) || namesCampus || isPerson || isStrayLetter) return ROLES.general;
   }
 
   const isIn = (...sections) => senses.some(({ service }) => sections.includes(service.section));
@@ -86,7 +46,7 @@ function roleOf({ words, code, senses, unfinished, isAddress, isPerson }, index)
 function termAt(words, from) {
   const { length, senses, unfinished } = phraseAt(words, from);
   const own = words.slice(from, from + length);
-  const code = takesCode(own.at(-1), senses) ? codeAt(words, from + length) : [];
+  const code = codeAt(words, from + length, senses);
   const isAddress = code.length > 0 && ["floor", "building"].includes(own[0].key);
   const slips = own.reduce((sum, word) => sum + word.slips, 0);
   const isPerson = senses.length === 0 && knowledge().titles.has(words[from - 1]?.key);
@@ -99,12 +59,16 @@ function termAt(words, from) {
  * @example termsOf(queryWords("blood test, level 2", campus), index).length // 2
  */
 export function termsOf(typed, index) {
-  const words = withFloorsFirst(withoutDates(withoutNumberSigns(typed)));
+  const words = withTidyCodes(typed);
   const terms = [];
-  for (let from = 0, share = 1; from < words.length;) {
+  let share = 1;
+  let isLandmark = false;
+  for (let from = 0; from < words.length;) {
     const term = termAt(words, from);
     const role = roleOf(term, index);
-    terms.push({ ...term, ...role, weight: role.weight * share, isFiller: role === ROLES.filler });
+    const weight = role.weight * share * (isLandmark ? LANDMARK : 1);
+    terms.push({ ...term, ...role, weight, isLandmark, isFiller: role === ROLES.filler });
+    isLandmark = knowledge().near.has(words[from].key) || (isLandmark && !role.needed);
     if (role.leads) share *= LATER_TERM;
     from += term.words.length + term.code.length;
   }

@@ -42,12 +42,12 @@ export const EMERGENCY_PHRASES = `
   swallowed/drank battery/bleach/magnet/chemical/pills/tablets, snake bite, rash fade/fading,
   suicidal, kill/killing/harm/harming/hurt/hurting/hang myself/himself/herself/themselves,
   want/going die, end/ending/take my/his/her/their life, end it all, dont want live, mental crisis,
-  waters broken, baby coming, baby not/isnt/stopped moving`;
+  baby not/isnt/stopped moving`;
 
 /** These raise the card too, unless one of the CALM_WORDS stands beside them, as in "stroke ward". */
 export const EMERGENCY_OR_PLACE = `
   emergency, 999, 911, 112, 000, stroke, chest pain, seizure, sepsis, meningitis, anaphylaxis, epipen, head injury,
-  poison, suicide, self harm/harming, in/into labour, cpr, defibrillator/defib/aed`;
+  poison, suicide, self harm/harming, in/into labour, waters broken, baby coming, cpr, defibrillator/defib/aed`;
 
 /** These show that a place is meant. So do the PLACE_KINDS and the NUMBERED words. */
 export const CALM_WORDS = `
@@ -63,9 +63,10 @@ export const AUDIENCES = [
   {
     names: `children's, paediatrics, paeds, child, child health, kids, young people, children and young people`,
     words: `son, daughter, toddler, infant, boy, girl, little one, grandson, granddaughter, teenager, teen, adolescent,
-      PICU`,
+      PICU, baby doctor`,
   },
   { names: `staff, employee, staff only, permit holders, permit only` },
+  { names: `inpatients` },
   { names: `private, private patients, private wing, private care, self pay` },
 ];
 
@@ -144,7 +145,7 @@ export const CARE = [
   },
   {
     names: `sleep clinic, sleep medicine, sleep lab, sleep studies, sleep disorders`,
-    words: `sleep apnoea, apnoea, snoring, CPAP, insomnia, narcolepsy`,
+    words: `sleep apnoea, apnoea, snoring, snore, sleeping, CPAP, insomnia, narcolepsy`,
     otherwise: `respiratory`,
   },
 
@@ -357,6 +358,7 @@ export const CARE = [
     otherwise: `haematology, phlebotomy`,
   },
   { names: `blood donation, blood donor centre`, words: `donate blood, donating blood` },
+  { names: `blood bank` },
   { names: `lymphoedema` },
   {
     names: `breast clinic, breast care, breast surgery, breast health`,
@@ -402,7 +404,7 @@ export const CARE = [
   },
   {
     names: `antenatal, prenatal, pregnancy clinic, ANC, antenatal care, prenatal care, maternity outpatients`,
-    words: `pregnant, midwife, midwives, expecting, fetal medicine, amniocentesis, morning sickness`,
+    words: `pregnant, midwife, midwives, expecting, anti-natal, fetal medicine, amniocentesis, morning sickness`,
     otherwise: `maternity`,
   },
   {
@@ -531,7 +533,11 @@ export const TESTS = [
     words: `scan, scanner, scanning, diagnostics, fluoroscopy, barium, barium swallow, barium meal`,
     otherwise: `X-ray, CT, MRI, ultrasound`,
   },
-  { names: `X-ray, radiography, plain film`, words: `chest x-ray, x-rayed, radiograph, CXR`, otherwise: `radiology` },
+  {
+    names: `X-ray, radiography, plain film`,
+    words: `chest x-ray, x-rayed, ex-ray, radiograph, CXR`,
+    otherwise: `radiology`,
+  },
   {
     names: `MRI, MRI scan, MRI scanner, magnetic resonance, magnetic resonance imaging`,
     words: `brain scan`,
@@ -627,7 +633,7 @@ export const AMENITIES = [
   },
   {
     names: `food, food and drink, refreshments, catering`,
-    words: `eat, eating, hungry, starving, drink, thirsty, snack, sandwich, bite to eat`,
+    words: `eat, eating, hungry, starving, drink, thirsty, snack, sandwich, bite to eat, café, coffee, lunch`,
   },
   {
     names: `café, coffee shop, coffee, coffee bar, tea room, tea bar, espresso bar`,
@@ -642,11 +648,17 @@ export const AMENITIES = [
   { names: `vending machines, vending, snack machine, drinks machine`, otherwise: `food` },
   { names: `drinking water, water fountain, drinking fountain, water cooler, bubbler`, words: `water` },
   {
-    names: `shop, gift shop, convenience store, gift store, newsagent, kiosk, retail`,
-    words: `store, gifts, present, newspaper, paper, magazine, toiletries, toothbrush, toothpaste, sweets, candy,
-      lollies, chocolate, get well card, greeting card, balloons, groceries, stamps, shopping`,
+    names: `shop, convenience store, retail`,
+    words: `store, kiosk, toiletries, toothbrush, toothpaste, sweets, candy, lollies, chocolate, groceries, shopping`,
+    otherwise: `gift shop, newsagent, florist`,
   },
-  { names: `florist, flower shop, flowers`, words: `bouquet`, otherwise: `shop` },
+  {
+    names: `gift shop, gift store, gifts`,
+    words: `present, get well card, greeting card, balloons`,
+    otherwise: `shop`,
+  },
+  { names: `newsagent, newsstand`, words: `newspaper, paper, magazine, stamps`, otherwise: `shop, gift shop` },
+  { names: `florist, flower shop, flowers`, words: `bouquet`, otherwise: `gift shop, shop` },
   {
     names: `cash machine, ATM, cashpoint, cash dispenser`,
     words: `cash, money, withdraw, hole in the wall, bank machine`,
@@ -704,7 +716,7 @@ export const SUPPORT = [
   {
     names: `information desk, information, info, info desk, help desk, enquiries, inquiries, front desk, welcome desk,
       main reception, information point, concierge, guest services`,
-    words: `help, lost, check in, sign in`,
+    words: `help, lost, check in, sign in, visiting hours, visiting times`,
     otherwise: `reception`,
   },
   { names: `reception, receptionist, reception desk`, otherwise: `information desk` },
@@ -746,7 +758,10 @@ export const SUPPORT = [
     words: `death, death certificate, died, passed away, grief, bereaved, funeral, register a death`,
   },
   { names: `mortuary, morgue, chapel of rest`, words: `post mortem, autopsy, coroner`, otherwise: `bereavement` },
-  { names: `interpreters, interpreting, translation, translator`, words: `sign language, BSL, ASL, Auslan, translate` },
+  {
+    names: `interpreters, interpreting, translation, translator, language services`,
+    words: `sign language, BSL, ASL, Auslan, translate`,
+  },
   { names: `social work, social worker, social services, social care, case management` },
   { names: `carers, carer support, caregiver support, caregiver` },
   { names: `learning disability, intellectual disability`, words: `autism` },
@@ -869,8 +884,13 @@ export const FILLER_WORDS = `
   relative, removal, removed, report, said, say, see, seeing, seen, send, sent, she, should, show, sister, so, somebody,
   someone, something, somewhere, soon, sore, speak, specialist, still, supposed, take, taken, taking, talk, telephone,
   tell, test, tested, thank, that, them, then, there, they, thing, think, this, time, to, today, told, tomorrow,
-  tonight, too, treatment, trust, trying, up, us, use, very, via, visit, visiting, wait, want, wanted, was, way, we,
-  were, what, when, where, whereabouts, which, who, why, wife, will, with, would, you`;
+  tonight, too, treatment, trust, trying, up, urgently, us, use, very, via, visit, visiting, wait, want, wanted, was, way, we,
+  were, what, when, where, whereabouts, which, who, why, wife, will, with, would, you, actually, already, always,
+  away, bad, bit, cheap, different, enough, feel, feeling, free, kind, last, let, maybe, more, new, only, other,
+  quite, right, same, scheduled, sort, sorry, stay, staying, sure, trouble, try, until, waiting, week, well, yesterday`;
+
+/** What follows one of these is a landmark, and not where to go: "toilets near cardiology". */
+export const NEAR_WORDS = `near, next, close, beside, opposite, outside, from, after, before, while`;
 
 /** A number beside one of these is a date or a time, and no part of an address. */
 export const DATE_WORDS = `

@@ -1,0 +1,40 @@
+import path from "node:path";
+import { campusGuide, scratchFolder } from "../../support/command.js";
+import { riverside, withPlace } from "../../support/riverside.js";
+
+const sourceOf = content => path.join(scratchFolder({ "content.json": JSON.stringify(content) }), "content.json");
+const content = riverside({ alerts: [] });
+
+test("--json prints a line of ids for each query", () => {
+  const { status, stdout } = campusGuide("search", sourceOf(content), "eyes", "chest pain", "main gate", "--json");
+  const nothing = { emergency: false, places: [], videos: [], alerts: [], contacts: [], transport: [] };
+  expect(status).toBe(0);
+  expect(
+    stdout
+      .trim()
+      .split("\n")
+      .map(line => JSON.parse(line))
+  ).toEqual([
+    { ...nothing, query: "eyes", places: ["eye"], videos: ["to-eye"] },
+    { ...nothing, query: "chest pain", emergency: true, places: ["ed"] },
+    { ...nothing, query: "main gate" },
+  ]);
+});
+
+test("it says what patients would be told", () => {
+  const { stdout } = campusGuide("search", sourceOf(content), "blood test, St Mary's", "overdose", "zzqq", "z");
+  expect(stdout).toContain("Phlebotomy (bloods) · Also called blood test · Building 3 · Ground floor");
+  expect(stdout).toContain("These results leave out “St Mary's”.");
+  expect(stdout).toContain('"overdose"\n  The Emergency card is shown first.');
+  expect(stdout).toContain('"zzqq"\n  No match.');
+  expect(stdout).toContain("A search needs two characters or more.");
+});
+
+test("a name cannot control the terminal", () => {
+  const { stdout } = campusGuide("search", sourceOf(withPlace(content, "cafe", { name: "Café\u001b[2J" })), "cafe");
+  expect(stdout).toContain("Café\uFFFD[2J (cafe)");
+});
+
+test("it reads a campus folder", () => {
+  expect(JSON.parse(campusGuide("search", "sample-campus", "chemist", "--json").stdout).places[0]).toBe("pharmacy");
+});
