@@ -46,11 +46,18 @@ export function putBuilding(board, spot, mustShow = false) {
   const { number, name } = spot.item;
   if (!number) {
     if (!mustShow && !carriesName(board, spot)) return null;
-    return putSign(board, spot, { kind: "words", ...board.words(name, NAME_SIZE) }, mustShow);
+    // Two names that touched would read as one.
+    const words = board.words(name, NAME_SIZE);
+    return putSign(
+      board,
+      spot,
+      { kind: "words", ...words, width: words.width + 4, height: words.height + 6 },
+      mustShow
+    );
   }
-  const words = board.words(number, NUMBER_SIZE);
-  const height = words.height + 8;
-  return putSign(board, spot, { kind: "number", ...words, width: Math.max(words.width + 6, height), height }, mustShow);
+  const words = board.words(number, number.length > 3 ? NAME_SIZE : NUMBER_SIZE);
+  const height = words.height + (number.length > 3 ? 5 : 8);
+  return putSign(board, spot, { kind: "number", ...words, width: Math.max(words.width + 4, height), height }, mustShow);
 }
 
 /**

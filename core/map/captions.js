@@ -22,7 +22,7 @@ function staysOnScreen({ sheet, scale }, mark, width) {
  * @example putCaption(board, pin, "Café", 13).lines // ["Café"]
  */
 export function putCaption(board, mark, text, fontSize) {
-  const { key, x, y, category, opens } = mark;
+  const { key, x, y, category, forStaff, opens } = mark;
   const words = board.words(text, fontSize);
   const down = (mark.height + words.height) / 2 + CLEARANCE;
   const across = (mark.width + words.width) / 2 + CLEARANCE;
@@ -30,6 +30,6 @@ export function putCaption(board, mark, text, fontSize) {
   const overAndUnder = right => [down, -down].map(by => [right, by]);
   const sides = [...overAndUnder(0), [across, 0], [-across, 0], ...overAndUnder(slide), ...overAndUnder(-slide)];
 
-  const caption = { key: `caption ${key}`, kind: "words", x, y, category, opens, ...words };
+  const caption = { key: `caption ${key}`, kind: "words", x, y, category, forStaff, opens, ...words };
   return board.put(caption, sides, staysOnScreen(board, mark, words.width));
 }

@@ -11,11 +11,14 @@ const COUNT_SIZE = 14;
 const COUNT_ICON = 18;
 const CAPTION_SIZE = 13;
 const CHOSEN_CAPTION_SIZE = 15;
-const STOPS_NAMED_FROM = 1.2;
+
+/** Below this scale the buildings are the story, so only pins with short names are named. */
+export const OVERVIEW_UNTIL = 1.2;
+const SHORT_NAME = 20;
 
 /** Outdoors a pin must still touch its spot. Indoors it may move about, so long as it stays in its building. */
 const OUTDOOR_NUDGES = nudges(8, PIN / 2);
-const INDOOR_NUDGES = nudges(14, 28, 40, 54);
+const INDOOR_NUDGES = nudges(8, 16, 24, 32, 40, 54);
 
 const shared = (spots, field) => (spots.every(spot => spot[field] === spots[0][field]) ? spots[0][field] : null);
 
@@ -40,7 +43,8 @@ function markFor(board, { x, y, members: spots }, { favourites, size = PIN, plai
     spots.length === 1
       ? pinFor(board, spots[0], starred, size)
       : countFor(board, spots, plainCounts ? null : shared(spots, "category"));
-  return { x, y, starred, opens: { spots }, ...look };
+  const forStaff = spots.every(spot => spot.item?.staffOnly);
+  return { x, y, starred, forStaff, opens: { spots }, ...look };
 }
 
 function putNear(board, mark, spot) {
@@ -101,7 +105,7 @@ export function putIndoors(board, crowds, { favourites, mustShow }) {
 export function namePin(board, pin) {
   const { name, kind, item } = pin.opens.spots[0];
   const isChosen = pin.width === CHOSEN_PIN;
-  if (kind === "stop" && !isChosen && board.scale < STOPS_NAMED_FROM) return;
+  if (!isChosen && board.scale < OVERVIEW_UNTIL && (kind === "stop" || name.length > SHORT_NAME)) return;
   const text = item?.staffOnly && !/staff/i.test(name) ? `${name} (staff)` : name;
   putCaption(board, pin, text, isChosen ? CHOSEN_CAPTION_SIZE : CAPTION_SIZE);
 }

@@ -7,7 +7,7 @@ import { crowdsOf } from "./crowds.js";
 import { nameDoor, putDoors } from "./doorMarks.js";
 import { keepWalkClear, linesOf } from "./lines.js";
 import { isWholeBuilding, mapSpots } from "./mapSpots.js";
-import { namePin, putChosen, putCrowd, putIndoors } from "./pinMarks.js";
+import { namePin, OVERVIEW_UNTIL, putChosen, putCrowd, putIndoors } from "./pinMarks.js";
 import { putRoadNames } from "./roadNames.js";
 import { outlinesOn } from "./shapes.js";
 
@@ -58,7 +58,7 @@ function sortedCrowds(board, { only, chosen, walk, favourites }) {
 
   const byCategory = spots => crowdsOf(board, spots, spot => spot.category);
   return {
-    prominent: crowdsOf(board, prominent, spot => spot.category === "emergency"),
+    prominent: crowdsOf(board, prominent, spot => (spot.item.staffOnly ? "staff" : spot.category === "emergency")),
     outdoors: byCategory(outdoors.filter(spot => !spot.item.staffOnly)),
     forStaff: byCategory(outdoors.filter(spot => spot.item.staffOnly)),
     indoors: [...indoors.values()].map(spots => crowdsOf(board, spots)),
@@ -75,7 +75,7 @@ function putCampus(board, asked) {
 
   // With a chip on, only the numbers that say where its pins are may take their room.
   const pinned = new Set(crowds.prominent.map(crowd => crowd.members[0].buildingId));
-  const comesFirst = ({ item }) => item.number && (!only || pinned.has(item.id));
+  const comesFirst = ({ item }) => !only || (item.number && pinned.has(item.id));
 
   putBuildings(comesFirst);
   crowds.prominent.forEach(crowd => putCrowd(board, crowd, { favourites, mustShow: true }));
@@ -84,7 +84,7 @@ function putCampus(board, asked) {
   crowds.outdoors.forEach(crowd => putCrowd(board, crowd, options));
   marksOf(board, "number").forEach(mark => nameBuilding(board, mark));
   crowds.indoors.forEach(ofOneBuilding => putIndoors(board, ofOneBuilding, options));
-  crowds.forStaff.forEach(crowd => putCrowd(board, crowd, options));
+  if (board.scale >= OVERVIEW_UNTIL) crowds.forStaff.forEach(crowd => putCrowd(board, crowd, options));
 }
 
 /** Whatever room is left goes to doors, and to the names of pins, closures and roads. */

@@ -36,6 +36,7 @@ export const mapColours = {
   roof: "#D9D8D4",
   wall: "#97968F",
   sign: "#333A3E",
+  forStaff: "#5B6167",
   halo: "#FFFFFF",
   closed: "#FFC53D",
   stressed: `${brand.main}45`,

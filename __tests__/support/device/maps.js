@@ -15,7 +15,7 @@ export const maps = {
     AccessibilityInfo.isReduceMotionEnabled = async () => true;
   },
   setBuild({ googleKey, expoGo }) {
-    Constants.expoConfig = { ...Constants.expoConfig, extra: { hasGoogleMapsKey: { [Platform.OS]: googleKey } } };
+    Constants.expoConfig.extra = { hasGoogleMapsKey: { [Platform.OS]: googleKey } };
     Constants.executionEnvironment = expoGo ? "storeClient" : "standalone";
   },
 };

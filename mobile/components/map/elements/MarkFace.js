@@ -28,7 +28,11 @@ function Disc({ mark: { width, height, starred }, colour, style, children }) {
   );
 }
 
-const colourOf = ({ category }, otherwise) => (category ? lookOf(category).colour : otherwise);
+function colourOf({ category, forStaff }, otherwise) {
+  if (forStaff) return mapColours.forStaff;
+  return category ? lookOf(category).colour : otherwise;
+}
+
 const iconOf = (mark, size) => <Icon name={lookOf(mark.category).icon} size={size} colour={colours.onBrand} />;
 
 const FACES = {
