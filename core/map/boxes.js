@@ -16,6 +16,9 @@ export function boxOf(points) {
   return { minX, minY, maxX, maxY };
 }
 
+/** @example middleOfBox({ minX: 0, minY: 0, maxX: 4, maxY: 2 }) // { x: 2, y: 1 } */
+export const middleOfBox = box => ({ x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 });
+
 /** @example grown({ minX: 0, minY: 0, maxX: 1, maxY: 1 }, 2).maxX // 3 */
 export const grown = (box, sideways, upright = sideways) => ({
   minX: box.minX - sideways,

@@ -17,16 +17,17 @@ function staysOnScreen({ sheet, scale }, mark, width) {
 
 /**
  * Writes words beside a mark, if there is room: below it, or else above it or to one side. Tapping them is tapping the
- * mark.
+ * mark. A chosen pin's words go on a plate, so that it stands out from any crowd.
  *
  * @example putCaption(board, pin, "Café", 13).lines // ["Café"]
  */
 export function putCaption(board, mark, text, fontSize) {
   const { key, x, y, category, forStaff, opens } = mark;
-  const words = board.words(text, fontSize);
+  const bare = board.words(text, fontSize);
+  const words = mark.chosen ? { ...bare, kind: "plate", width: bare.width + 14, height: bare.height + 10 } : bare;
   const down = (mark.height + words.height) / 2 + CLEARANCE;
   const across = (mark.width + words.width) / 2 + CLEARANCE;
-  const slide = Math.max(0, words.width - mark.width) / 3;
+  const slide = Math.max(0, words.width - mark.width) / 2;
   const overAndUnder = right => [down, -down].map(by => [right, by]);
   const sides = [...overAndUnder(0), [across, 0], [-across, 0], ...overAndUnder(slide), ...overAndUnder(-slide)];
 

@@ -1,6 +1,6 @@
 import { buildingOf } from "../content/lookup.js";
 import { flatGround } from "../geometry/flatGround.js";
-import { boxOf, grown, holds } from "./boxes.js";
+import { boxOf, grown, holds, middleOfBox } from "./boxes.js";
 import { lookingAt } from "./camera.js";
 
 // A view here also has the `insets` that cards cover, and the size of the `buttons` in its lower right corner.
@@ -32,9 +32,17 @@ function fitting(box, room) {
   const fit = (least, most) =>
     Math.max(room[most] - room[least] - 2 * MARGIN, SMALLEST_ROOM) / (box[most] - box[least]);
   const scale = Math.min(fit("minX", "maxX"), fit("minY", "maxY"), CLOSEST_FRAMING);
-  const middle = { x: (room.minX + room.maxX) / 2, y: (room.minY + room.maxY) / 2 };
-  return lookingAt([(box.minX + box.maxX) / 2, (box.minY + box.maxY) / 2], middle, scale);
+  const { x, y } = middleOfBox(box);
+  return lookingAt([x, y], middleOfBox(room), scale);
 }
+
+/**
+ * Whether a camera puts any of a sheet's points inside a box of the screen.
+ *
+ * @example showsAny(camera, sheet.campus, clearBox(view)) // true
+ */
+export const showsAny = (camera, points, box) =>
+  points.some(([x, y]) => holds(box, x * camera.scale + camera.x, y * camera.scale + camera.y));
 
 /**
  * The closest camera that shows all these points of a sheet, clear of the cards and the buttons.
@@ -44,8 +52,7 @@ function fitting(box, room) {
 export function framing(points, view) {
   const [box, clear, buttons] = [boxOf(points), clearBox(view), buttonsBox(view)];
   const whole = fitting(box, clear);
-  const hidden = grown(buttons, MARGIN / 2);
-  if (!points.some(([x, y]) => holds(hidden, x * whole.scale + whole.x, y * whole.scale + whole.y))) return whole;
+  if (!showsAny(whole, points, grown(buttons, MARGIN / 2))) return whole;
 
   const beside = fitting(box, { ...clear, maxX: buttons.minX });
   const above = fitting(box, { ...clear, maxY: buttons.minY });

@@ -37,14 +37,14 @@ function countFor({ sheet, words }, spots, category) {
   return { ...text, key: `count ${spots[0].ref}`, kind: "count", label, category, width, height };
 }
 
-function markFor(board, { x, y, members: spots }, { favourites, size = PIN, plainCounts }) {
+function markFor(board, { x, y, members: spots }, { favourites, chosen, plainCounts }) {
   const starred = spots.some(spot => favourites.has(spot.ref));
   const look =
     spots.length === 1
-      ? pinFor(board, spots[0], starred, size)
+      ? pinFor(board, spots[0], starred, chosen ? CHOSEN_PIN : PIN)
       : countFor(board, spots, plainCounts ? null : shared(spots, "category"));
   const forStaff = spots.every(spot => spot.item?.staffOnly);
-  return { x, y, starred, forStaff, opens: { spots }, ...look };
+  return { x, y, chosen, starred, forStaff, opens: { spots }, ...look };
 }
 
 function putNear(board, mark, spot) {
@@ -69,7 +69,7 @@ export function putCrowd(board, crowd, options) {
  * @example putChosen(board, eyeClinicSpot, favourites).width // 40
  */
 export const putChosen = (board, spot, favourites) =>
-  board.insist(markFor(board, { ...board.pointOf(spot), members: [spot] }, { favourites, size: CHOSEN_PIN }));
+  board.insist(markFor(board, { ...board.pointOf(spot), members: [spot] }, { favourites, chosen: true }));
 
 /**
  * Puts the crowds of one building. A crowd with no room joins the nearest that has some, so a building shows either all
@@ -104,8 +104,7 @@ export function putIndoors(board, crowds, { favourites, mustShow }) {
  */
 export function namePin(board, pin) {
   const { name, kind, item } = pin.opens.spots[0];
-  const isChosen = pin.width === CHOSEN_PIN;
-  if (!isChosen && board.scale < OVERVIEW_UNTIL && (kind === "stop" || name.length > SHORT_NAME)) return;
+  if (!pin.chosen && board.scale < OVERVIEW_UNTIL && (kind === "stop" || name.length > SHORT_NAME)) return;
   const text = item?.staffOnly && !/staff/i.test(name) ? `${name} (staff)` : name;
-  putCaption(board, pin, text, isChosen ? CHOSEN_CAPTION_SIZE : CAPTION_SIZE);
+  putCaption(board, pin, text, pin.chosen ? CHOSEN_CAPTION_SIZE : CAPTION_SIZE);
 }

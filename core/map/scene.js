@@ -46,13 +46,15 @@ function putAskedFor(board, { position, chosen, lit, walk, favourites }) {
 function sortedCrowds(board, { only, chosen, walk, favourites }) {
   const { content } = board.sheet;
   const [prominent, outdoors, indoors] = [[], [], new Map()];
+  // A walk, or a place seen from afar, would be lost among the pins of the buildings around it.
+  const showsIndoors = !walk && (board.scale >= EVERYTHING_FROM || chosen.every(spot => spot.kind === "building"));
 
   for (const spot of only ?? mapSpots(content)) {
     if (chosen.some(({ ref }) => ref === spot.ref)) continue;
     const building = buildingOf(content, spot);
     if (only || (!walk && (spot.category === "emergency" || favourites.has(spot.ref)))) prominent.push(spot);
     else if (!building) outdoors.push(spot);
-    else if (!walk && !isWholeBuilding(content, spot))
+    else if (showsIndoors && !isWholeBuilding(content, spot))
       (indoors.get(building) ?? indoors.set(building, []).get(building)).push(spot);
   }
 

@@ -2,21 +2,18 @@ import { buildingOf } from "../content/lookup.js";
 import { pointSpot } from "../content/spots.js";
 import { buildingLabel } from "../content/whereabouts.js";
 import { flatGround, metresBetween } from "../geometry/flatGround.js";
+import { apart, nearestOn, segmentsOf } from "../routes/ground/plane.js";
 import { dotted } from "../words/phrases.js";
 
 /** How far from a path or a door, in points on the screen, a click still means it. */
 const REACH = 12;
 
+const ORIGIN = { x: 0, y: 0 };
+
 function metresToLine(point, line) {
   const { toMetres } = flatGround(point);
-  const corners = line.map(([lat, lng]) => toMetres(lat, lng));
-  const gaps = corners.slice(1).map(([toX, toY], index) => {
-    const [x, y] = corners[index];
-    const [across, down] = [toX - x, toY - y];
-    const share = Math.max(0, Math.min(1, -(x * across + y * down) / (across ** 2 + down ** 2 || 1)));
-    return Math.hypot(x + share * across, y + share * down);
-  });
-  return Math.min(...gaps);
+  const corners = line.map(([lat, lng]) => toMetres(lat, lng)).map(([x, y]) => ({ x, y }));
+  return Math.min(...segmentsOf(corners).map(segment => apart(nearestOn(segment, ORIGIN), ORIGIN)));
 }
 
 /**

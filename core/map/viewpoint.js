@@ -1,5 +1,5 @@
 import { lookingAt, looksAlike, middleOf, pointUnder } from "./camera.js";
-import { framing } from "./framing.js";
+import { clearBox, frameAround, framing, showsAny } from "./framing.js";
 import { traced } from "./shapes.js";
 
 // A viewpoint is what a map is looking at, and why:
@@ -28,6 +28,18 @@ export function firstViewpoint(given) {
  */
 export function sentTo(viewpoint, { subject = null, aim = framed({ ...viewpoint, subject }) }) {
   return { ...viewpoint, subject, aim, heading: aim };
+}
+
+/**
+ * Brings some spots into view, unless one of them is already: the toilets nearby matter more than all of them.
+ *
+ * @example revealing(viewpoint, toilets).subject // points around every toilet
+ */
+export function revealing(viewpoint, spots) {
+  const { sheet, view, heading } = viewpoint;
+  const points = spots.map(({ lat, lng }) => sheet.toSheet(lat, lng));
+  if (points.length === 0 || showsAny(heading, points, clearBox(view))) return viewpoint;
+  return sentTo(viewpoint, { subject: spots.flatMap(spot => frameAround(sheet.content, spot)) });
 }
 
 /**

@@ -14,7 +14,7 @@ export function useMapFilters() {
 }
 
 /**
- * The Map tab's state. `frame` is whatever the user last asked to see: a spot, a chip's places or themselves. Each
+ * The Map tab's state. `frame` is whatever the user last asked to see: a spot or themselves. Each
  * "Show on map" brings new `params`, even for the same spot.
  */
 export function useCampusMap(params) {
@@ -23,7 +23,7 @@ export function useCampusMap(params) {
   const mine = useMyPosition();
   const { leavePicture, ...surfaces } = useMapSurface(true);
   const spot = useMemo(() => findSpot(content, params?.show), [content, params]);
-  const [filterId, setFilterId] = useState(null);
+  const [filterId, chooseFilter] = useState(null);
 
   const around = (...spots) => spots.filter(Boolean).flatMap(each => frameAround(content, each));
   const [frame, setFrame] = useState(() => around(spot));
@@ -47,11 +47,6 @@ export function useCampusMap(params) {
     if (found) return frameMe();
     setAnswered({ ...answered, found });
     mine.locate();
-  }
-
-  function chooseFilter(id) {
-    setFilterId(id);
-    if (id) setFrame(around(...filters.find(filter => filter.id === id).spots));
   }
 
   const offered = surfaces.surface === "picture" ? [] : filters;

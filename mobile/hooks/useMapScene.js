@@ -1,16 +1,13 @@
 import { useMemo } from "react";
-import { useShallow } from "zustand/react/shallow";
 import { closingAlerts } from "../../core/map/closures.js";
 import { sceneOf } from "../../core/map/scene.js";
 import { useTextScale } from "../styles/textSize";
 import { useFavouritePlaces } from "./useFavourites.js";
 import { useNow } from "./useNow.js";
+import { useSteady } from "./useSteady.js";
 
 /** Past this, a phone's screen would hold one label. The list has no such limit. */
 const LARGEST_TEXT = 2;
-
-/** The same array as last time, for as long as it holds the same things. */
-const useSteady = items => useShallow(each => each)(items);
 
 /** The ids of the favourite places, as a Set. */
 export function useStarredIds() {

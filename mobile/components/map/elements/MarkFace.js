@@ -42,6 +42,11 @@ const FACES = {
     </View>
   ),
   words: mark => <Lettered mark={mark} colour={colourOf(mark, mapColours.sign)} style={styles.haloed} />,
+  plate: mark => (
+    <Disc mark={mark} colour={colourOf(mark)} style={styles.plate}>
+      <Lettered mark={mark} />
+    </Disc>
+  ),
   road: mark => <Lettered mark={mark} colour={colours.muted} style={styles.haloed} />,
   pin: mark => (
     <Disc mark={mark} colour={colourOf(mark)}>
@@ -85,6 +90,7 @@ const styles = StyleSheet.create({
   haloed: { ...HALO, alignSelf: "stretch" },
   number: { borderRadius: 7, backgroundColor: mapColours.sign },
   disc: { borderRadius: radius.round, borderWidth: 2, borderColor: mapColours.halo },
+  plate: { borderRadius: radius.field },
   closure: { borderColor: colours.alert, borderWidth: 1.5, borderRadius: 8 },
   door: { borderColor: mapColours.sign, borderWidth: 1 },
   arrival: { borderColor: colours.brand, borderWidth: 4 },

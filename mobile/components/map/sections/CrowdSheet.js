@@ -1,5 +1,6 @@
 import { FlatList, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { floorLabel } from "../../../../core/content/floors.js";
 import { alphabetical } from "../../../../core/map/directory.js";
 import { colours, radius, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
@@ -10,6 +11,7 @@ import { SpotRow } from "../elements/SpotRow.js";
 /** The places that a count stands for. They are listed, since no zoom can part those that lie above each other. */
 export function CrowdSheet({ count: { label, opens }, onClose }) {
   const { bottom } = useSafeAreaInsets();
+  const underOneRoof = opens.spots.every(spot => spot.buildingId === opens.spots[0].buildingId);
   return (
     <Modal transparent aria-label={label} supportedOrientations={ANY_WAY_UP} onRequestClose={onClose}>
       <View style={styles.foot}>
@@ -22,7 +24,9 @@ export function CrowdSheet({ count: { label, opens }, onClose }) {
             data={alphabetical(opens.spots)}
             keyExtractor={spot => spot.ref}
             initialNumToRender={25}
-            renderItem={({ item }) => <SpotRow spot={item} onUse={onClose} />}
+            renderItem={({ item }) => (
+              <SpotRow spot={item} where={underOneRoof ? floorLabel(item.floor) : undefined} onUse={onClose} />
+            )}
           />
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />

@@ -18,7 +18,7 @@ const ROOM_FOR_BOTH = 480;
 /** A CampusCanvas whose size is known: a surface, what a tap on it does, its buttons and the credit. */
 export function MapWindow({ view, frame, browsing, extraButton, foot, onOpenSpot, onPoint, ...shown }) {
   const { surface, sheet, maker } = useMapSurface(browsing);
-  const viewpoint = useViewpoint(sheet, view, frame);
+  const viewpoint = useViewpoint(sheet, view, frame, shown.only);
   const scene = useMapScene(sheet, viewpoint.camera.scale, shown);
   const [count, setCount] = useState(null);
   const open = useOpen();
