@@ -2,6 +2,7 @@ import { brand } from "./mobile/styles/theme.js";
 
 /** Libraries ask for these by default. The app uses none of them. */
 const UNUSED_ON_ANDROID = [
+  "ACCESS_WIFI_STATE",
   "READ_EXTERNAL_STORAGE",
   "WRITE_EXTERNAL_STORAGE",
   "SYSTEM_ALERT_WINDOW",
@@ -9,6 +10,9 @@ const UNUSED_ON_ANDROID = [
   "READ_CALENDAR",
   "WRITE_CALENDAR",
 ];
+
+/** iOS wants a reason for each permission that a library's code could ask for, whether or not the app ever does. */
+const NEVER_ASKED = "This app does not use this, and never asks for it.";
 
 export default function appConfig() {
   const { APP_NAME, APP_ID, APP_SCHEME, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
@@ -36,6 +40,14 @@ export default function appConfig() {
           locationWhenInUsePermission: "Shows where you are on the hospital map when you tap My position.",
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: NEVER_ASKED,
+        },
+      ],
+      [
+        "expo-calendar",
+        {
+          calendarPermission: "Adds a visit to your calendar when you ask. Your calendar is never read.",
+          remindersPermission: NEVER_ASKED,
         },
       ],
       [
