@@ -1,7 +1,7 @@
 import { realpathSync } from "node:fs";
-import { inPackage } from "../publisher/packageRoot.js";
+import { inPackage, IS_CHECKOUT } from "../publisher/packageRoot.js";
 
 // npm runs "prepare" after each install in a checkout, which should stay quick. It is also the only step that npm runs
 // when another folder installs this package from git, and that install needs the browser app built.
 const installingInto = process.env.npm_config_local_prefix ?? inPackage();
-if (realpathSync(installingInto) !== realpathSync(inPackage())) await import("./buildWeb.js");
+if (IS_CHECKOUT && realpathSync(installingInto) !== realpathSync(inPackage())) await import("./buildWeb.js");
