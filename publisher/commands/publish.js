@@ -34,7 +34,6 @@ export async function run(dir, { to: host, dryRun, yes }) {
     for (const file of release.written ?? []) console.log(`Put back ${file}, which was missing or damaged.`);
     return;
   }
-  if (!release.changes.length) console.log("Changed only places that are not listed");
   if (dryRun) console.error(`This would be version ${version}. Nothing was published.`);
   else console.log(`Published version ${version} of ${printable(release.campusName)} to ${host}.`);
 }

@@ -51,7 +51,7 @@ function moveText({ before, after }, was, now) {
     const told = (words, { buildingId }) => words || buildingId || "outdoors";
     return `from ${told(from, was)} to ${told(to, now)}`;
   }
-  return `by ${Math.ceil(metresBetween(was, now) - 0.01) || "under 1"} m on the map`;
+  return `by ${Math.round(metresBetween(was, now)) || "under 1"} m on the map`;
 }
 
 function listChanges(versions, list) {
@@ -90,6 +90,8 @@ export function changesBetween(previous, next) {
     ...Object.keys(LISTS).flatMap(list => listChanges({ before, after }, list)),
     ...fieldNames(settings).map(name => ({ kind: "Changed", text: settingText(name, before, after) })),
   ];
+  if (!changes.length && differs(previous.places, next.places))
+    return [{ kind: "Changed", text: "only inactive places" }];
   return KINDS.flatMap(kind => changes.filter(change => change.kind === kind));
 }
 

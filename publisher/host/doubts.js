@@ -46,7 +46,6 @@ function changedIds(before, after) {
 
 /** `latest` is the record of the host's newest version, and `before` its content, or null when that cannot be read. */
 export function doubtsAbout({ latest, before, after }) {
-  if (!latest) return [];
   const hostCampus = latest.campusId ?? before?.campusId;
   if (hostCampus && hostCampus !== after.campusId) {
     return [

@@ -47,10 +47,11 @@ export async function planRelease(campus, { dir, host, at, onProgress }) {
 
   const release = { record, follows: highestVersion, campusName: content.campusName };
   if (unchanged) return { ...release, isNew: false, changes: [], doubts: [] };
+  if (!latest) return { ...release, isNew: true, changes: everythingIn(content), doubts: [] };
   return {
     ...release,
     isNew: true,
-    changes: before ? changesBetween(before, content) : everythingIn(content),
+    changes: before ? changesBetween(before, content) : [],
     doubts: doubtsAbout({ latest, before, after: content }),
   };
 }

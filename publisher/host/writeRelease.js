@@ -16,14 +16,17 @@ export function writeRelease({ record, follows }, { host, at, onProgress }) {
   }
 
   async function write(confirmTurn) {
-    if (readHistory(host).highestVersion !== follows) {
+    const { records, highestVersion } = readHistory(host);
+    if (highestVersion !== follows) {
       throw new Refusal("Another publish reached the host first, so this one changed nothing. Publish again.");
     }
     await pMap([...record.videos, ...record.files], put, { concurrency: 8 });
-    for (const file of [recordFile(record), manifestFile(record)]) {
-      confirmTurn();
-      await put(file);
-    }
+    confirmTurn();
+    // The outgoing version may be known only from the manifest that is about to be replaced.
+    const outgoing = records.filter(each => each.version === record.version - 1);
+    for (const each of [...outgoing, record]) await supply(host, recordFile(each));
+    confirmTurn();
+    await put(manifestFile(record));
     await clearOldFiles(host, at);
     return written.sort();
   }

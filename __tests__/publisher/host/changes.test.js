@@ -16,6 +16,7 @@ test.each([
   ["eye", { hours: "By appointment", schedule: null, phone: null }, 'Changed place "Eye Clinic" (eye): hours, phone'],
   ["cafe", { active: false }, 'Removed place "Café" (cafe)'],
   ["old-shop", { active: true }, 'Added place "Old Shop" (old-shop)'],
+  ["old-shop", { floor: "2" }, "Changed only inactive places"],
 ])("%s with %j", (id, fields, line) => {
   expect(told(withPlace(before, id, fields))).toEqual([line]);
 });

@@ -46,7 +46,7 @@ describe("a version", () => {
     await campus.publish();
     renameWard(5);
     const { written } = await campus.publish();
-    expect(written).toEqual([readAsPhone(campus.host).manifest.bundleUrl, "history/version-2.json", "manifest.json"]);
+    expect(written).toEqual([readAsPhone(campus.host).manifest.bundleUrl, "manifest.json"]);
   });
 
   test("goes on rising when another campus takes the host over", async () => {
@@ -123,6 +123,15 @@ describe("a harmed host", () => {
     renameWard(4);
     await campus.publish();
     expect(readAsPhone(campus.host).manifest.version).toBe(3);
+  });
+
+  test("with its history lost, counts on from its manifest and keeps that version's files", async () => {
+    await campus.publish();
+    const first = readAsPhone(campus.host).manifest;
+    rmSync(onHost("history"), { recursive: true });
+    renameWard(5);
+    expect((await campus.publish()).record.version).toBe(2);
+    expect(readAsPhone(campus.host, first).content.version).toBe(1);
   });
 
   test("asks before a change that it cannot compare", async () => {
