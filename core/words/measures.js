@@ -8,7 +8,9 @@ import { MINUTE } from "../time/campusClock.js";
 export const PLAIN_LOCALE = { tag: "en-GB", hour12: false, units: "metric" };
 
 const formatter = optionsFor =>
-  oncePer(locale => new Intl.DateTimeFormat(locale.tag, { timeZone: "UTC", ...optionsFor(locale) }));
+  oncePer(
+    locale => new Intl.DateTimeFormat(locale.tag, { timeZone: "UTC", calendar: "gregory", ...optionsFor(locale) })
+  );
 
 const clock = formatter(({ hour12 }) =>
   hour12 === undefined

@@ -4,13 +4,12 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { Strong, Words } from "./Words.js";
 
-/** Whether a place is open, keeping up with the clock. `brief` is the word or two that fit inside a row's own words. */
-export function OpenNow({ place, brief }) {
+/** Whether a place is open, keeping up with the clock. */
+export function OpenNow({ place }) {
   const content = useContent();
   const now = useNow();
   const words = openWords(content, place, now, useLocale());
 
-  if (brief) return words && <Strong tone={words.open ? "good" : "muted"}>{words.brief}</Strong>;
   if (words) return <State tone={words.open ? "good" : "error"} word={words.word} detail={words.detail} />;
   return (
     holidayCastsDoubt(content, place, now) && (

@@ -29,8 +29,8 @@ export function HomePage() {
           <PreviewNote />
           <EmergencyLink />
           <AlertBanner />
-          <NextVisit />
           <BackToCar />
+          <NextVisit />
           <Tiles />
         </View>
       </ScrollView>

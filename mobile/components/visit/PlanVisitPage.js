@@ -44,7 +44,8 @@ function VisitForm({ place, id, onSaved }) {
 
   function chooseDay(day) {
     answer({ day });
-    timeBox.current.focus();
+    // The box moves as the calendar folds, and focus scrolls to where it then is.
+    requestAnimationFrame(() => timeBox.current?.focus());
   }
 
   async function save() {
