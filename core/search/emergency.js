@@ -30,7 +30,7 @@ export function urgentPhrases(words) {
   );
 }
 
-/** More than words can score, so that "chest pain" never puts the Pain Clinic first. */
+/** More than words can score, so that "not breathing" never puts the chest clinic first. */
 const BEFORE_ALL_OTHERS = 50;
 
 const mayBePlace = phrase => phrase.mayBePlace;
@@ -41,14 +41,14 @@ const mayBePlace = phrase => phrase.mayBePlace;
  *
  * @example emergencyPlaces(index, questionOf(index, "chest pain"))[0].entry.name // "Emergency Department"
  */
-export function emergencyPlaces(index, { urgent, services, terms }) {
+export function emergencyPlaces(index, { urgent, services, needed }) {
   const { emergencyService: service } = knowledge();
   const namesIt = term => term.senses.some(sense => sense.isName && sense.service === service);
-  if (urgent.length === 0 || (urgent.every(mayBePlace) && terms.some(namesIt))) return [];
+  if (urgent.length === 0 || (urgent.every(mayBePlace) && needed.some(namesIt))) return [];
 
   const named = [...serviceMatches(index, [{ service }])].filter(([entry]) => entry.kind === "place");
   const filed = named.filter(([entry]) => entry.item.category === "emergency");
-  const namesOneService = urgent.every(mayBePlace) && terms.filter(term => term.needed).length === 1;
+  const namesOneService = urgent.every(mayBePlace) && needed.length === 1;
   const head = namesOneService ? 0 : BEFORE_ALL_OTHERS;
 
   return (filed.length > 0 ? filed : named.filter(([, match]) => match.label.field.own)).map(([entry, match]) => {

@@ -8,7 +8,7 @@ function reasonOfLabel({ field, text }) {
 }
 
 function reasonOfMatch({ label, sense, step }) {
-  if (label.field === FIELDS.building) return { lead: "In", words: label.text };
+  if (label.field === FIELDS.building) return { lead: "In", words: label.text.replace(/^Building [^,]+, /, "") };
   if (!sense || sense.service.section === "audience") return reasonOfLabel(label);
   if (step > 0) return { lead: "Try here for", words: sense.text };
   return { lead: sense.isName && label.field.own ? "Also called" : "For", words: sense.text };

@@ -83,7 +83,7 @@ export function hitOf(index, { terms, services }, entry) {
  * @example completeHits(index, childrensBloodTest).map(hit => hit.entry.name) // ["Paediatric Phlebotomy"]
  */
 export function completeHits(index, question) {
-  const needed = question.terms.filter(term => term.needed).map(term => term.matches);
+  const needed = question.needed.map(term => term.matches);
   const [fewest = new Map(), ...others] = needed.sort((a, b) => a.size - b.size);
   return others
     .reduce((entries, matches) => entries.filter(entry => matches.has(entry)), [...fewest.keys()])
@@ -103,7 +103,7 @@ function leadsTo(entry, { leads, matches }) {
  * @example partialHits(index, dermatologyStMarys).map(hit => hit.entry.name) // ["Dermatology"]
  */
 export function partialHits(index, question) {
-  const needed = question.terms.filter(term => term.needed);
+  const { needed } = question;
   const isNamed = ({ entry, whole, bits }) => whole && (index.facts.get(entry).name.codes & ~bits) === 0;
   return [...new Set(needed.flatMap(term => [...term.matches.keys()]))]
     .map(entry => hitOf(index, question, entry))

@@ -1,3 +1,4 @@
+import { isCommonEnglish } from "./english.js";
 import { knowledge, LONGEST_PHRASE } from "./knowledge.js";
 import { startingWith } from "./lexicon.js";
 
@@ -8,7 +9,7 @@ const sensesStarting = phrases => phrases.flatMap(phrase => startingWith(knowled
 function isUnfinished({ spelling, key, begun, slips }, isAlone) {
   const { lexicon } = knowledge();
   if (slips > 0 || lexicon.keys.has(key)) return false;
-  return isAlone ? spelling.length > 2 && begun.length === 0 : spelling.length > 1;
+  return isAlone ? spelling.length > 2 && begun.length === 0 && !isCommonEnglish(spelling) : spelling.length > 1;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { isCommonEnglish } from "./english.js";
 import { knowledge } from "./knowledge.js";
 import { startingWith } from "./lexicon.js";
 import { isKnown, parted, rejoined } from "./respace.js";
@@ -7,6 +8,9 @@ import { placedWordsOf, spellingsOf } from "./words.js";
 
 /** Enough for any line of a letter, and few enough for one bit each. */
 const MOST_WORDS = 30;
+
+/** "Coughing" is a cough, but "caring" is not a car. */
+const VERB_ENDING = /(?<=.{4})(ed|ing)$/;
 
 function typedWord({ written, start, end }, before, after, campus) {
   const spellings = spellingsOf(written);
@@ -35,14 +39,18 @@ const sortedLetters = spelling => [...spelling].sort().join("");
 const isLikelySlipFor =
   typed =>
   ({ spelling, cost }) =>
-    typed.length > 6 ||
+    typed.length > 7 ||
     cost < 1 ||
-    (Math.max(typed.length, spelling.length) > 4 && typed[0] === spelling[0]) ||
+    (cost === 1 && Math.max(typed.length, spelling.length) > 4 && typed[0] === spelling[0]) ||
     sortedLetters(typed) === sortedLetters(spelling);
 
 function readUnknown(word, campus, isLast) {
-  const { lexicon } = knowledge();
+  const { lexicon, senses } = knowledge();
   const { spelling } = word;
+  const stem = spelling.replace(VERB_ENDING, "");
+  if (senses.has(stem)) return asTyped({ ...word, key: stem });
+  if (isCommonEnglish(spelling)) return withGuesses(word, campus);
+
   const isCampusWord = part => campus.keyBySpelling.has(part);
   const near = [
     ...(spelling.length > 3 ? corrections(campus, spelling) : []),

@@ -4,7 +4,8 @@ import { queryWords } from "./queryWords.js";
 import { termsOf } from "./terms.js";
 
 /**
- * A query understood: its terms with what each matches, the services that it names, and its emergency phrases.
+ * A query understood: its terms with what each matches, the `needed` ones among them, the services that it names, and
+ * its emergency phrases.
  *
  * @example questionOf(index, "kids x-ray").terms.length // 2
  */
@@ -15,7 +16,7 @@ export function questionOf(index, query) {
   const meant = urgent.length > 0 ? words.map(word => ({ ...word, begun: [], guesses: [] })) : words;
   const terms = termsOf(meant, index).map(term => ({ ...term, matches: matchesOf(index, term) }));
   const services = new Set(terms.flatMap(term => term.senses.map(sense => sense.service)));
-  return { query, terms, services, urgent };
+  return { query, terms, needed: terms.filter(term => term.needed), services, urgent };
 }
 
 /**

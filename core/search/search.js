@@ -25,7 +25,10 @@ export const isSearchable = query => query.trim().length >= 2;
 /** The hits that answer all of a query: by its terms, by the plain rule, or as where to go in an emergency. */
 function answersTo(index, question) {
   const hits = new Map();
-  completeHits(index, question).forEach(hit => hits.set(hit.entry, hit));
+  const urgently = emergencyPlaces(index, question);
+  // Taken one by one, the words of "chest pain" would find the Pain Clinic in the Chest Centre.
+  const isPlea = urgently.length > 0 && question.needed.length > 1;
+  if (!isPlea) completeHits(index, question).forEach(hit => hits.set(hit.entry, hit));
 
   function keep(entry, leastScore) {
     const hit = hits.get(entry) ?? hitOf(index, question, entry);
@@ -34,7 +37,7 @@ function answersTo(index, question) {
     return hit;
   }
   plainRanks(index, question.query).forEach((rank, entry) => (keep(entry, 0).rank = rank));
-  emergencyPlaces(index, question).forEach(({ entry, score }) => keep(entry, score));
+  urgently.forEach(({ entry, score }) => keep(entry, score));
   return hits;
 }
 
@@ -64,11 +67,13 @@ export function search(content, typed, at) {
 
   const answers = answersTo(index, question);
   const whole = current([...answers.values()]);
-  const hasPlace = whole.some(hit => hit.entry.kind === "place" && !hit.forOthers);
-  const partial = hasPlace ? [] : current(partialHits(index, question).filter(hit => !answers.has(hit.entry)));
+  const hasPlace = whole.some(hit => hit.entry.kind === "place");
+  const emergency = urgent.length > 0;
+  const partial =
+    hasPlace || emergency ? [] : current(partialHits(index, question).filter(hit => !answers.has(hit.entry)));
   const ignored = whole.length === 0 && partial.length > 0 ? ignoredWords(question, partial) : [];
 
   const sole = soleTerm(terms);
   if (sole) whole.forEach(hit => (hit.rank = rankByMeaning(hit, sole)));
-  return { query, terms, emergency: urgent.length > 0, ignored, groups: grouped([...whole, ...partial]) };
+  return { query, terms, emergency, ignored, groups: grouped([...whole, ...partial]) };
 }

@@ -58,7 +58,8 @@ function costOf(typed, word, allowed) {
  * @example corrections(campus, "flebotomy") // [{ spelling: "phlebotomy", key: "phlebotomy", cost: 0.5 }]
  */
 export function corrections(lexicon, spelling) {
-  const allowed = ALLOWED[spelling.length] ?? ALLOWED.at(-1);
+  // An ending that half the language shares does not make a word any easier to recognise.
+  const allowed = ALLOWED[spelling.replace(/(?<=.{4})(ing|tion|ed)s?$/, "-").length] ?? ALLOWED.at(-1);
   if (!allowed) return [];
   const typed = { spelling, heard: byEar(spelling) };
   const shelves = shelvesOf(lexicon);
@@ -78,7 +79,7 @@ export function corrections(lexicon, spelling) {
 export function unfinishedCorrections(lexicon, spelling) {
   if (spelling.length < SHORTEST_UNFINISHED) return [];
   const heard = byEar(spelling);
-  const slips = spelling.length > SHORTEST_UNFINISHED + 1 ? 1 : 0;
+  const slips = heard.length > SHORTEST_UNFINISHED + 1 ? 1 : 0;
   return (shelvesOf(lexicon).get(heard[0]) ?? [])
     .filter(word => slipsBetween(heard, word.heard.slice(0, heard.length), slips) <= slips)
     .map(word => ({ ...word, cost: ALLOWED.at(-1) }));

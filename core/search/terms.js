@@ -1,4 +1,5 @@
 import { codeAt, isLetter, withTidyCodes } from "./codes.js";
+import { isCommonEnglish } from "./english.js";
 import { knowledge } from "./knowledge.js";
 import { phraseAt } from "./phrases.js";
 import { isNumber } from "./wordKey.js";
@@ -21,8 +22,11 @@ const ROLES = {
 const LATER_TERM = 0.92;
 const LANDMARK = 0.4;
 
+const isProperName = ({ key, spelling }, { campus }) =>
+  campus.keys.has(key) && !knowledge().lexicon.keys.has(key) && !isNumber(key) && !isCommonEnglish(spelling);
+
 function roleOf({ words, code, senses, unfinished, isAddress, isPerson }, index) {
-  const { filler, general, broad, lexicon } = knowledge();
+  const { filler, general, broad } = knowledge();
   if (code.length > 0) return isAddress ? ROLES.narrowing : ROLES.decisive;
 
   const [first] = words;
@@ -39,8 +43,7 @@ function roleOf({ words, code, senses, unfinished, isAddress, isPerson }, index)
   if (words.every(({ key }) => broad.has(key) || filler.has(key))) return ROLES.broad;
   if (unfinished) return ROLES.plain;
   if (isIn("test", "amenity")) return ROLES.decisive;
-  const isProperName = index.campus.keys.has(first.key) && !lexicon.keys.has(first.key) && !isNumber(first.key);
-  return senses.length > 0 || isProperName ? ROLES.leading : ROLES.plain;
+  return senses.length > 0 || isProperName(first, index) ? ROLES.leading : ROLES.plain;
 }
 
 function termAt(words, from) {

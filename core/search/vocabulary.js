@@ -79,18 +79,20 @@ export const CARE = [
   {
     names: `emergency department, A&E, AandE, A n E, accident and emergency, ED, ER, emergency room, casualty,
       emergency medicine, emergency care, emerg`,
-    words: `accident, ambulance, resus, resuscitation, majors, triage, trauma centre, major trauma, concussion, bleeding`,
+    words: `accident, ambulance, resus, resuscitation, majors, triage, trauma centre, major trauma, concussion,
+      bleeding`,
     otherwise: `urgent care, minor injuries`,
   },
   {
-    names: `urgent care, urgent treatment centre, UTC, UCC, walk-in centre, immediate care, express care, priority care`,
+    names: `urgent care, urgent treatment centre, UTC, UCC, walk-in centre, immediate care, express care,
+      priority care`,
     words: `urgent, no appointment, without an appointment, fever, high temperature`,
     otherwise: `minor injuries, emergency department`,
   },
   {
     names: `minor injuries, MIU, minors`,
     words: `cut, cut finger, cut hand, sprain, sprained, sprained ankle, sprained wrist, twisted ankle, stitches, bite,
-      dog bite, sting, graze, splinter, injury, injured`,
+      dog bite, sting, stung, bruise, sling, graze, splinter, injury, injured`,
     otherwise: `urgent care, emergency department`,
   },
   { names: `out of hours, after hours, OOH, out of hours GP`, otherwise: `urgent care` },
@@ -169,7 +171,7 @@ export const CARE = [
   {
     names: `mental health, psychiatry, psychiatric, psych, behavioural health, psychological medicine`,
     words: `depression, depressed, anxiety, panic attacks, bipolar, schizophrenia, psychosis, PTSD, OCD, ADHD, stress,
-      crisis team, eating disorder, anorexia, bulimia, mental illness`,
+      crisis team, eating disorder, anorexia, bulimia, mental illness, suicide, suicidal, self harm`,
     otherwise: `psychology`,
   },
   {
@@ -381,7 +383,7 @@ export const CARE = [
   },
   {
     names: `family planning, contraception, birth control, reproductive health`,
-    words: `coil, IUD, morning after pill`,
+    words: `coil, IUD, morning after pill, abortion, termination`,
     otherwise: `sexual health, gynaecology`,
   },
 
@@ -739,7 +741,8 @@ export const SUPPORT = [
   },
   { names: `switchboard, operator, main number, main line` },
   {
-    names: `cashier, cash office, cashier's office, billing, patient accounts, general office, patient financial services`,
+    names: `cashier, cash office, cashier's office, billing, patient accounts, general office,
+      patient financial services`,
     words: `pay, fees,
       bill, pay bill, payment, invoice, insurance, travel costs, travel expenses, expenses, refund, reimbursement`,
   },
@@ -846,7 +849,8 @@ export const TENS = `twenty, thirty, forty, fifty, sixty, seventy, eighty, ninet
 /** A number or letter after one of these belongs to it, so "ward 99" finds no other ward. */
 export const NUMBERED = `
   ward, clinic, building, floor, room, gate, zone, area, block, wing, bay, suite, unit, department, theatre, park,
-  parking, lot, garage, entrance, door, lift, desk, reception, outpatients, bus, tram, route, line, stop, stand, station`;
+  parking, lot, garage, entrance, door, lift, desk, reception, outpatients, bus, tram, route, line, stop, stand,
+  station`;
 
 /** Words that only join a name together. */
 export const JOINING_WORDS = `and, of, the, for, my, his, her, our, their, your, an, some`;
@@ -881,13 +885,14 @@ export const FILLER_WORDS = `
   looked, looking, make, me, meet, might, miss, mom, morning, mother, mr, mrs, much, mum, must, nan, near, nearby,
   nearest, need, needed, next, NHS, no, not, now, nurse, off, on, open, opening, or, out, over, partner, pay, person,
   phone, pick, picking, place, please, pls, problem, put, quick, quickest, quickly, reach, really, referral, referred,
-  relative, removal, removed, report, said, say, see, seeing, seen, send, sent, she, should, show, sister, so, somebody,
-  someone, something, somewhere, soon, sore, speak, specialist, still, supposed, take, taken, taking, talk, telephone,
-  tell, test, tested, thank, that, them, then, there, they, thing, think, this, time, to, today, told, tomorrow,
-  tonight, too, treatment, trust, trying, up, urgently, us, use, very, via, visit, visiting, wait, want, wanted, was, way, we,
-  were, what, when, where, whereabouts, which, who, why, wife, will, with, would, you, actually, already, always,
-  away, bad, bit, cheap, different, enough, feel, feeling, free, kind, last, let, maybe, more, new, only, other,
-  quite, right, same, scheduled, sort, sorry, stay, staying, sure, trouble, try, until, waiting, week, well, yesterday`;
+  relative, removal, removed, report, said, say, see, seeing, seen, send, sent, she, should, show, sister, so,
+  somebody, someone, something, somewhere, soon, sore, speak, specialist, still, supposed, take, taken, taking, talk,
+  telephone, tell, test, tested, thank, that, them, then, there, they, thing, think, this, time, to, today, told,
+  tomorrow, tonight, too, treatment, trust, trying, up, urgently, us, use, very, via, visit, visiting, wait, want,
+  wanted, was, way, we, were, what, when, where, whereabouts, which, who, why, wife, will, with, would, you, actually,
+  already, always, away, bad, bit, cheap, different, enough, feel, feeling, free, kind, last, let, maybe, more, new,
+  only, other, quite, right, same, scheduled, sort, sorry, stay, staying, sure, trouble, try, until, waiting, week,
+  well, yesterday`;
 
 /** What follows one of these is a landmark, and not where to go: "toilets near cardiology". */
 export const NEAR_WORDS = `near, next, close, beside, opposite, outside, from, after, before, while`;
@@ -897,22 +902,12 @@ export const DATE_WORDS = `
   January, February, March, April, May, June, July, August, September, October, November, December, Jan, Feb, Apr, Aug,
   Sept, Oct, Nov, Dec, Monday, Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, am, pm, o'clock`;
 
-/** No word in this file is ever taken for a slip. These are here for that alone: each lies close to a hospital word. */
+/** No common English word is taken for a slip, nor any word in this file. These rarer ones are here for that alone. */
 export const OTHER_REAL_WORDS = `
-  anthropology, archaeology, astrology, astronomy, biology, cosmetology, criminology, ecology, embryology, geology,
-  herpetology, horology, meteorology, mycology, mythology, numerology, ontology, ornithology, pharmacology, philosophy,
-  phlebology, phrenology, physics, physiology, physician, psychic, serology, sociology, technology, theology,
-  toxicology, zoology, chiropractor, homeopathy, hypnotherapy, hypnosis, osteopath, photography, geography, chemistry,
-  airport, aquarium, arcade, aunt, bakery, ball, bank, banking, bar, barking, beach, beard, beast, beer, bell, bingo,
-  black, blond, bloom, board, boat, bowl, bowling, bread, break, brewery, bride, bridge, brown, burger, butcher, cage,
-  camping, canal, card, carpet, cart, casino, castle, cat, cave, chair, chapter, cheat, cheese, chess, chicken, chips,
-  circus, city, clock, club, college, copy, council, county, court, cousin, dance, dancer, denial, dessert, dog, drain,
-  dress, earth, factory, farm, farmer, ferry, fish, flight, flood, flour, fool, football, forest, garbage, golf, good,
-  grain, green, gym, hair, heard, heat, heating, hill, holiday, home, horse, hostel, king, kitchen, kitten, lake, land,
-  launch, laundry, lawyer, lever, liberty, lottery, lover, lunge, mall, manager, market, marking, mental, metal,
-  monkey, month, mood, motel, mouse, movie, museum, music, nail, night, noise, note, packing, paint, painting, party,
-  pet, pizza, plane, planet, plant, play, player, plumber, pool, poster, printer, prison, prostrate, pub, queen, radio,
-  rain, rental, rest, river, royal, salon, sauna, scam, school, sheep, ship, shoe, shower, sick, ski, skiing, snake,
-  solicitor, spa, space, spice, sport, stadium, star, steak, stone, strike, stripe, stuff, supermarket, sushi, table,
-  tailor, tattoo, tax, tennis, threat, ticket, tower, town, toy, uncle, university, valley, value, village, walk, wall,
-  warm, wedding, weather, white, wine, wood, word, work, world, yard, yoga, zoo`;
+  anthropology, archaeology, astrology, cosmetology, criminology, embryology, herpetology, horology, meteorology,
+  mycology, numerology, ontology, ornithology, pharmacology, phlebology, phrenology, physician, psychic, serology,
+  sociology, toxicology, zoology, chiropractor, homeopathy, hypnotherapy, hypnosis, osteopath, photography, aquarium,
+  bakery, banking, bingo, blond, bloom, bowling, brewery, bride, burger, butcher, camping, canal, cart, casino,
+  circus, dancer, denial, dessert, ferry, gym, hostel, kitten, laundry, lever, lottery, lunge, mall, motel, plumber,
+  prostrate, rental, salon, sauna, scam, ski, skiing, snake, spa, spice, stadium, steak, stripe, sushi, tattoo, yoga,
+  zoo, launderette, laundrette, laundromat`;

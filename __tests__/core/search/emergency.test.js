@@ -1,4 +1,4 @@
-import { ask } from "../../support/lakeside.js";
+import { ask, directoryOf } from "../../support/lakeside.js";
 
 const firstFor = query => ask(query).groups.places[0].name;
 
@@ -13,7 +13,7 @@ test.each([
 
 test.each([
   ...["pain clinic", "stroke ward", "stroke unit", "ward 7 stroke", "chest pain clinic", "chest x-ray", "blood test"],
-  ...["emergency department", "room 112", "breathing test", "heart clinic", "labour ward", "level 0"],
+  ...["emergency department", "room 112", "breathing test", "heart clinic", "labour ward", "level 0", "drying"],
 ])("%j does not raise it", query => expect(ask(query).emergency).toBe(false));
 
 test("a word that is also a place's name raises the card and still finds the place", () => {
@@ -24,4 +24,11 @@ test("a word that is also a place's name raises the card and still finds the pla
 
 test("a child is sent to the children's department", () => {
   expect(firstFor("my daughter can't breathe")).toBe("Children's Emergency Department");
+});
+
+test("a campus with no emergency department shows the card, and no clinic in its place", () => {
+  expect(ask("chest pain", directoryOf([{ name: "Pain Clinic" }]))).toMatchObject({
+    emergency: true,
+    groups: { places: [] },
+  });
 });

@@ -25,7 +25,7 @@ test.each([
   ["nipe", { lead: "Formerly", words: "Juniper Ward" }],
   ["eczema", { lead: "For", words: "eczema" }],
   ["mri", { lead: "Try here for", words: "MRI" }],
-  ["toilets outpatients", { lead: "In", words: "Building 3, Outpatients" }],
+  ["toilets outpatients", { lead: "In", words: "Outpatients" }],
   ["dermatology", null],
   ["carpark", null],
 ])("%j is explained by %j", (query, reason) => {

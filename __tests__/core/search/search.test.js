@@ -59,7 +59,7 @@ const FIRST = {
     "Trauma and Orthopaedics": ["broken arm", "knee"],
     "Café Zoë": ["lunch", "coffee"],
     "Car Park B": ["parking", "park"],
-    Dermatology: ["eczema", "ecze"],
+    Dermatology: ["eczema", "ecze", "itching"],
   },
   "the campus's own words": { "Willow Suite": ["sleep study", "snoring"], "Ward 7": ["juniper"] },
   "whom it is for": {
@@ -85,7 +85,7 @@ describe.each(Object.entries(FIRST))("%s", (kind, queriesByPlace) => {
 test.each([
   ...["p", " ", "zzqq", "((((", ".*", "\u0301\u0301", "constructor", "__proto__", "where is", "hyperbaric"],
   ...["ward 99", "ward 4c", "clinic 4", "car park c"],
-  ...["nephrology", "nefrology", "nephrology ward", "rental", "astrology", "car wash", "vet clinic"],
+  ...["nephrology", "nefrology", "nephrology ward", "rental", "award", "astrology", "car wash", "vet clinic"],
 ])("%j finds no place", query => expect(placesFor(query)).toEqual([]));
 
 test("an exact name comes first, then a prefix, then a substring", () => {

@@ -1,14 +1,20 @@
 import { useOpen } from "../../../hooks/useOpen.js";
-import { Button } from "../../common/Button.js";
-import { EmptyState } from "../../common/EmptyState.js";
+import { Card } from "../../common/Card.js";
+import { Notice } from "../../common/Notice.js";
 import { SwitchboardButton } from "../../common/SwitchboardButton.js";
+import { Words } from "../../common/Words.js";
 
+/** What to do next, short enough to be seen above the keyboard. */
 export function NoMatch({ query }) {
   const open = useOpen();
+  const suggest = () => open("Suggest", { name: query });
   return (
-    <EmptyState icon="magnify" title="Try another word" text="Use the name on your letter, or a part of the body.">
-      <Button kind="main" label="No match — suggest a new place?" onPress={() => open("Suggest", { name: query })} />
-      <SwitchboardButton />
-    </EmptyState>
+    <>
+      <Notice icon="map-marker-plus" title="No match — suggest a new place?" onPress={suggest} />
+      <Card>
+        <Words>Try the name on your letter, a test or a part of the body.</Words>
+        <SwitchboardButton kind="main" />
+      </Card>
+    </>
   );
 }
