@@ -3,6 +3,7 @@ import sharp from "sharp";
 import { tag } from "../../publisher/plan/svg.js";
 
 export const BURGUNDY = "#8B1D3B";
+export const BLUSH = "#F5D5CB";
 export const INK = "#2B2629";
 export const WHITE = "#FFFFFF";
 
