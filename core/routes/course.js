@@ -16,7 +16,7 @@ export const METRES_A_SECOND = 1;
 const INDOOR_WINDING = 1.4;
 
 // What the search adds to a link's length, so that it guesses only when that saves a great deal or nothing else is left.
-const UNMAPPED_CROSSING_FACTOR = 3;
+const UNMAPPED_CROSSING_METRES = 300;
 const UNSURE_DOOR_METRES = 1e4;
 const RANK_METRES = 1e6;
 
@@ -31,7 +31,7 @@ function costUnder(rules) {
   return link => {
     const doubt = link.doors.some(isUnsure) ? UNSURE_DOOR_METRES : 0;
     if (link.way) return doubt + secondsFor(link) * METRES_A_SECOND + link.way.rank * RANK_METRES;
-    return doubt + link.metres * (link.indoors && !link.path ? UNMAPPED_CROSSING_FACTOR : 1);
+    return doubt + metresWalked(link) + (link.indoors && !link.path ? UNMAPPED_CROSSING_METRES : 0);
   };
 }
 

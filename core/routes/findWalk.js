@@ -49,7 +49,7 @@ const noWalk = (reason, closures = [], doors = []) => ({ found: false, reason, c
 
 /**
  * The walk between two spots at an instant. `closures` are the alerts that changed it, and `doors` the doors and lifts
- * on it. With no walk, `reason` is "noPaths", "offPaths" (a position far from any path), "unreachable", "needsSteps",
+ * on it. With no walk, `reason` is "noPaths", "offPaths" (an end far from any path), "unreachable", "needsSteps",
  * "closed" (by an alert) or "shut" (by doors' hours), and `doors` are those that are shut on the usual way.
  *
  * @example findWalk(content, carPark, eyeClinic, { at: now, avoidSteps: true })
@@ -58,7 +58,7 @@ const noWalk = (reason, closures = [], doors = []) => ({ found: false, reason, c
 export function findWalk(content, fromSpot, toSpot, options) {
   if (!hasWalks(content)) return noWalk("noPaths");
   const [from, to] = [fromSpot, toSpot].map(spot => walkEnd(content, spot));
-  if ([from, to].some(end => end.spot.kind === "point" && !end.building && !end.ways.length)) return noWalk("offPaths");
+  if ([from, to].some(end => !end.building && !end.ways.length)) return noWalk("offPaths");
 
   const rules = rulesAt(content, options);
   const search = someRules => findCourse(content, from, to, someRules);

@@ -27,30 +27,41 @@ function standing(content, spot) {
   return enclosing && !mainJoin(content, outside) ? { point, building: enclosing } : { point: outside, building: null };
 }
 
-function waysTo(content, { point, building }) {
-  const byJoin = kind => join => ({ kind, point: join.gap[0], doors: [], join });
-  if (!building) return joinsOf(content, point).map(byJoin("outdoors"));
+const byJoin = kind => join => ({ kind, point: join.gap[0], doors: [], join });
 
-  const mapped = waysInto(content, building);
+/** Maps often draw a wing inside the outline of its whole block, and put the doors on the block. */
+function waysIndoors(content, wing, point) {
+  const site = siteOf(content);
+  const blocks = site.buildingsNear(around(point)).filter(other => other !== wing && site.holds(other, point));
   const connects = ({ join, node }) => (join ? isOnMain(content, join.link) : connectedNodes(content).has(node));
-  return mapped.some(connects) ? mapped : [...mapped, ...wallJoins(content, building, point).map(byJoin("wall"))];
+
+  const withDoors = [wing, ...blocks].find(building => waysInto(content, building).some(connects));
+  if (withDoors) return { building: withDoors, ways: waysInto(content, withDoors) };
+  for (const building of [wing, ...blocks]) {
+    const walls = wallJoins(content, building, point).map(byJoin("wall"));
+    if (walls.length) return { building, ways: [...waysInto(content, building), ...walls] };
+  }
+  return { building: wing, ways: waysInto(content, wing) };
+}
+
+function survey(content, spot) {
+  const { point, building } = standing(content, spot);
+  if (building) return { point, wing: building, ...waysIndoors(content, building, point) };
+  return { point, wing: null, building: null, ways: joinsOf(content, point).map(byJoin("outdoors")) };
 }
 
 const knownEnds = oncePer(() => new WeakMap());
 
 /**
- * A spot as the end of a walk: where it stands, the building that it is reached through, and all the ways to it. To
- * a building's ways in, this adds the kinds "outdoors" and "wall".
+ * A spot as the end of a walk: where it stands, the `wing` that it is in, the `building` by which that is entered
+ * (nearly always the same), and all the ways to it. To a building's ways in, this adds the kinds "outdoors" and "wall".
  *
  * @example walkEnd(content, placeSpot(eyeClinic)) // { spot, point, building: outpatients, ways: [{ kind: "door", … }] }
  */
 export function walkEnd(content, spot) {
   const known = knownEnds(content);
   const key = spot.item ?? spot;
-  if (!known.has(key)) {
-    const where = standing(content, spot);
-    known.set(key, { ...where, ways: waysTo(content, where) });
-  }
+  if (!known.has(key)) known.set(key, survey(content, spot));
   return { ...known.get(key), spot };
 }
 

@@ -1,8 +1,7 @@
 import { buildingLabel } from "../../content/whereabouts.js";
 import { liftsOf } from "../ends/floorChange.js";
-import { doorName, landmarkName, spoken, spokenFloor } from "./names.js";
+import { doorName, endName, landmarkName, spoken, spokenFloor } from "./names.js";
 
-const shortName = building => landmarkName(building) || "the building";
 const capitalised = text => text[0].toUpperCase() + text.slice(1);
 const byDoor = door => (door && (door.name || door.kind === "main") ? ` by ${doorName(door)}` : "");
 
@@ -17,18 +16,18 @@ function climb(content, building, { by, lift }) {
  *
  * @example leavingStep(content, course).text // "Take the lift down and leave Outpatients by the East Door"
  */
-export function leavingStep(content, { from: { building }, wayOut: { kind, doors, floors, point } }) {
-  const name = shortName(building);
+export function leavingStep(content, { from, wayOut: { kind, doors, floors, point } }) {
+  const name = endName(from) || "the building";
   const leave = {
     link: `follow the signs in ${name} to the link corridor`,
-    wall: `leave ${name} and find the start of the line; its door is not mapped, so this is approximate`,
+    wall: `leave ${name} (line approximate)`,
   };
   const out = leave[kind] ?? `leave ${name}${byDoor(doors[0])}`;
   if (!floors.by || (kind === "link" && !doors[0]?.floor)) return { text: capitalised(out), turn: "leave", point };
 
   const upOrDown = floors.storeys < 0 ? "up" : "down";
   const where = doors[0]?.floor ? `to ${spokenFloor(doors[0].floor)}` : upOrDown;
-  return { text: capitalised(`${climb(content, building, floors)} ${where} and ${out}`), turn: "leave", point };
+  return { text: capitalised(`${climb(content, from.building, floors)} ${where} and ${out}`), turn: "leave", point };
 }
 
 /**
@@ -41,7 +40,7 @@ export function corridorStep(legs, { entering, leaving }) {
   const named = legs.find(leg => leg.path?.name)?.path.name;
   if (!building) return { text: `Follow ${named ? spoken(named) : "the link corridor"}`, turn: "corridor", legs };
 
-  const name = shortName(building);
+  const name = landmarkName(building) || "the building";
   const guessed = legs.some(leg => leg.approximate);
   const follow = `follow ${guessed ? "the signs" : spoken(named ?? "corridor")}`;
   const through = entering ? `go into ${name}${byDoor(legs[0].doors[0])} and ${follow}` : `${follow} through ${name}`;
@@ -50,12 +49,12 @@ export function corridorStep(legs, { entering, leaving }) {
   return { text: capitalised(`${through}${out}${guessed ? " (line approximate)" : ""}`), turn: "corridor", legs };
 }
 
-function onceInside(content, { spot, building }, floors) {
+function onceInside(content, { spot, building, wing }, floors) {
   if (floors.by) return ` and ${climb(content, building, floors)} to ${spokenFloor(spot.floor)}`;
-  if (spot.floor) return `. ${spot.name} is on ${spokenFloor(spot.floor)}`;
-  return spot.kind === "place" && !buildingLabel(building).includes(spot.name)
-    ? ` and follow signs to ${spot.name}`
-    : "";
+  if (spot.floor) return ` and stay on ${spokenFloor(spot.floor)}`;
+  const isWholeWing =
+    spot.kind !== "place" || spot.category === "building" || [wing.name, endName({ spot, wing })].includes(spot.name);
+  return isWholeWing ? "" : ` and follow the signs to ${spot.name}`;
 }
 
 /**
@@ -64,24 +63,20 @@ function onceInside(content, { spot, building }, floors) {
  * @example enteringStep(content, course).text // "Enter Building 3, Outpatients by the East Door and take the lift to floor 1"
  */
 export function enteringStep(content, { to, wayIn: { kind, doors, floors, point } }) {
-  const label = buildingLabel(to.building) || "the building";
-  const enter = {
-    link: `Carry on into ${label}`,
-    wall: `No public door is mapped here, so the line is approximate. Find the entrance to ${label}`,
-  };
-  const text = (enter[kind] ?? `Enter ${label}${byDoor(doors[0])}`) + onceInside(content, to, floors);
-  return { text, turn: "enter", point };
+  const label = buildingLabel(to.wing) || endName(to) || "the building";
+  const enter = kind === "link" ? `Carry on into ${label}` : `Enter ${label}${byDoor(doors[0])}`;
+  return { text: enter + onceInside(content, to, floors), turn: "enter", point };
 }
 
 /**
  * The one step between two spots in the same building.
  *
- * @example stayingStep(content, course, legs).text // "Follow the signs to Toilets (line approximate). Stay in …"
+ * @example stayingStep(content, course, legs).text // "Stay in Building 3, Outpatients, on floor 1. Follow …"
  */
-export function stayingStep(content, { to: { spot, building }, wayIn: { floors, point } }, legs) {
+export function stayingStep(content, { to: { spot, building, wing }, wayIn: { floors, point } }, legs) {
   const floor = spot.floor && spokenFloor(spot.floor);
   const onFloor = floors.by ? ` and ${climb(content, building, floors)} to ${floor}` : floor && `, on ${floor}`;
   const signs = spot.kind === "place" ? `. Follow the signs to ${spot.name}` : "";
-  const text = `Stay in ${buildingLabel(building) || "this building"}${onFloor}${signs} (line approximate)`;
+  const text = `Stay in ${buildingLabel(wing) || "this building"}${onFloor}${signs} (line approximate)`;
   return { text, turn: "corridor", legs, point };
 }

@@ -1,7 +1,7 @@
 import { listedPlaces } from "../../content/lookup.js";
 import { oncePer } from "../../content/oncePer.js";
 import { around, nearbyIndex } from "../ground/nearby.js";
-import { apart, leastBy, lengthOf, partWay, turnBetween } from "../ground/plane.js";
+import { TOUCH, apart, leastBy, lengthOf, partWay, segmentsOf, turnBetween } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { landmarkName } from "./names.js";
 
@@ -10,11 +10,18 @@ const AT_TURN = 18;
 const BESIDE = 30;
 const AHEAD = 90;
 
+/** A name such as "Car park by Fry Hall" is a description, which no sign shows. */
+const signName = ({ name }) => (/^car park by /i.test(name) ? "the car park" : name);
+
 const outdoorLandmarksNear = oncePer(content => {
   const { pointOf } = siteOf(content);
+  const landmark = (item, name) => ({ ...around(pointOf(item)), name });
   const places = listedPlaces(content).filter(place => !place.buildingId);
-  const stops = content.transport.map(stop => ({ ...stop, name: `the ${stop.stopName} stop` }));
-  return nearbyIndex([...places, ...stops].map(each => ({ ...around(pointOf(each)), name: each.name })));
+  const stops = content.transport.filter(({ mode }) => mode === "bus" || mode === "tram");
+  return nearbyIndex([
+    ...places.map(place => landmark(place, signName(place))),
+    ...stops.map(stop => landmark(stop, `the ${stop.mode} stop`)),
+  ]);
 });
 
 /** Named buildings, outdoor places and stops that no building hides from a point, nearest first. */
@@ -70,19 +77,15 @@ export function landmarkAhead(content, { a, b }) {
 }
 
 /**
- * The building that outdoor legs pass under or through, or null.
+ * The building that an outdoor leg passes under or through, or null. Clipping a corner does not count.
  *
- * @example buildingOver(content, legsThroughArch).name // "Gatehouse"
+ * @example buildingOver(content, legThroughArch).name // "Gatehouse"
  */
-export function buildingOver(content, legs) {
+export function buildingOver(content, leg) {
   const site = siteOf(content);
-  for (const leg of legs) {
-    const shares = [0, ...site.wallCrossings(leg).map(({ share }) => share), 1];
-    for (let index = 1; index < shares.length; index++) {
-      const point = partWay(leg.a, leg.b, (shares[index - 1] + shares[index]) / 2);
-      const building = site.buildingAt(point);
-      if (building && site.metresFromWall(building, point) > 1) return building;
-    }
-  }
-  return null;
+  const crossings = site.wallCrossings(leg);
+  const parts = segmentsOf([leg.a, ...crossings.map(({ point }) => point), leg.b]);
+  const middles = parts.map(({ a, b }) => partWay(a, b, 0.5));
+  const isUnder = building => point => site.holds(building, point) && site.metresFromWall(building, point) > TOUCH;
+  return crossings.find(({ building }) => middles.some(isUnder(building)))?.building ?? null;
 }

@@ -1,5 +1,6 @@
 import { floorLabel } from "../../content/floors.js";
 import { buildingShortLabel } from "../../content/whereabouts.js";
+import { startName } from "../../visits/visitWords.js";
 
 const TAKES_THE = /^(?!the\b).*\b(entrance|doors?|exit|corridor|link|bridge|walkway|lifts?|steps|ramp|path)$/i;
 const LONG_NAME = 28;
@@ -34,3 +35,16 @@ export function doorName({ name, kind }) {
   if (name) return spoken(name);
   return { main: "the main entrance", lift: "the lift" }[kind] ?? "the door";
 }
+
+/**
+ * An end of a walk, by the name that is looked for on the way to it. A bare position has none.
+ *
+ * @example endName({ spot: infirmaryRoad, wing: null }) // "Infirmary Road bus stop"
+ */
+export function endName({ spot, wing }) {
+  if (wing) return landmarkName(wing) || (spot.kind === "place" ? spot.name : "");
+  return spot.kind === "point" ? "" : startName(spot);
+}
+
+/** @example wayWord(serviceRoad) // "road" */
+export const wayWord = path => (path.kind === "road" ? "road" : "path");

@@ -1,7 +1,7 @@
 import { bearingOf, leastBy, lengthOf, turnBetween } from "../ground/plane.js";
 import { runsOf } from "../legs.js";
 import { buildingOver, landmarkAhead, landmarkAt, landmarkBeside } from "./landmarks.js";
-import { landmarkName, spoken } from "./names.js";
+import { landmarkName, spoken, wayWord } from "./names.js";
 import { splitAtTurns, turnName } from "./turns.js";
 
 const COMPASS = ["north", "north-east", "east", "south-east", "south", "south-west", "west", "north-west"];
@@ -26,16 +26,18 @@ function pathName(legs) {
   return lengthOf(longest) > lengthOf(legs) / 2 ? spoken(longest[0].path?.name ?? "") : "";
 }
 
-/** What the walker will meet on the way, and should not be surprised by. */
-function onTheWay(content, legs) {
-  const has = kind => legs.some(leg => leg.path?.kind === kind);
-  const over = buildingOver(content, legs);
-  const things = [
-    has("crossing") && "cross the road",
-    over && `pass under ${landmarkName(over) || "the building"}`,
-    has("steps") && "take the steps",
-  ];
-  return things.filter(Boolean).join(" and ");
+function metOn(content, leg) {
+  if (leg.path?.kind === "crossing") return "cross the road";
+  if (leg.path?.kind === "steps") return "take the steps";
+  const over = buildingOver(content, leg);
+  return over && `pass under ${landmarkName(over) || "a building"}`;
+}
+
+/** What the walker will meet on the way, in order, and should not be surprised by. */
+function onTheWay(content, { legs, bends }) {
+  const things = [...new Set(legs.map(leg => metOn(content, leg)))].filter(Boolean);
+  if (things.length) return `. On the way, ${things.join(", then ")}`;
+  return bends ? `, and follow the ${wayWord(legs.at(-1).path)} round` : "";
 }
 
 /** Nobody knows which way the walker faces, so the way is given by what can be seen, or failing that by the compass. */
@@ -47,7 +49,7 @@ function settingOff(content, { legs, heading }) {
 
   const firstLegs = legs.slice(0, legs.findIndex(leg => leg.b === heading.b) + 1 || legs.length);
   const beside = landmarkBeside(content, firstLegs, () => true);
-  if (beside) return { text: `Walk${along} with ${beside.name} on your ${beside.side}`, landmark: beside.name };
+  if (beside) return { text: `Set off${along} with ${beside.name} on your ${beside.side}`, landmark: beside.name };
   return { text: `Head ${compassPoint(heading)}${along}` };
 }
 
@@ -64,7 +66,8 @@ function turning(piece, { at = "", after = "", landmark }) {
   const then =
     second === undefined ? "" : `, then ${second < 0 ? "left" : "right"}${first * second > 0 ? " again" : ""}`;
   const name = pathName(piece.legs);
-  return { text: `${TURN_WORDS[turnName(first)]}${at}${then}${name && ` along ${name}`}${after}`, landmark };
+  const onto = name && ` ${turnName(first) === "straight" ? "along" : "onto"} ${name}`;
+  return { text: `${TURN_WORDS[turnName(first)]}${at}${then}${onto}${after}`, landmark };
 }
 
 /**
@@ -79,14 +82,13 @@ export function outdoorSteps(content, legs, { facing, goal, ends }) {
   const isFresh = name => !told.has(name);
 
   return splitAtTurns(legs).map((piece, index, pieces) => {
-    const meets = onTheWay(content, piece.legs);
     const angles = index === 0 && facing ? [turnBetween(facing, piece.heading)] : piece.angles;
     const sights = { isFresh, goal: index === pieces.length - 1 && goal };
     const { text, landmark } = angles.length
-      ? turning({ ...piece, angles }, meets ? {} : landmarkWords(content, piece, sights))
+      ? turning({ ...piece, angles }, landmarkWords(content, piece, sights))
       : settingOff(content, piece);
     told.add(landmark);
     const turn = angles.length ? turnName(angles[0]) : "start";
-    return { text: meets ? `${text}, and ${meets}` : text, turn, legs: piece.legs };
+    return { text: text + onTheWay(content, piece), turn, legs: piece.legs };
   });
 }

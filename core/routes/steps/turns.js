@@ -5,6 +5,7 @@ import { apart, lengthOf, pointsOf, segmentsOf, turnBetween } from "../ground/pl
 const WIGGLES = [5, 8, 12, 18];
 const METRES_A_STEP = 75;
 const LEAST_TURN = 35;
+const LEAST_BEND = 60;
 
 /** Two turns closer than this are told in one breath, and a last turn this close to the end is not told at all. */
 const ONE_BREATH = 25;
@@ -12,33 +13,37 @@ const FEW_PACES = 6;
 
 const isJunction = node => node.links?.length > 2;
 
-/** A bend where no other path leaves needs no telling: there is nowhere else to go. */
+/** A bend where no other path leaves needs no step of its own: there is nowhere else to go. */
 function turnsAlong(legs, wiggle) {
   const points = pointsOf(legs);
-  const choices = points.filter(isJunction);
+  const choices = legs.filter(leg => isJunction(leg.b) || !leg.path).map(leg => leg.b);
   const headings = segmentsOf(simplify(points, wiggle, true));
-  const turns = headings
+  const corners = headings
     .slice(1)
     .map((heading, index) => ({ heading, angle: turnBetween(headings[index], heading), at: points.indexOf(heading.a) }))
     .filter(({ angle }) => Math.abs(angle) >= LEAST_TURN)
-    .filter(({ heading }) => choices.some(choice => apart(choice, heading.a) <= 2 * wiggle))
     .filter(({ at }) => Math.min(lengthOf(legs.slice(0, at)), lengthOf(legs.slice(at))) > FEW_PACES);
-  return { firstHeading: headings[0], turns };
+  const turns = corners.filter(({ heading }) => choices.some(choice => apart(choice, heading.a) <= 2 * wiggle));
+  const bends = corners.filter(corner => !turns.includes(corner) && Math.abs(corner.angle) >= LEAST_BEND);
+  return { firstHeading: headings[0], turns, bends };
 }
 
-function splitAt(legs, { firstHeading, turns }) {
+function splitAt(legs, { firstHeading, turns, bends }) {
   const starts = [{ at: 0, angles: [], heading: firstHeading }];
   for (const { at, angle, heading } of turns) {
     const last = starts.at(-1);
     if (last.angles.length === 1 && lengthOf(legs.slice(last.at, at)) < ONE_BREATH) last.angles.push(angle);
     else starts.push({ at, angles: [angle], heading });
   }
-  return starts.map(({ at, ...start }, index) => ({ ...start, legs: legs.slice(at, starts[index + 1]?.at) }));
+  return starts.map(({ at, ...start }, index) => {
+    const end = starts[index + 1]?.at ?? legs.length;
+    return { ...start, legs: legs.slice(at, end), bends: bends.some(bend => bend.at > at && bend.at < end) };
+  });
 }
 
 /**
  * Splits an outdoor run at the turns worth telling. Each piece starts with the turns in its `angles` (none for the
- * first, and two for a quick left and right) and sets off along its `heading`.
+ * first, and two for a quick left and right), sets off along its `heading`, and perhaps `bends`.
  *
  * @example splitAtTurns(legs).map(piece => piece.angles) // [[], [90], [-90, 85]]
  */

@@ -1,16 +1,16 @@
-import { apart, leastBy, lengthOf, nearestOn, partWay } from "../ground/plane.js";
+import { apart, leastBy, lengthOf, nearestOn, partWay, turnBetween } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { runsOf } from "../legs.js";
 import { corridorStep, enteringStep, leavingStep, stayingStep } from "./indoorSteps.js";
 import { landmarkAhead } from "./landmarks.js";
-import { landmarkName, spoken } from "./names.js";
+import { endName, landmarkName, spoken, wayWord } from "./names.js";
 import { compassPoint, outdoorSteps } from "./outdoorSteps.js";
+import { turnName } from "./turns.js";
 
 /** A gap shorter than this at the start, in metres, is plain to see and needs no step of its own. */
 const PLAIN_GAP = 12;
 
 const isGap = leg => !leg.indoors && !leg.path;
-const nameOf = ({ spot, building }) => (building ? landmarkName(building) : spot.kind !== "point" && spot.name) || "";
 
 /** Runs of legs that are each told in one manner: a gap, outdoor paths, or corridors in one building. */
 function passagesOf(legs) {
@@ -29,51 +29,61 @@ function facingOut(site, building, door) {
   return site.holds(building, b) ? { a: b, b: a } : { a, b };
 }
 
-function gapStep(content, legs, next, goal) {
+function gapStep(content, legs, next) {
   const heading = { a: legs[0].a, b: legs.at(-1).b };
   const path = next && !next[0].indoors && next[0].path;
-  if (!path) {
-    return {
-      text: `Leave the path and make for ${goal || "the end of the line"} (line approximate)`,
-      turn: "gap",
-      legs,
-    };
-  }
+  const target = path ? ` to reach ${path.name ? spoken(path.name) : `the ${wayWord(path)}`}` : "";
   const ahead = landmarkAhead(content, heading);
-  const target = path.name ? spoken(path.name) : `the ${path.kind === "road" ? "road" : "path"}`;
   const direction = ahead ? `towards ${ahead}` : compassPoint(heading);
-  return { text: `Head ${direction} to reach ${target} (line approximate)`, turn: "gap", legs };
+  return { text: `Head ${direction}${target} (line approximate)`, turn: "gap", legs };
 }
 
-function stepsBetweenEnds(content, { from, to, wayOut }, legs) {
-  const ends = [nameOf(from), nameOf(to)];
+function stepsBetweenEnds(content, { from, to, wayOut }, runs) {
+  const ends = [endName(from), endName(to)];
   const leftByDoor = wayOut.kind !== "wall" && from.building;
+  const isOutdoors = run => Boolean(run) && !run[0].indoors;
 
-  return passagesOf(legs).flatMap((run, index, runs) => {
+  return runs.flatMap((run, index) => {
     const [before, next] = [runs[index - 1], runs[index + 1]];
-    const isOutdoors = other => Boolean(other) && !other[0].indoors;
     if (run[0].indoors) return corridorStep(run, { entering: isOutdoors(before), leaving: isOutdoors(next) });
-
-    const nextBuilding = runs.slice(index + 1).find(other => other[0].indoors)?.[0].building;
-    const goal = nextBuilding ? landmarkName(nextBuilding) : nameOf(to);
-    if (run.every(isGap)) return gapStep(content, run, next, goal);
+    if (run.every(isGap)) return before && !next ? [] : gapStep(content, run, next);
 
     const behind = before ? before[0].building : leftByDoor;
-    const facing = behind ? facingOut(siteOf(content), behind, run[0].a) : null;
-    return outdoorSteps(content, run, { facing, goal: isOutdoors(next) ? "" : goal, ends });
+    const facing = behind ? facingOut(siteOf(content), behind, run[0].a) : before?.at(-1);
+    const goal = next ? next[0].building && landmarkName(next[0].building) : endName(to);
+    return outdoorSteps(content, run, { facing, goal, ends });
   });
+}
+
+function sideOf(before, gap) {
+  const angle = turnBetween(before.at(-1), gap[0]);
+  return turnName(angle) === "straight" ? "ahead" : `on your ${angle < 0 ? "left" : "right"}`;
+}
+
+/** A last stretch with no path is part of the last step, which says where to look. */
+function lastStep(content, course, runs) {
+  const { to, wayIn } = course;
+  const legs = runs.length > 1 && runs.at(-1).every(isGap) ? runs.at(-1) : [];
+  const where = legs.length ? ` ${sideOf(runs.at(-2), legs)}` : "";
+
+  if (!to.building) {
+    const name = endName(to) || "the spot";
+    const text = where ? `Look for ${name}${where} (line approximate)` : `You have reached ${name}`;
+    return { text, turn: "arrive", point: wayIn.point, legs };
+  }
+  const step = enteringStep(content, course);
+  if (!where && wayIn.kind !== "wall") return step;
+  const door = wayIn.kind === "wall" ? "a public door" : "the door";
+  return { ...step, legs, text: `Look for ${door}${where} (line approximate). ${step.text}` };
 }
 
 function allSteps(content, course, legs) {
   const { from, to, wayIn } = course;
-  const arrival = text => ({ text, turn: "arrive", point: wayIn.point });
-  if (from.spot.ref === to.spot.ref) return [arrival("You are already there")];
+  if (from.spot.ref === to.spot.ref) return [{ text: "You are already there", turn: "arrive", point: wayIn.point }];
   if (wayIn.kind === "within") return [stayingStep(content, course, legs)];
-  return [
-    ...(from.building ? [leavingStep(content, course)] : []),
-    ...stepsBetweenEnds(content, course, legs),
-    to.building ? enteringStep(content, course) : arrival(`You have reached ${nameOf(to) || "the spot"}`),
-  ];
+  const runs = passagesOf(legs);
+  const first = from.building ? [leavingStep(content, course)] : [];
+  return [...first, ...stepsBetweenEnds(content, course, runs), lastStep(content, course, runs)];
 }
 
 /**
