@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+import { useTextScale } from "../../../styles/textSize";
+import { space } from "../../../styles/theme.js";
+import { Tappable } from "../../common/Tappable.js";
+import { Words } from "../../common/Words.js";
+
+const CAPTION_WIDTH = 38;
+
+/** One end of the walk, to tap and change. A name that does not fit beside its caption goes beneath it. */
+export function EndButton({ caption, spot, bold, onPress }) {
+  const width = CAPTION_WIDTH * useTextScale();
+  return (
+    <Tappable label={`${caption} ${spot.name}, change`} onPress={onPress} style={styles.row}>
+      <Words size="small" tone="muted" style={{ minWidth: width }}>
+        {caption}
+      </Words>
+      <Words size="lead" bold={bold} numberOfLines={2} style={styles.name}>
+        {spot.name}
+      </Words>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "flex-start",
+    columnGap: space.s,
+    paddingVertical: space.xs,
+  },
+  name: { maxWidth: "100%" },
+});
