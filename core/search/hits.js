@@ -13,7 +13,7 @@ const OTHER_AUDIENCE = -0.7;
 /** The same for a place that merely stands in such a building. */
 const OTHER_AUDIENCES_BUILDING = -0.1;
 /** A building or a gate is seldom where the walk should end. */
-const NOT_A_PLACE = -0.05;
+const NOT_A_PLACE = -0.2;
 /** More than any score, so that what was corrected always comes below what matches as typed. */
 const CORRECTED = -100;
 
@@ -65,16 +65,7 @@ export function hitOf(index, { terms, services }, entry) {
   if (forOthers) score += audience.field === FIELDS.building ? OTHER_AUDIENCES_BUILDING : OTHER_AUDIENCE;
   if (entry.kind !== "place") score += NOT_A_PLACE;
   if (sum.corrected) score += CORRECTED;
-  return {
-    entry,
-    position,
-    score,
-    rank: 0,
-    sure: sum.sure,
-    forOthers,
-    whole: share === 1 && !forOthers,
-    bits: sum.bits,
-  };
+  return { entry, position, score, rank: 0, sure: sum.sure, whole: share === 1 && !forOthers, bits: sum.bits };
 }
 
 /**

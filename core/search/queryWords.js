@@ -29,7 +29,7 @@ function corrected(word, candidates) {
 
 /** A word that is probably meant as it is, with the campus's words that it could be if the rest of the query agrees. */
 function withGuesses(word, campus) {
-  const near = corrections(campus, word.spelling).filter(({ cost }) => cost <= 1);
+  const near = corrections(campus, word.spelling).filter(({ key, cost }) => cost <= 1 && !knowledge().joining.has(key));
   return { ...asTyped(word), guesses: near.map(({ key }) => key) };
 }
 

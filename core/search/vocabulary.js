@@ -92,7 +92,7 @@ export const CARE = [
   {
     names: `minor injuries, MIU, minors`,
     words: `cut, cut finger, cut hand, sprain, sprained, sprained ankle, sprained wrist, twisted ankle, stitches, bite,
-      dog bite, sting, stung, bruise, sling, graze, splinter, injury, injured`,
+      dog bite, sting, stung, bruise, sling, graze, splinter, injury, injured, first aid`,
     otherwise: `urgent care, emergency department`,
   },
   { names: `out of hours, after hours, OOH, out of hours GP`, otherwise: `urgent care` },
@@ -171,7 +171,7 @@ export const CARE = [
   {
     names: `mental health, psychiatry, psychiatric, psych, behavioural health, psychological medicine`,
     words: `depression, depressed, anxiety, panic attacks, bipolar, schizophrenia, psychosis, PTSD, OCD, ADHD, stress,
-      crisis team, eating disorder, anorexia, bulimia, mental illness, suicide, suicidal, self harm`,
+      crisis team, eating disorder, anorexia, bulimia, mental illness, suicide, suicidal, self harm, mental`,
     otherwise: `psychology`,
   },
   {
@@ -283,7 +283,7 @@ export const CARE = [
   // Bones, joints and skin
   {
     names: `orthopaedics, ortho, trauma and orthopaedics, orthopaedic surgery, orthopaedist, bone and joint,
-      musculoskeletal, MSK, T&O`,
+      musculoskeletal, MSK`,
     words: `bone, joint, hip, knee, shoulder, elbow, wrist, ankle, hip replacement, knee replacement, joint replacement,
       hip surgery, knee surgery, ligament, ACL, cartilage, tendon, arthroscopy, osteoarthritis, bunion`,
     otherwise: `fracture clinic`,
@@ -532,7 +532,7 @@ export const TESTS = [
   },
   {
     names: `radiology, imaging, medical imaging, diagnostic imaging, clinical imaging, diagnostic radiology`,
-    words: `scan, scanner, scanning, diagnostics, fluoroscopy, barium, barium swallow, barium meal`,
+    words: `scan, diagnostics, fluoroscopy, barium, barium swallow, barium meal`,
     otherwise: `X-ray, CT, MRI, ultrasound`,
   },
   {
@@ -541,11 +541,11 @@ export const TESTS = [
     otherwise: `radiology`,
   },
   {
-    names: `MRI, MRI scan, MRI scanner, magnetic resonance, magnetic resonance imaging`,
+    names: `MRI, MRI scan, magnetic resonance, magnetic resonance imaging`,
     words: `brain scan`,
     otherwise: `radiology`,
   },
-  { names: `CT, CT scan, CT scanner, CAT scan, computed tomography`, words: `head scan`, otherwise: `radiology` },
+  { names: `CT, CT scan, CAT scan, computed tomography`, words: `head scan`, otherwise: `radiology` },
   {
     names: `ultrasound, sonography, ultrasound scan, sonogram, USS`,
     words: `doppler, kidney scan, liver scan, abdominal scan, pelvic scan`,
@@ -562,7 +562,7 @@ export const TESTS = [
     otherwise: `breast clinic, radiology`,
   },
   { names: `nuclear medicine, molecular imaging`, words: `bone scan, isotope, gamma camera`, otherwise: `radiology` },
-  { names: `PET scan, PET-CT, PET scanner, PET imaging`, otherwise: `nuclear medicine, radiology` },
+  { names: `PET scan, PET-CT, PET imaging`, otherwise: `nuclear medicine, radiology` },
   {
     names: `bone density, DEXA, DXA, bone densitometry, DEXA scan, bone density scan`,
     words: `osteoporosis`,
@@ -682,7 +682,10 @@ export const AMENITIES = [
     otherwise: `car park`,
   },
   { names: `electric vehicle charging, EV charging, EV charger, car charging`, words: `electric car, charge car, EV` },
-  { names: `drop-off, set down, kiss and ride, pick-up point, pick-up and drop-off`, words: `drop, dropping off` },
+  {
+    names: `drop-off, set down, kiss and ride, pick-up point, pick-up and drop-off`,
+    words: `drop, pick up, dropping off`,
+  },
   {
     names: `bike parking, bike, bike rack, bike shed, bike shelter, bike store, bike park`,
     words: `cycling`,
@@ -706,12 +709,12 @@ export const AMENITIES = [
 // ---------------------------------------------------------------------------------------------------------------------
 
 export const SUPPORT = [
-  { names: `outpatients, OPD, specialist clinics, consulting rooms` },
+  { names: `outpatients, OPD, consulting rooms` },
   { names: `entrance, entry, way in`, words: `door, exit, way out` },
   {
     names: `main entrance, front entrance, front door, main door, main lobby`,
     words: `lobby, foyer, atrium, concourse`,
-    otherwise: `entrance`,
+    otherwise: `entrance, information desk`,
   },
   { names: `lift, elevator` },
   { names: `stairs, staircase, stairwell` },
@@ -748,7 +751,7 @@ export const SUPPORT = [
   },
   {
     names: `medical records, health records, health information, release of information`,
-    words: `records, medical notes, subject access`,
+    words: `records, notes, subject access`,
   },
   {
     names: `lost property, lost and found`,
@@ -796,7 +799,7 @@ export const SUPPORT = [
   { names: `phone charging, phone charger`, words: `charge phone` },
   { names: `post box, mailbox, post office, post room, mail room` },
   { names: `hairdresser, hair salon, barber, barber shop, beauty salon`, words: `haircut` },
-  { names: `fitness centre, leisure centre, sports centre` },
+  { names: `fitness centre, leisure centre` },
   { names: `bus, bus stop, bus station, buses, coach` },
   { names: `train, train station, railway station, railway, rail, metro, subway, underground` },
   { names: `tram, tram stop, light rail, streetcar` },
@@ -826,6 +829,7 @@ export const SAME_WORDS = {
   appointment: `appt`,
   hospital: `hosp`,
   room: `rm`,
+  scan: `scanner, scanners, scanning`,
   laboratory: `lab, labs`,
   bike: `bicycle, bicycles, cycle, cycles`,
   road: `rd`,

@@ -83,7 +83,7 @@ describe.each(Object.entries(FIRST))("%s", (kind, queriesByPlace) => {
 });
 
 test.each([
-  ...["p", " ", "zzqq", "((((", ".*", "\u0301\u0301", "constructor", "__proto__", "where is", "hyperbaric"],
+  ...["p", " ", "zzqq", "((((", ".*", "\u0301\u0301", "constructor", "__proto__", "how do I get to", "hyperbaric"],
   ...["ward 99", "ward 4c", "clinic 4", "car park c"],
   ...["nephrology", "nefrology", "nephrology ward", "rental", "award", "astrology", "car wash", "vet clinic"],
 ])("%j finds no place", query => expect(placesFor(query)).toEqual([]));

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { launchApp, onDevice, relaunchApp, tap, timePasses, type } from "../../support/app.js";
 import { otherApps } from "../../support/device/otherApps.js";
 import { shell, TABLET } from "../../support/device/shell.js";
@@ -136,6 +136,16 @@ test("results that are showing follow a content update", async () => {
   await pullToRefresh();
   await tap("Search", "tab");
   expect(button(/^Eye Centre/)).toBeOnTheScreen();
+});
+
+test("the start of a walk is chosen with the same search, among spots alone", async () => {
+  await launchApp({ link: "/route?to=eye" });
+  await onDevice(() => void fireEvent.changeText(screen.getByRole("searchbox"), "parking lot"));
+  await timePasses(200);
+  expect(heading("Videos")).toBeNull();
+  expect(button("Directions to Car Park A")).toBeNull();
+  await tap(/^Car Park A, Also called parking lot/);
+  expect(button(/^From.*Car Park A/)).toBeOnTheScreen();
 });
 
 test("on a tablet the results stay beside what was opened", async () => {

@@ -11,7 +11,7 @@ import { ResultNotes } from "./sections/ResultNotes.js";
  * The app's search, for choosing one place, entrance, building or stop. It fills its parent. `leading` is a button at
  * the start of the field, and the children scroll beneath the field while it is empty.
  */
-export function SpotSearch({ label, onPick, leading, children }) {
+export function SpotSearch({ label, onPick, leading, autoFocus = true, children }) {
   const searching = useSearch();
   const { results } = searching;
   const sections = useMemo(() => (results ? resultSections(results, ["places", "transport"]) : []), [results]);
@@ -27,7 +27,7 @@ export function SpotSearch({ label, onPick, leading, children }) {
 
   return (
     <>
-      <QueryField autoFocus label={label} searching={searching} leading={leading} />
+      <QueryField autoFocus={autoFocus} label={label} searching={searching} leading={leading} />
       <EntryList
         subject={results?.query}
         sections={sections}

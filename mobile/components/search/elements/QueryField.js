@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { LONGEST_QUERY } from "../../../../core/search/search.js";
 import { lettering } from "../../../styles/lettering.js";
+import { useTextScale } from "../../../styles/textSize";
 import { colours, size, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
 import { Icon } from "../../common/Icon.js";
@@ -10,6 +11,7 @@ import { Icon } from "../../common/Icon.js";
 export function QueryField({ label, searching, leading, ref, ...rest }) {
   const box = useRef(null);
   const [focused, setFocused] = useState(false);
+  const labelFits = useTextScale() <= 1.25;
   useImperativeHandle(ref, () => box.current);
 
   function clear() {
@@ -25,7 +27,7 @@ export function QueryField({ label, searching, leading, ref, ...rest }) {
           ref={box}
           role="searchbox"
           aria-label={label}
-          placeholder={label}
+          placeholder={labelFits ? label : "Search"}
           placeholderTextColor={colours.muted}
           value={searching.text}
           onChangeText={searching.type}
