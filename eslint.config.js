@@ -28,7 +28,7 @@ const MISSING_FROM_HERMES = [
 ].map(rule => ({ ...rule, message: "Phones do not have it." }));
 
 export default [
-  { ignores: ["dist/", ".cache/", ".expo/", "coverage/", "android/", "ios/", "mobile/assets/campus/"] },
+  { ignores: ["**/dist/", ".cache/", "**/.expo/", "coverage/", "android/", "ios/", "mobile/assets/campus/"] },
   js.configs.recommended,
   {
     plugins: { import: importPlugin },
