@@ -1,3 +1,4 @@
+import { StyleSheet, View } from "react-native";
 import { alertsFor } from "../../../core/alerts/activeAlerts.js";
 import { categoryLabel } from "../../../core/content/categories.js";
 import { whereabouts } from "../../../core/content/whereabouts.js";
@@ -9,9 +10,11 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useOpen } from "../../hooks/useOpen.js";
 import { useReachOut } from "../../hooks/useReachOut.js";
+import { colours, space } from "../../styles/theme.js";
 import { IconButton } from "./Button.js";
+import { Icon } from "./Icon.js";
 import { Row } from "./Row.js";
-import { Strong } from "./Words.js";
+import { Strong, Words } from "./Words.js";
 
 /**
  * A place in a list: where it is, whether it is open and any alert, with Call and Directions at hand.
@@ -30,17 +33,19 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
     (where ?? whereabouts(content, place)) || categoryLabel(place.category),
     place.staffOnly && "Staff only"
   );
-  const alerts = alertsFor(content, place, now).map(alert => `Alert: ${alert.title}`);
+  const alerts = alertsFor(content, place, now);
   const using = act => () => {
     onUse?.();
     act();
   };
 
-  return (
+  const row = (
     <Row
       category={place.category}
       title={title}
-      label={[place.name, note?.text, told, hours?.brief, ...alerts].filter(Boolean).join(", ")}
+      label={[place.name, note?.text, told, hours?.brief, ...alerts.map(alert => `Alert: ${alert.title}`)]
+        .filter(Boolean)
+        .join(", ")}
       lines={[
         note?.shown ?? note?.text,
         <>
@@ -48,11 +53,6 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
           {hours && " · "}
           {hours && <Strong tone={hours.open ? "good" : "muted"}>{hours.brief}</Strong>}
         </>,
-        ...alerts.map(text => (
-          <Strong key={text} tone="alert">
-            {text}
-          </Strong>
-        )),
       ]}
       onPress={using(() => open("Place", { id: place.id }))}
       {...rest}
@@ -69,4 +69,38 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
       )}
     </Row>
   );
+
+  return (
+    <>
+      {row}
+      {alerts.map(alert => (
+        <AlertStrip key={alert.id} alert={alert} />
+      ))}
+    </>
+  );
 }
+
+/** It runs the whole width of the row, whose label already says it. */
+const AlertStrip = ({ alert }) => (
+  <View aria-hidden style={styles.strip}>
+    <Icon name="bell" colour={colours.alert} size={18} />
+    <Words size="small" style={styles.words}>
+      {alert.title}
+    </Words>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    margin: space.m,
+    marginTop: 0,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: space.s,
+    backgroundColor: colours.alertWash,
+  },
+  words: { flex: 1 },
+});
