@@ -36,7 +36,7 @@ async function makeVideo(campus, video) {
   if (walk.access !== "stepFree") throw new Error(`There is no step-free walk for "${video.title}".`);
 
   const building = buildingOf(campus.content, to);
-  const backdrop = await drawBackdrop(campus, building);
+  const backdrop = await drawBackdrop(campus, from, building);
   const shots = storyboard(walk, backdrop.toPixels, video.durationSec * FPS - TITLE_FRAMES - ARRIVAL_FRAMES);
   const title = { heading: dotted(`${walk.minutes} min walk`, "Step-free"), text: video.title, progress: 0 };
   const opening = await mapFrame(backdrop, { ...shots[0], caption: title });

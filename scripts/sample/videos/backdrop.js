@@ -15,8 +15,8 @@ const marker = ([x, y], colour, sign, name) =>
     typeset(name, 26).lines.map((line, row) => lettering(0, 52 + row * 30, 26, INK, line, "middle")),
   ]);
 
-/** The site plan with its buildings and car parks named and one building lit, as raw pixels. */
-export async function drawBackdrop(campus, litBuilding) {
+/** The site plan as raw pixels, with its buildings named, one of them lit, and the car park at the start if any. */
+export async function drawBackdrop(campus, start, litBuilding) {
   const { bytes, sitePlan } = await drawSitePlan(campus);
   const tie = tieOf(sitePlan.points);
   const [width, height] = [sitePlan.width, sitePlan.height].map(side => Math.round(side * ZOOM));
@@ -31,7 +31,7 @@ export async function drawBackdrop(campus, litBuilding) {
     ];
   });
   const carParks = campus.content.places
-    .filter(place => place.category === "parking")
+    .filter(place => place.id === start.ref && place.category === "parking")
     .map(place => placed(0, 72, 1, marker(pixelOf(place), "#1D5FA8", "P", place.name)));
 
   const input = await picture(width, height, buildings, carParks).toBuffer();
