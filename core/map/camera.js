@@ -73,4 +73,7 @@ export const lookingAt = ([x, y], on, scale) => ({ x: on.x - x * scale, y: on.y 
  *
  * @example looksAlike({ x: 0, y: 0, scale: 2 }, { x: 0.4, y: 0, scale: 2 }) // true
  */
-export const looksAlike = (a, b) => a.scale === b.scale && Math.hypot(a.x - b.x, a.y - b.y) < 2;
+export function looksAlike(a, b) {
+  "worklet";
+  return a.scale === b.scale && Math.hypot(a.x - b.x, a.y - b.y) < 2;
+}

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { cancelAnimation, Easing, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { panned, pointUnder, zoomed } from "../../core/map/camera.js";
+import { looksAlike, panned, pointUnder, zoomed } from "../../core/map/camera.js";
 import { useGlideTime } from "./useGlideTime.js";
 
 const ZOOM_TIME = 250;
@@ -25,6 +25,7 @@ function glide(live, to, duration, onRest) {
  */
 export function usePlanGestures({ aim, limits, onRest, onTap }) {
   const live = useSharedValue(aim);
+  const touchedAt = useSharedValue(aim);
   const pinched = useSharedValue(false);
   const glideTime = useGlideTime();
   const coasts = !useReducedMotion();
@@ -65,14 +66,18 @@ export function usePlanGestures({ aim, limits, onRest, onTap }) {
       .maxDistance(30)
       .onStart(({ x, y }) => glide(live, zoomed(live.get(), 2, { x, y }, limits), ZOOM_TIME, onRest));
 
-    // An unsteady hand may rest on the screen for a while before it lifts.
+    // An unsteady hand may rest on the screen for a while. A tap is only known to be single well after it lifts, and
+    // is dropped if the plan has moved since: a tablet's does, when the tap was on a pin and opened a page beside it.
     const tap = Gesture.Tap()
       .withTestId("tap")
       .maxDuration(1500)
-      .onStart(({ x, y }) => scheduleOnRN(onTap, pointUnder(live.get(), { x, y })));
+      .onBegin(() => touchedAt.set(live.get()))
+      .onStart(
+        ({ x, y }) => looksAlike(touchedAt.get(), live.get()) && scheduleOnRN(onTap, pointUnder(live.get(), { x, y }))
+      );
 
     return Gesture.Race(Gesture.Simultaneous(drag, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [live, pinched, coasts, limits, onRest, onTap]);
+  }, [live, touchedAt, pinched, coasts, limits, onRest, onTap]);
 
   return { live, gesture };
 }

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useMapSurface } from "../../hooks/useMapSurface.js";
 import { useMeasured } from "../../hooks/useMeasured.js";
 import { mapColours } from "../../styles/theme.js";
 import { buttonsSize } from "./elements/MapButtons.js";
@@ -14,7 +15,8 @@ import { MapWindow } from "./sections/MapWindow.js";
  * - `extraButton` joins the zoom buttons, and `foot` lies beside them where there is room.
  * - `browsing` lets an untied picture stand in for the map.
  */
-export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 0 } = {}, ...rest }) {
+export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 0 } = {}, browsing, ...rest }) {
+  const { surface, sheet, maker } = useMapSurface(browsing);
   const [size, measuring] = useMeasured();
   const hasExtra = Boolean(rest.extraButton);
 
@@ -30,7 +32,7 @@ export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.paper]} {...measuring}>
-      {view && <MapWindow view={view} {...rest} />}
+      {view && <MapWindow surface={surface} sheet={sheet} maker={maker} view={view} {...rest} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { targetOf } from "../../../../core/map/inView.js";
-import { Tappable } from "../../common/Tappable.js";
 import { MarkFace } from "../elements/MarkFace.js";
+import { MarkTarget } from "./MarkTarget";
 
 /** One mark on the site plan. The sheet's origin is `left` and `top` points into the layer that holds it. */
 export const PlanMark = memo(function PlanMark({ mark, left, top, inSight, onOpen }) {
@@ -22,21 +22,22 @@ export const PlanMark = memo(function PlanMark({ mark, left, top, inSight, onOpe
   }
 
   // A caption takes taps for its pin, but it is the pin that a keyboard or a screen reader finds.
-  const Target = mark.label ? Tappable : Pressable;
   return (
-    <Target
-      label={mark.label}
+    <MarkTarget
+      role={mark.label && "button"}
+      aria-label={mark.label}
       aria-hidden={!heard}
       tabIndex={heard ? 0 : -1}
       onPress={() => onOpen(mark)}
-      style={[styles.mark, box]}
+      style={[styles.mark, styles.live, box]}
     >
       {face}
-    </Target>
+    </MarkTarget>
   );
 });
 
 const styles = StyleSheet.create({
   mark: { position: "absolute", alignItems: "center", justifyContent: "center" },
+  live: { cursor: "pointer" },
   inert: { pointerEvents: "none" },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, Text, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { buildingUnder, isOnMark } from "../../../../core/map/inView.js";
 import { useMapScene } from "../../../hooks/useMapScene.js";
-import { useMapSurface } from "../../../hooks/useMapSurface.js";
 import { useOpen } from "../../../hooks/useOpen.js";
 import { useViewpoint } from "../../../hooks/useViewpoint.js";
 import { colours, fonts, mapColours, space } from "../../../styles/theme.js";
@@ -16,8 +15,7 @@ import { CrowdSheet } from "./CrowdSheet.js";
 const ROOM_FOR_BOTH = 480;
 
 /** A CampusCanvas whose size is known: a surface, what a tap on it does, its buttons and the credit. */
-export function MapWindow({ view, frame, browsing, extraButton, foot, onOpenSpot, onPoint, ...shown }) {
-  const { surface, sheet, maker } = useMapSurface(browsing);
+export function MapWindow({ surface, sheet, maker, view, frame, extraButton, foot, onOpenSpot, onPoint, ...shown }) {
   const viewpoint = useViewpoint(sheet, view, frame, shown.only);
   const scene = useMapScene(sheet, viewpoint.camera.scale, shown);
   const [count, setCount] = useState(null);

@@ -61,7 +61,7 @@ export function StreetMap({ maker, sheet, scene, view, camera, aim, steering, on
     <MapView
       {...QUIET}
       ref={map}
-      accessibilityLabel="Street map"
+      accessibilityLabel={`Street map of ${sheet.content.campusName}`}
       provider={maker === "google" ? PROVIDER_GOOGLE : undefined}
       style={size}
       initialRegion={initialRegion}
