@@ -45,7 +45,7 @@ function add(matches, match) {
 
 function wordMatches(index, { spelling, keys, begun, guesses }, isWanted = () => true) {
   const matches = new Map();
-  const postingsOf = some => some.flatMap(key => index.byKey.get(key) ?? []).filter(isWanted);
+  const postingsOf = some => some.flatMap(key => index.byKey.get(key)?.filter(isWanted) ?? []);
   const addAs = way => posting => add(matches, matchAt(posting, way));
   // "bu" is not everything that is in a building, nor "cl" every clinic.
   const mayBeBegun = ({ label, bits }) => label.field.own || (spelling.length > 2 && label.telling & bits);

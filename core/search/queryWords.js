@@ -73,7 +73,9 @@ function readWord(word, campus, isLast) {
 
   const known = isKnown(key, campus);
   const mayBeCutShort = isLast || (spelling.length > 1 ? !known : word.inCode);
-  const begun = mayBeCutShort ? startingWith(campus.keyBySpelling, spelling).filter(other => other !== key) : [];
+  const begun = mayBeCutShort
+    ? [...new Set(startingWith(campus.keyBySpelling, spelling))].filter(other => other !== key)
+    : [];
   const meansSomething = campus.keys.has(key) || senses.has(key) || filler.has(key) || general.has(key);
   if (meansSomething) return asTyped(word, begun);
 

@@ -78,5 +78,6 @@ export function termsOf(typed, index) {
 
   // In "main building" or "I need help" the small words are all there is.
   if (terms.some(term => term.needed)) return terms;
-  return terms.map(term => ({ ...term, needed: !term.isFiller || term.senses.length > 0 }));
+  const saysSomething = term => term.senses.length > 0 || !(term.isFiller || isLetter(term.words[0]));
+  return terms.map(term => ({ ...term, needed: saysSomething(term) }));
 }
