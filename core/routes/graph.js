@@ -33,13 +33,19 @@ export function cheapestLinks(linksAt, start, goal, costOf) {
 }
 
 /**
- * Every node that can be reached from some others.
+ * Every node that can be reached from some others. `onLink` hears of each link on the way, once from each end.
  *
  * @example reachedFrom(node => node.links, [gate]).has(door) // true
  */
-export function reachedFrom(linksAt, starts) {
+export function reachedFrom(linksAt, starts, onLink) {
   const reached = new Set(starts);
-  reached.forEach(node => linksAt(node).forEach(link => reached.add(farEnd(link, node))));
+  reached.forEach(node => {
+    const links = linksAt(node);
+    for (let index = 0; index < links.length; index++) {
+      reached.add(farEnd(links[index], node));
+      onLink?.(links[index]);
+    }
+  });
   return reached;
 }
 
@@ -49,17 +55,13 @@ export function reachedFrom(linksAt, starts) {
  * @example largestPart(node => node.links, nodes).has(gate) // true
  */
 export function largestPart(linksAt, nodes) {
-  const seen = new Set();
-  const parts = [];
-  for (const start of nodes) {
-    if (seen.has(start)) continue;
-    const part = { nodes: reachedFrom(linksAt, [start]), metres: 0 };
-    const measure = link => (part.metres += link.indoors ? 0 : link.metres);
-    part.nodes.forEach(node => {
-      seen.add(node);
-      linksAt(node).forEach(measure);
-    });
-    parts.push(part);
+  const unseen = new Set(nodes);
+  let largest = { part: new Set(), metres: -1 };
+  for (const start of unseen) {
+    let metres = 0;
+    const part = reachedFrom(linksAt, [start], link => (metres += link.indoors ? 0 : link.metres));
+    part.forEach(unseen.delete, unseen);
+    if (metres > largest.metres) largest = { part, metres };
   }
-  return leastBy(parts, part => -part.metres)?.nodes ?? new Set();
+  return largest.part;
 }

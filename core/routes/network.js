@@ -1,7 +1,7 @@
 import { buildingOf } from "../content/lookup.js";
 import { oncePer } from "../content/oncePer.js";
 import { largestPart } from "./graph.js";
-import { around, nearbyIndex } from "./ground/nearby.js";
+import { around, segmentIndex } from "./ground/nearby.js";
 import { TOUCH, apart, nearestOn, partWay, segmentsOf, touches } from "./ground/plane.js";
 import { siteOf } from "./ground/site.js";
 import { isPublicDoor } from "./rules.js";
@@ -72,6 +72,7 @@ function linkPaths(site, paths) {
 function goesInside(site, link, doorway, building) {
   const from = nearestOn(link, doorway);
   return [link.a, link.b].some(end => {
+    if (apart(from, end) <= TOUCH / 2) return false;
     const beyond = partWay(from, end, Math.min(1, (2 * TOUCH) / apart(from, end)));
     return site.holds(building, beyond) && site.metresFromWall(building, beyond) > TOUCH / 2;
   });
@@ -89,7 +90,19 @@ function hangDoors(content, site, linksNear) {
   }
 }
 
-const isPublicLink = link => link.doors.every(isPublicDoor);
+/** Few links have a door, so only the nodes beside a private one need their links sifted. */
+function publicGraph(links) {
+  const barred = links.filter(({ doors }) => doors !== NONE && !doors.every(isPublicDoor));
+  const sifted = new Map();
+  for (const link of barred) {
+    for (const node of [link.a, link.b])
+      sifted.set(
+        node,
+        (sifted.get(node) ?? node.links).filter(other => other !== link)
+      );
+  }
+  return node => sifted.get(node) ?? node.links;
+}
 
 /**
  * The mapped paths as nodes and links. `main` holds the nodes of the largest network that the public can walk.
@@ -99,9 +112,9 @@ const isPublicLink = link => link.doors.every(isPublicDoor);
 export const networkOf = oncePer(content => {
   const site = siteOf(content);
   const { nodes, links } = linkPaths(site, content.paths);
-  const linksNear = nearbyIndex(links);
+  const linksNear = segmentIndex(links);
   hangDoors(content, site, linksNear);
-  return { links, linksNear, main: largestPart(node => node.links.filter(isPublicLink), nodes) };
+  return { links, linksNear, main: largestPart(publicGraph(links), nodes) };
 });
 
 const doorsByBuilding = oncePer(content => {

@@ -2,7 +2,7 @@ import { buildingOf } from "../../content/lookup.js";
 import { oncePer } from "../../content/oncePer.js";
 import { connectedNodes } from "../campusGraph.js";
 import { around } from "../ground/nearby.js";
-import { TOUCH } from "../ground/plane.js";
+import { TOUCH, partWay } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { doorsOf } from "../network.js";
 import { allowsDoor, isPublicDoor } from "../rules.js";
@@ -30,9 +30,16 @@ function standing(content, spot) {
 const byJoin = kind => join => ({ kind, point: join.gap[0], doors: [], join });
 
 /** Maps often draw a wing inside the outline of its whole block, and put the doors on the block. */
+function blocksOver(site, wing, point) {
+  const insideCorners = site.ringsOf(wing)[0].map(({ a }) => partWay(a, point, 0.05));
+  const covers = other =>
+    site.holds(other, point) ||
+    insideCorners.filter(corner => site.holds(other, corner)).length > insideCorners.length / 2;
+  return site.buildingsNear(around(point)).filter(other => other !== wing && covers(other));
+}
+
 function waysIndoors(content, wing, point) {
-  const site = siteOf(content);
-  const blocks = site.buildingsNear(around(point)).filter(other => other !== wing && site.holds(other, point));
+  const blocks = blocksOver(siteOf(content), wing, point);
   const connects = ({ join, node }) => (join ? isOnMain(content, join.link) : connectedNodes(content).has(node));
 
   const withDoors = [wing, ...blocks].find(building => waysInto(content, building).some(connects));

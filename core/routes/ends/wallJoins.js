@@ -1,5 +1,5 @@
 import { around } from "../ground/nearby.js";
-import { TOUCH, apart, partWay } from "../ground/plane.js";
+import { TOUCH, apart, partWay, turnBetween } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { doorsOf, networkOf } from "../network.js";
 import { isPublicDoor } from "../rules.js";
@@ -8,6 +8,10 @@ import { REACH, footholds, isOnMain, joinAlong, joinsOf } from "./joins.js";
 /** A line that ended closer than this to a fire exit or a staff door would seem to point at it. */
 const CLEAR_OF_PRIVATE_DOORS = 6;
 const WALL_SAMPLE_METRES = 8;
+const NEARLY_AS_NEAR = 1.6;
+
+/** Paths this many degrees apart, seen from a place, are on different sides of it. */
+const ANOTHER_SIDE = 80;
 
 /** A path that stops at a wall, or runs into it, most likely leads to a door. */
 function pathsToWall(content, building, point) {
@@ -15,7 +19,7 @@ function pathsToWall(content, building, point) {
   const stopsAtWall = node => node.links.length === 1 && site.metresFromWall(building, node) <= TOUCH;
   return networkOf(content)
     .linksNear(site.boxOf(building), TOUCH)
-    .filter(link => !link.indoors && link.path.kind !== "road" && isOnMain(content, link))
+    .filter(link => !link.indoors && isOnMain(content, link))
     .flatMap(link => {
       const crossings = site.wallCrossings(link, [building]).map(crossing => crossing.point);
       return [...[link.a, link.b].filter(stopsAtWall), ...crossings]
@@ -24,17 +28,31 @@ function pathsToWall(content, building, point) {
     });
 }
 
-function wallFacingPath(content, building, point, isFit) {
+function joinThroughWall(content, building, point, { link, foot }) {
   const site = siteOf(content);
-  const depth = site.metresFromWall(building, point);
-  for (const { link, foot } of footholds(content, point, depth + REACH)) {
-    if (!isOnMain(content, link)) continue;
-    const wall = site.wallCrossings({ a: point, b: foot }, [building]).at(-1)?.point;
-    if (!wall || !site.staysOutdoors({ a: wall, b: foot })) continue;
-    const join = joinAlong(content, [wall, foot], link);
-    if (isFit(join)) return [join];
+  const wall = site.wallCrossings({ a: point, b: foot }, [building]).at(-1)?.point;
+  return wall && site.staysOutdoors({ a: wall, b: foot }) ? joinAlong(content, [wall, foot], link) : null;
+}
+
+/** The nearest path, and any on another side that is nearly as near, since the door is as likely to face that. */
+function wallsFacingPaths(content, building, point, isFit) {
+  const depth = siteOf(content).metresFromWall(building, point);
+  const joins = [];
+  let farthest = Infinity;
+  for (const foothold of footholds(content, point, depth + REACH)) {
+    const { link, foot, metres } = foothold;
+    if (metres > farthest) break;
+    const sameSide = ({ gap }) => Math.abs(turnBetween({ a: point, b: gap[1] }, { a: point, b: foot })) < ANOTHER_SIDE;
+    const join =
+      isOnMain(content, link) && !joins.some(sameSide) && joinThroughWall(content, building, point, foothold);
+    if (!join || !isFit(join)) continue;
+    joins.push(join);
+    if (joins.length > 1) continue;
+    // A path that comes towards the building and stops is the way to it, and its steps or closure must not be dodged.
+    if (foot.links?.length === 1) break;
+    farthest = metres * NEARLY_AS_NEAR;
   }
-  return null;
+  return joins;
 }
 
 function anyWall(content, building, point, isFit) {
@@ -69,6 +87,8 @@ export function wallJoins(content, building, point) {
   const isFit = ({ gap }) => privateDoors.every(door => apart(door, gap[0]) >= CLEAR_OF_PRIVATE_DOORS);
 
   const likelyDoors = pathsToWall(content, building, point).filter(isFit);
-  if (likelyDoors.length) return likelyDoors;
-  return wallFacingPath(content, building, point, isFit) ?? anyWall(content, building, point, isFit);
+  const onFoot = likelyDoors.filter(({ link }) => link.path.kind !== "road");
+  if (likelyDoors.length) return onFoot.length ? onFoot : likelyDoors;
+  const facing = wallsFacingPaths(content, building, point, isFit);
+  return facing.length ? facing : anyWall(content, building, point, isFit);
 }

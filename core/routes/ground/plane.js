@@ -4,7 +4,7 @@
 export const TOUCH = 1.5;
 
 /** @example apart({ x: 0, y: 0 }, { x: 3, y: 4 }) // 5 */
-export const apart = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+export const apart = (a, b) => Math.sqrt((a.x - b.x) * (a.x - b.x) + (a.y - b.y) * (a.y - b.y));
 
 /** @example partWay({ x: 0, y: 0 }, { x: 8, y: 0 }, 0.25) // { x: 2, y: 0 } */
 export const partWay = (a, b, share) => ({ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share });
@@ -27,8 +27,11 @@ export function nearestOn({ a, b }, { x, y }) {
   return share > 0 ? partWay(a, b, share) : a;
 }
 
+/** @example metresFrom({ a: { x: 0, y: 0 }, b: { x: 8, y: 0 } }, { x: 2, y: 5 }) // 5 */
+export const metresFrom = (segment, point) => apart(nearestOn(segment, point), point);
+
 /** @example touches(corridor, door) // true */
-export const touches = (segment, point) => apart(nearestOn(segment, point), point) <= TOUCH;
+export const touches = (segment, point) => metresFrom(segment, point) <= TOUCH;
 
 /**
  * How far along one segment another crosses it, from 0 to 1, or null when it does not.

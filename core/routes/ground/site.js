@@ -2,7 +2,7 @@ import { oncePer } from "../../content/oncePer.js";
 import { flatGround } from "../../geometry/flatGround.js";
 import { boundsOf, isInside } from "../../geometry/outlines.js";
 import { around, nearbyIndex } from "./nearby.js";
-import { apart, crossingShare, leastBy, nearestOn, partWay, segmentsOf } from "./plane.js";
+import { apart, crossingShare, leastBy, metresFrom, nearestOn, partWay, segmentsOf } from "./plane.js";
 
 /** A line that starts or ends on a wall may overlap it by this many metres, since coordinates are rounded. */
 const GRAZE = 0.1;
@@ -60,8 +60,8 @@ export const siteOf = oncePer(content => {
     );
 
   function nearestWall(building, point) {
-    const onEachWall = wallsOf(building).map(wall => nearestOn(wall, point));
-    return leastBy(onEachWall, onWall => apart(onWall, point)) ?? point;
+    const wall = leastBy(wallsOf(building), each => metresFrom(each, point));
+    return wall ? nearestOn(wall, point) : point;
   }
 
   return {

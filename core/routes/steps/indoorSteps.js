@@ -40,10 +40,11 @@ export function corridorStep(legs, { entering, leaving }) {
   const named = legs.find(leg => leg.path?.name)?.path.name;
   if (!building) return { text: `Follow ${named ? spoken(named) : "the link corridor"}`, turn: "corridor", legs };
 
-  const name = landmarkName(building) || "the building";
+  const name = landmarkName(building);
   const guessed = legs.some(leg => leg.approximate);
   const follow = `follow ${guessed ? "the signs" : spoken(named ?? "corridor")}`;
-  const through = entering ? `go into ${name}${byDoor(legs[0].doors[0])} and ${follow}` : `${follow} through ${name}`;
+  const enter = `go into ${name || "the building"}${byDoor(legs[0].doors[0])}`;
+  const through = entering ? `${enter} and ${follow}` : `${follow}${name && ` through ${name}`}`;
   const exit = legs.at(-1).doors.at(-1);
   const out = leaving ? ` to ${exit ? doorName(exit) : "the way out"}` : "";
   return { text: capitalised(`${through}${out}${guessed ? " (line approximate)" : ""}`), turn: "corridor", legs };

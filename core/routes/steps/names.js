@@ -47,4 +47,4 @@ export function endName({ spot, wing }) {
 }
 
 /** @example wayWord(serviceRoad) // "road" */
-export const wayWord = path => (path.kind === "road" ? "road" : "path");
+export const wayWord = path => (path?.kind === "road" ? "road" : "path");

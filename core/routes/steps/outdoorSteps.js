@@ -6,6 +6,9 @@ import { splitAtTurns, turnName } from "./turns.js";
 
 const COMPASS = ["north", "north-east", "east", "south-east", "south", "south-west", "west", "north-west"];
 
+/** From farther than this many metres, something on the way is a better guide than the end itself. */
+const GOAL_IN_SIGHT = 120;
+
 const TURN_WORDS = {
   straight: "Go straight ahead",
   left: "Turn left",
@@ -41,7 +44,7 @@ function onTheWay(content, { legs, bends }) {
 }
 
 /** Nobody knows which way the walker faces, so the way is given by what can be seen, or failing that by the compass. */
-function settingOff(content, { legs, heading }) {
+function settingOff(content, { legs, heading }, nextPiece) {
   const name = pathName(legs);
   const along = name && ` along ${name}`;
   const ahead = landmarkAhead(content, heading);
@@ -50,7 +53,10 @@ function settingOff(content, { legs, heading }) {
   const firstLegs = legs.slice(0, legs.findIndex(leg => leg.b === heading.b) + 1 || legs.length);
   const beside = landmarkBeside(content, firstLegs, () => true);
   if (beside) return { text: `Set off${along} with ${beside.name} on your ${beside.side}`, landmark: beside.name };
-  return { text: `Head ${compassPoint(heading)}${along}` };
+
+  const nextName = nextPiece && pathName(nextPiece.legs);
+  const target = nextName && nextName !== name ? nextName : landmarkAt(content, legs.at(-1).b, () => true);
+  return { text: `Head ${compassPoint(heading)}${along}${target ? ` to ${target}` : ""}`, landmark: target };
 }
 
 function landmarkWords(content, { legs, angles }, { isFresh, goal }) {
@@ -83,10 +89,10 @@ export function outdoorSteps(content, legs, { facing, goal, ends }) {
 
   return splitAtTurns(legs).map((piece, index, pieces) => {
     const angles = index === 0 && facing ? [turnBetween(facing, piece.heading)] : piece.angles;
-    const sights = { isFresh, goal: index === pieces.length - 1 && goal };
+    const sights = { isFresh, goal: index === pieces.length - 1 && lengthOf(piece.legs) <= GOAL_IN_SIGHT && goal };
     const { text, landmark } = angles.length
       ? turning({ ...piece, angles }, landmarkWords(content, piece, sights))
-      : settingOff(content, piece);
+      : settingOff(content, piece, pieces[index + 1]);
     told.add(landmark);
     const turn = angles.length ? turnName(angles[0]) : "start";
     return { text: text + onTheWay(content, piece), turn, legs: piece.legs };

@@ -1,4 +1,4 @@
-import { apart, leastBy, lengthOf, nearestOn, partWay, turnBetween } from "../ground/plane.js";
+import { apart, leastBy, lengthOf, metresFrom, nearestOn, partWay, turnBetween } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { runsOf } from "../legs.js";
 import { corridorStep, enteringStep, leavingStep, stayingStep } from "./indoorSteps.js";
@@ -22,7 +22,7 @@ function passagesOf(legs) {
 
 /** Someone who comes out of a door has their back to its wall. */
 function facingOut(site, building, door) {
-  const wall = leastBy(site.ringsOf(building).flat(), each => apart(nearestOn(each, door), door));
+  const wall = leastBy(site.ringsOf(building).flat(), each => metresFrom(each, door));
   const a = nearestOn(wall, door);
   const across = { x: a.x + wall.b.y - wall.a.y, y: a.y - wall.b.x + wall.a.x };
   const b = partWay(a, across, 0.3 / apart(a, across));
@@ -50,7 +50,7 @@ function stepsBetweenEnds(content, { from, to, wayOut }, runs) {
 
     const behind = before ? before[0].building : leftByDoor;
     const facing = behind ? facingOut(siteOf(content), behind, run[0].a) : before?.at(-1);
-    const goal = next ? next[0].building && landmarkName(next[0].building) : endName(to);
+    const goal = next?.[0].indoors ? next[0].building && landmarkName(next[0].building) : endName(to);
     return outdoorSteps(content, run, { facing, goal, ends });
   });
 }
