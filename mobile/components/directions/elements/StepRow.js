@@ -7,6 +7,9 @@ import { Icon } from "../../common/Icon.js";
 import { Tappable } from "../../common/Tappable.js";
 import { Words } from "../../common/Words.js";
 
+/** From this text size on, the words need the whole width. */
+const DISTANCE_BELOW_AT = 1.3;
+
 const ICONS = {
   start: "walk",
   straight: "arrow-up",
@@ -26,7 +29,7 @@ const ICONS = {
 /** One step of a walk. While it is `shown`, the map stresses its stretch. */
 export function StepRow({ step, number, shown, onPress }) {
   const locale = useLocale();
-  const large = useTextScale() >= 1.4;
+  const large = useTextScale() >= DISTANCE_BELOW_AT;
   const distance = step.metres > 0 ? distanceText(step.metres, locale) : null;
 
   return (

@@ -20,11 +20,15 @@ const ROOM_TO_FLOAT = 640;
 /** About 20 m, in degrees of latitude. */
 const SURROUNDINGS = 0.0002;
 
+/** With no walk, the start may be miles away, and only the destination is worth seeing. */
+function pointsInView(walk, { from, to }) {
+  const pins = (walk.found ? [from, to] : [to]).map(({ lat, lng }) => [lat, lng]);
+  return [...pins, ...(walk.line ?? [])];
+}
+
 /** A step or the whole walk, with room for what is around it and for the names that hang below its pins. */
-function frameOf(walk, { from, to }, step) {
-  const { north, south, east, west } = boundsOf(
-    step?.line ?? [...(walk.line ?? []), [from.lat, from.lng], [to.lat, to.lng]]
-  );
+function frameOf(walk, ends, step) {
+  const { north, south, east, west } = boundsOf(step?.line ?? pointsInView(walk, ends));
   return [
     [north + SURROUNDINGS, west],
     [south - Math.max(SURROUNDINGS, (north - south) / 6), east],
