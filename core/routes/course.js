@@ -15,7 +15,7 @@ export const METRES_A_SECOND = 1;
 /** Corridors that the map does not show are longer than the straight line, by about this much. */
 const INDOOR_WINDING = 1.4;
 
-// What the search adds to a link's length, so that it guesses only when that saves a great deal or nothing else is left.
+// What the search adds to a link's length, so that it guesses only when that saves a lot or nothing else is left.
 const UNMAPPED_CROSSING_METRES = 300;
 const UNSURE_DOOR_METRES = 1e4;
 const RANK_METRES = 1e6;

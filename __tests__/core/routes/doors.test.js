@@ -79,7 +79,9 @@ describe("the door that a walk ends at", () => {
 
   test("is the whole block's, for a wing drawn inside it", () => {
     const content = twoDoors({ buildings: [A_BLOCK, block("Wing", [90, 30, 20, 20])], clinic: { buildingId: "Wing" } });
-    expect(textsOf(toClinic(content)).at(-1)).toBe("Enter Wing Block by the Front Door and stay on the ground floor");
+    expect(textsOf(toClinic(content)).at(-1)).toBe(
+      "Enter A Block by the Front Door. Inside, find Wing Block and stay on the ground floor"
+    );
   });
 });
 

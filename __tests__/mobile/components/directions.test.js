@@ -35,9 +35,10 @@ describe("with no start", () => {
     expect(location.asked).toBe(0);
   });
 
-  test("staff parking is not offered, and anything can be searched for", async () => {
-    await launchApp({ link: TO_EYE, content: withPlace(riverside(), "car-park-a", { staffOnly: true }) });
-    expect(button(/Car Park A/)).toBeNull();
+  test("staff parking and stops beyond the map are not offered, and anything can be searched for", async () => {
+    const transport = [{ id: "town", mode: "train", stopName: "Town Station", ...pointAt(40, 600) }];
+    await launchApp({ link: TO_EYE, content: withPlace(riverside({ transport }), "car-park-a", { staffOnly: true }) });
+    expect(button(/Car Park A|Town Station/)).toBeNull();
     await type("Search for a start", "pharm");
     await tap(/^Pharmacy/);
     await see("Follow the Link Corridor");

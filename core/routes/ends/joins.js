@@ -5,7 +5,7 @@ import { siteOf } from "../ground/site.js";
 import { networkOf } from "../network.js";
 
 // A join is how a point meets the outdoor paths: { link, gap, beside }, where `gap` is the line from the point to the
-// link. It never depends on the time or the switch, so nobody is led past a closed path or steps by joining beyond them.
+// link. It never depends on the time or the switch, so no walk dodges a closure or steps by joining beyond them.
 
 /** The longest gap, in metres, that a walk may cross without a path. */
 export const REACH = 60;

@@ -63,7 +63,7 @@ const knownEnds = oncePer(() => new WeakMap());
  * A spot as the end of a walk: where it stands, the `wing` that it is in, the `building` by which that is entered
  * (nearly always the same), and all the ways to it. To a building's ways in, this adds the kinds "outdoors" and "wall".
  *
- * @example walkEnd(content, placeSpot(eyeClinic)) // { spot, point, building: outpatients, ways: [{ kind: "door", … }] }
+ * @example walkEnd(content, placeSpot(eyeClinic)) // { spot, point, wing, building, ways: [{ kind: "door", … }] }
  */
 export function walkEnd(content, spot) {
   const known = knownEnds(content);
@@ -88,7 +88,7 @@ function mayLookForDoor(content, building, rules) {
 /**
  * The ways to an end that the rules allow, each with its change of floor and its rank, 0 being the most wanted.
  *
- * @example openWays(content, emergencyEnd, rulesAtNight)[0] // { kind: "door", doors: [nightDoor], rank: 0, floors, … }
+ * @example openWays(content, emergencyEnd, rulesAtNight)[0] // { kind: "door", doors: [nightDoor], rank: 0, … }
  */
 export function openWays(content, end, rules) {
   const ways = end.ways

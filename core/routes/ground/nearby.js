@@ -44,8 +44,8 @@ function chainsOf(segments) {
 const spans = (one, other, low, high) => (one >= low || other >= low) && (one <= high || other <= high);
 
 /**
- * As `nearbyIndex`, for segments that mostly follow on from each other. Indexing them in short chains builds in a
- * third of the time.
+ * As `nearbyIndex`, for segments that mostly follow on from each other. Indexing them in short chains makes the
+ * index much quicker to build.
  *
  * @example segmentIndex(links)(around(door), 20) // the links that may be within 20 m of the door
  */

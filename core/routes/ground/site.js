@@ -37,6 +37,8 @@ export const siteOf = oncePer(content => {
   const wallsOf = oncePer(building => ringsOf(building).flat());
 
   function holds(shape, { x, y }) {
+    const { a, b } = boxOf(shape);
+    if (x < a.x || x > b.x || y < a.y || y > b.y) return false;
     const [lat, lng] = ground.toLatLng(x, y);
     return isInside({ lat, lng }, shape);
   }

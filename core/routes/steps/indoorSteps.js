@@ -61,11 +61,13 @@ function onceInside(content, { spot, building, wing }, floors) {
 /**
  * The last step of a walk that ends in a building, which names the building and the floor.
  *
- * @example enteringStep(content, course).text // "Enter Building 3, Outpatients by the East Door and take the lift to floor 1"
+ * @example enteringStep(content, course).text // "Enter Building 3 by the East Door and take the lift to floor 1"
  */
 export function enteringStep(content, { to, wayIn: { kind, doors, floors, point } }) {
   const label = buildingLabel(to.wing) || endName(to) || "the building";
-  const enter = kind === "link" ? `Carry on into ${label}` : `Enter ${label}${byDoor(doors[0])}`;
+  const block = to.building !== to.wing && buildingLabel(to.building);
+  const first = kind === "link" ? `Carry on into ${block || label}` : `Enter ${block || label}${byDoor(doors[0])}`;
+  const enter = block ? `${first}. Inside, find ${label}` : first;
   return { text: enter + onceInside(content, to, floors), turn: "enter", point };
 }
 

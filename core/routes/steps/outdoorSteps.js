@@ -81,7 +81,7 @@ function turning(piece, { at = "", after = "", landmark }) {
  * the run ends at, and `ends` are names that would confuse as landmarks.
  *
  * @example outdoorSteps(content, legs, { facing: null, goal: "Outpatients", ends: [] }).map(step => step.text)
- * // ["Head towards Main Building", "Turn right along Main Walk", "Turn left, towards Outpatients"]
+ * // ["Head towards Main Building", "Turn right onto Main Walk", "Turn left, towards Outpatients"]
  */
 export function outdoorSteps(content, legs, { facing, goal, ends }) {
   const told = new Set([...ends, goal]);

@@ -90,7 +90,7 @@ function allSteps(content, course, legs) {
  * A course in words. A step covers some `legs`, or happens at a `point`; `turn` chooses its icon. The steps' whole
  * metres add up to the walk's.
  *
- * @example wordSteps(content, course, legs)[1] // { text: "Turn right along Main Walk", turn: "right", metres: 100, legs }
+ * @example wordSteps(content, course, legs)[1] // { text: "Turn right onto Main Walk", turn: "right", metres: 100, … }
  */
 export function wordSteps(content, course, legs) {
   let walked = 0;

@@ -17,7 +17,7 @@ const ROOM_BESIDE = 560;
 /** The height, at ordinary text size, that leaves some map in sight between a floating card and the steps. */
 const ROOM_TO_FLOAT = 640;
 
-/** About 20 m, in degrees of latitude. */
+/** About 20 m, in degrees. */
 const SURROUNDINGS = 0.0002;
 
 /** With no walk, the start may be miles away, and only the destination is worth seeing. */
@@ -26,12 +26,13 @@ function pointsInView(walk, { from, to }) {
   return [...pins, ...(walk.line ?? [])];
 }
 
-/** A step or the whole walk, with room for what is around it and for the names that hang below its pins. */
+/** A step or the whole walk, with room for what is around it and for the names beside its pins. */
 function frameOf(walk, ends, step) {
   const { north, south, east, west } = boundsOf(step?.line ?? pointsInView(walk, ends));
+  const [tall, wide] = [north - south, east - west].map(span => Math.max(SURROUNDINGS, span / 6));
   return [
-    [north + SURROUNDINGS, west],
-    [south - Math.max(SURROUNDINGS, (north - south) / 6), east],
+    [north + tall / 2, west - wide],
+    [south - tall, east + wide],
   ];
 }
 
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
   beside: { flexDirection: "row" },
   map: { flex: 1 },
   overMap: { position: "absolute", zIndex: 1, top: 0, left: space.m, right: space.m, pointerEvents: "box-none" },
-  column: { width: "54%", maxWidth: 440, borderRightWidth: 1, borderRightColor: colours.line },
+  column: { width: "46%", minWidth: 320, maxWidth: 440, borderRightWidth: 1, borderRightColor: colours.line },
   sheet: {
     ...floating,
     zIndex: 1,
