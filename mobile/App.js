@@ -3,8 +3,10 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Question } from "./components/common/Question.js";
+import { useHeldImages } from "./hooks/useContent.js";
 import { Launched, useLaunch } from "./hooks/useLaunch.js";
 import { useClockwork } from "./hooks/useNow.js";
+import { useNetworkWatch } from "./hooks/useOnline.js";
 import { useAutomaticUpdates } from "./hooks/useUpdates.js";
 import { CampusTabs } from "./navigation/CampusTabs.js";
 import { colours } from "./styles/theme.js";
@@ -12,6 +14,8 @@ import { colours } from "./styles/theme.js";
 /** What goes on whichever screen is showing. */
 function Upkeep({ pushChannel }) {
   useClockwork();
+  useNetworkWatch();
+  useHeldImages();
   useAutomaticUpdates(pushChannel);
   return null;
 }

@@ -1,5 +1,6 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
+import { holdImages } from "../services/guide/holdImages";
 import { hostingPage } from "../services/hostingPage";
 import { useLaunched } from "./useLaunch.js";
 
@@ -12,6 +13,12 @@ export const useContent = () => useEdition().content;
 export function useImageSource(path) {
   const edition = useEdition();
   return useMemo(() => (path && edition.imageSource(path)) || null, [edition, path]);
+}
+
+/** Keeps every image ready to show offline. The app's root calls it once. */
+export function useHeldImages() {
+  const edition = useEdition();
+  useEffect(() => void holdImages(edition), [edition]);
 }
 
 /** In the content team's preview, { problems }; otherwise undefined. */

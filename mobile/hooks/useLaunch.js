@@ -12,5 +12,5 @@ export function useLaunch() {
   return launched;
 }
 
-/** This run's { guide, records, locale, clock, messages }, for other hooks. */
+/** This run's { guide, records, locale, clock, network, messages }, for other hooks. */
 export const useLaunched = () => useContext(Launched);

@@ -7,11 +7,17 @@ const LONGEST_WAIT = 15000;
 
 /** Streams a video from the content host, and calls `onFailure` when it cannot. */
 export function useStream(video, onFailure) {
-  const player = useVideoPlayer(hostAddress(video.streamPath), created => created.play());
+  const player = useVideoPlayer(hostAddress(video.streamPath));
   const [status, setStatus] = useState("loading");
 
   useEffect(() => {
-    const subscription = player.addListener("statusChange", event => setStatus(event.status));
+    let started = false;
+    const subscription = player.addListener("statusChange", event => {
+      setStatus(event.status);
+      if (started || event.status !== "readyToPlay") return;
+      started = true;
+      player.play();
+    });
     return () => subscription.remove();
   }, [player]);
 

@@ -15,6 +15,7 @@ export async function launch() {
     records,
     locale: deviceLocale(),
     clock: createStore(() => ({ now: Date.now() })),
+    network: createStore(() => ({ online: true })),
     messages: createStore(() => ({ toast: null, question: null })),
   };
 }
