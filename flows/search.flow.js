@@ -34,8 +34,16 @@ test("the query and the scroll position survive going back", async t => {
   assert.deepEqual(await row.boundingBox(), before);
 });
 
-test("no match leads to the new-place form, with the query in it", async t => {
-  const page = await openApp(t, "/search?q=zzqq");
+test("8. Search", async t => {
+  const page = await openApp(t, "/search");
+  await fieldOf(page).pressSequentially("pha");
+  await page.getByRole("heading", { name: "Places" }).waitFor();
+  await rowOf(page, "Pharmacy").waitFor();
+});
+
+test("9. Empty search", async t => {
+  const page = await openApp(t, "/search");
+  await fieldOf(page).pressSequentially("zzqq");
   await tap(page, "No match — suggest a new place?");
   assert.equal(await page.getByLabel("Proposed name").inputValue(), "zzqq");
 });

@@ -20,8 +20,10 @@ export const favouriteNames = () => rows().map(row => row.props.accessibilityLab
 // Jest lays nothing out, so a finger has nowhere to move. These report a gesture's end; the flows make real ones.
 
 export function dragFavourite(fromIndex, toIndex) {
-  const key = storage.record("favourites")[fromIndex].placeId;
-  return onDevice(() => fireEvent(rows()[fromIndex], "dragEnd", { key, fromIndex, toIndex }));
+  const keys = storage.record("favourites").map(({ placeId }) => placeId);
+  const [key] = keys.splice(fromIndex, 1);
+  const keyToIndex = Object.fromEntries(keys.toSpliced(toIndex, 0, key).map((each, index) => [each, index]));
+  return onDevice(() => fireEvent(rows()[fromIndex], "dragEnd", { key, fromIndex, toIndex, keyToIndex }));
 }
 
 export const swipeFavourite = index => onDevice(() => fireEvent(rows()[index], "swipeableWillOpen", "left"));

@@ -26,10 +26,9 @@ function newPlayer(source) {
   };
 }
 
-export function useVideoPlayer(source, setUp) {
+export function useVideoPlayer(source) {
   return useState(() => {
     const player = newPlayer(source);
-    setUp(player);
     video.players.push(player);
     return player;
   })[0];
