@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { listedPlace } from "../../../core/content/lookup.js";
 import { rememberPlace } from "../../../core/content/remembered.js";
@@ -8,6 +7,7 @@ import { launchApp, onDevice, relaunchApp, tap, timePasses, type } from "../../s
 import { location } from "../../support/device/location.js";
 import { otherApps } from "../../support/device/otherApps.js";
 import { TABLET, shell } from "../../support/device/shell.js";
+import { storage } from "../../support/device/storage.js";
 import { pointAt, riverside, withPlace } from "../../support/riverside.js";
 import { NIGHT, closing } from "../../support/walks.js";
 
@@ -16,13 +16,12 @@ const CAR_TO_EYE = "/route?from=car-park-a&to=eye";
 
 const button = name => screen.queryByRole("button", { name });
 const see = async words => expect(await screen.findByText(words)).toBeOnTheScreen();
-const keep = (kind, value) => AsyncStorage.setItem(`records/${kind}`, JSON.stringify(value));
 const remembered = id => rememberPlace(riverside(), listedPlace(riverside(), id));
 
 describe("with no start", () => {
   test("it asks at once, and the car, favourites, entrances, car parks and stops are one tap away", async () => {
-    await keep("parkedCar", { ...remembered("car-park-a"), parkedAt: "2027-01-06T09:00:00.000Z" });
-    await keep("favourites", [{ ...newFavourite(riverside(), listedPlace(riverside(), "cafe"), 0), order: 0 }]);
+    storage.keep("parkedCar", { ...remembered("car-park-a"), parkedAt: "2027-01-06T09:00:00.000Z" });
+    storage.keep("favourites", [{ ...newFavourite(riverside(), listedPlace(riverside(), "cafe"), 0), order: 0 }]);
     await launchApp({ link: TO_EYE });
 
     expect(screen.getByRole("heading", { name: "Where are you starting?" })).toBeOnTheScreen();
@@ -54,7 +53,7 @@ describe("with no start", () => {
     expect(button("From My position, change")).toBeOnTheScreen();
     await tap("Swap from and to");
     expect(button("To My position, change")).toBeOnTheScreen();
-    expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain("52.19");
+    expect([...storage.items.values()].join()).not.toContain("52.19");
   });
 
   test("a refused position says so, and the other starts still work", async () => {
@@ -117,7 +116,7 @@ describe("a walk", () => {
 
   test("for a planned visit is the one for that time", async () => {
     const works = { ...closing("garden-steps"), startsAt: "2027-01-07T00:00:00Z" };
-    await keep("visits", [{ ...remembered("eye"), id: "v1", day: "2027-01-07", minutes: 630, arrival: "car" }]);
+    storage.keep("visits", [{ ...remembered("eye"), id: "v1", day: "2027-01-07", minutes: 630, arrival: "car" }]);
     await launchApp({ content: riverside({ alerts: [works] }) });
     await tap(/^Directions/);
     await see(/^For your visit: Tomorrow, 10:30/);
@@ -134,7 +133,7 @@ describe("a walk", () => {
 
 describe("with no way", () => {
   test("it says why, never falls back to stairs, and offers the switchboard and the place's phone", async () => {
-    await keep("avoidSteps", true);
+    storage.keep("avoidSteps", true);
     await launchApp({ link: CAR_TO_EYE, content: riverside({ alerts: [closing("b3-lift")] }) });
     await see("No way without steps");
     await see(/Building 3, Outpatients · Floor 1/);
