@@ -10,7 +10,7 @@ export function requireUnused(folder) {
   }
 }
 
-/** Makes a folder of these files, given by name: all of them, or none. */
+/** Makes a campus folder of these files, given by name: all of them, or none. */
 export function writeNewFolder(folder, files) {
   requireUnused(folder);
   const made = mkdirSync(folder, { recursive: true });
@@ -21,4 +21,5 @@ export function writeNewFolder(folder, files) {
     for (const each of made ? [made] : paths) rmSync(each, { recursive: true, force: true });
     throw error;
   }
+  for (const media of ["images", "videos"]) mkdirSync(path.join(folder, media));
 }

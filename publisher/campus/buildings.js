@@ -1,21 +1,26 @@
 import { oncePer } from "../../core/content/oncePer.js";
 import { buildingLabel } from "../../core/content/whereabouts.js";
 import { isInside } from "../../core/geometry/outlines.js";
-import { nearestFinder } from "../osm/nearby.js";
-import { edgesOf, squareMetres } from "../osm/shapes.js";
+import { holderFinder, wallFinder } from "../geometry/finders.js";
+import { latLngs, squareMetres } from "../geometry/shapes.js";
 import { Directory } from "./directory.js";
-import { latLngs } from "./map/shapes.js";
 import { isSound, quoted } from "./problems.js";
 
 /** How far outside its walls something may be put and still be taken as part of a building. */
-export const WALL_METRES = 5;
+const WALL_METRES = 5;
 
-export const wallsOf = building => edgesOf([building]);
-const wallFinder = oncePer(building => nearestFinder([building], wallsOf));
+const ownWalls = oncePer(building => wallFinder([{ shapes: [building] }]));
 
 /** Whether a point is in a building, or within some metres of its walls. */
 export const isAt = (point, building, metres = WALL_METRES) =>
-  isInside(point, building) || Boolean(wallFinder(building)(point, metres));
+  isInside(point, building) || Boolean(ownWalls(building)(point, metres));
+
+/** Makes a function that gives the building that a point is in or at. */
+export function buildingFinder(buildings) {
+  const items = buildings.map(building => ({ shapes: [building] }));
+  const [holderOf, nearestWall] = [holderFinder(items), wallFinder(items)];
+  return point => (holderOf(point) ?? nearestWall(point, WALL_METRES)?.item)?.shapes[0];
+}
 
 export const buildingText = building => quoted(buildingLabel(building) || building.id);
 
@@ -48,7 +53,10 @@ function amended(features, table, { map, media }) {
   const onMap = directoryOf(features, map.whole);
   const changes = new Map();
   for (const { values, origin } of table.rows) {
-    const feature = onMap.find(values.id, origin, "id");
+    const column = ["id", "number", "name"].find(each => values[each] !== null);
+    const feature = column
+      ? onMap.find(values[column], origin, column)
+      : origin.error("id", "This is empty. Give the building's id, or its number or name on the map.");
     const photo = media.image(values.photo, origin, "photo");
     if (!feature) continue;
     if (changes.has(feature) && !origin.failed)

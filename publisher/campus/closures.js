@@ -1,7 +1,8 @@
 import { buildingOf, byId } from "../../core/content/lookup.js";
 import { buildingLabel } from "../../core/content/whereabouts.js";
-import { clockAt, DAY } from "../../core/time/campusClock.js";
-import { dayText, PLAIN_LOCALE, timeText } from "../../core/words/measures.js";
+import { DAY } from "../../core/time/campusClock.js";
+import { campusMomentText } from "../../core/words/campusTime.js";
+import { PLAIN_LOCALE } from "../../core/words/measures.js";
 import { printable, quoted } from "./problems.js";
 
 const SOON = 7 * DAY;
@@ -12,11 +13,7 @@ const timeLeft = ({ endsAt }, at) => (endsAt ? Date.parse(endsAt) - at : Infinit
 export const endsSoon = (alert, at) =>
   alert.closes.length > 0 && timeLeft(alert, at) > 0 && timeLeft(alert, at) <= SOON;
 
-/** @example momentText(content, "2027-07-01T08:00:00Z") // "1 July 2027 at 09:00" */
-export function momentText(content, instant) {
-  const { day, minutes } = clockAt(Date.parse(instant), content.timeZone ?? "UTC");
-  return `${dayText(day, PLAIN_LOCALE, "withYear")} at ${timeText(minutes, PLAIN_LOCALE)}`;
-}
+export const momentText = (content, instant) => campusMomentText(content, Date.parse(instant), PLAIN_LOCALE);
 
 function wayText(content, id) {
   const door = byId(content.doors, id);

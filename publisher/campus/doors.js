@@ -1,7 +1,6 @@
 import { heartOf } from "../../core/geometry/outlines.js";
-import { holderFinder, nearestFinder } from "../osm/nearby.js";
-import { claimOf } from "../tables/cells.js";
-import { buildingText, isAt, partAt, WALL_METRES, wallsOf } from "./buildings.js";
+import { claimOf } from "../tables/choices.js";
+import { buildingFinder, buildingText, isAt, partAt } from "./buildings.js";
 import { Directory } from "./directory.js";
 import { scheduleOf } from "./hours.js";
 import { positionOf } from "./positions.js";
@@ -37,12 +36,6 @@ function doorRows(table, map) {
     return { ...row, values: { ...door.values, ...filledIn, id: door.values.id } };
   });
   return [...drawn, ...listed];
-}
-
-function buildingFinder(buildings) {
-  const nearWall = nearestFinder(buildings, wallsOf);
-  const holder = holderFinder(buildings.map(building => ({ building, shapes: [building] })));
-  return point => holder(point)?.building ?? nearWall(point, WALL_METRES)?.item;
 }
 
 /** A door's building and position, or undefined when either is wrong. */

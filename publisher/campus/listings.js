@@ -18,7 +18,10 @@ function closableWays({ map, doors }) {
 function placeIdsIn({ values, origin }, column, { places }) {
   const named = places.directory.findAll([values[column]].flat(), origin, column);
   for (const { id } of named.filter(place => place.active === false)) {
-    origin.advise(column, `The place ${quoted(id)} is not active, so users cannot open it. Remove it from here.`);
+    origin.advise(
+      column,
+      `The place ${quoted(id)} is not active, so users cannot open it. Name another, or remove it.`
+    );
   }
   return named.map(place => place.id);
 }
@@ -49,12 +52,16 @@ const videoOf = (row, campus) => ({
 
 const stopOf = (row, { map }) => ({ ...row.values, ...positionOf(row, map.middle, REACH.transport) });
 
-/** Saved visits and links name entrances, so one with no id takes it from its name and not from its row. */
-const entranceOf = (row, { map, freeEntranceId }) => ({
-  ...row.values,
-  ...positionOf(row, map.middle),
-  id: row.values.id ?? freeEntranceId(campusIdFrom(row.values.name ?? "")),
-});
+const entranceOf = (row, { map }) => ({ ...row.values, ...positionOf(row, map.middle) });
+
+/** Saved visits and links hold ids, so one that is left out is made from the name, and never from the row's number. */
+function withIds(rows) {
+  const freeId = idDispenser(rows.flatMap(row => row.values.id ?? []));
+  return rows.map(({ values, origin }) => {
+    const id = values.id ?? freeId(campusIdFrom(values.name ?? values.stopName ?? values.title ?? ""));
+    return { values: { ...values, id }, origin };
+  });
+}
 
 const ITEM_OF = { entrances: entranceOf, alerts: alertOf, contacts: contactOf, transport: stopOf, videos: videoOf };
 
@@ -64,8 +71,8 @@ const ITEM_OF = { entrances: entranceOf, alerts: alertOf, contacts: contactOf, t
  * @example readListings(tables, campus).alerts[0].item.closes // ["east-door"]
  */
 export function readListings(tables, known) {
-  const entranceIds = tables.entrances.rows.flatMap(row => row.values.id ?? []);
-  const campus = { ...known, ways: closableWays(known), freeEntranceId: idDispenser(entranceIds) };
-  const entriesOf = table => tables[table].rows.map(row => ({ item: ITEM_OF[table](row, campus), origin: row.origin }));
+  const campus = { ...known, ways: closableWays(known) };
+  const entriesOf = table =>
+    withIds(tables[table].rows).map(row => ({ item: ITEM_OF[table](row, campus), origin: row.origin }));
   return Object.fromEntries(Object.keys(ITEM_OF).map(table => [table, entriesOf(table)]));
 }

@@ -16,13 +16,13 @@ const KINDS = {
 };
 
 function nameInFolder(written, { folder }) {
-  const name = path.posix.normalize(written.replaceAll("\\", "/"));
+  const name = path.posix.normalize(written.replaceAll("\\", "/")).replace(new RegExp(`^/?${folder}/`, "i"), "");
   if (/^(\/|\.\.\/|[a-z]+:)/i.test(name)) {
     throw new Refusal(
       `${quoted(written)} is outside the campus folder. Copy the file into ${folder}/ and give its name.`
     );
   }
-  return name.replace(new RegExp(`^${folder}/`, "i"), "");
+  return name;
 }
 
 function checkedFile(dir, file, { types, limit }) {
@@ -59,13 +59,8 @@ export function mediaIn(dir, problems) {
     const kind = KINDS[noun];
     const files = directoryOf(dir, noun, problems);
     return (written, origin, column) => {
-      const listed =
-        written &&
-        files.find(
-          origin.attempt(column, () => nameInFolder(written, kind)),
-          origin,
-          column
-        );
+      const name = written && origin.attempt(column, () => nameInFolder(written, kind));
+      const listed = files.find(name, origin, column);
       const file = listed && origin.attempt(column, () => checkedFile(dir, listed, kind));
       if (file) uses.push({ noun, file, origin, column });
       return file;

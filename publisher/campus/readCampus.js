@@ -1,4 +1,7 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
 import { contentSchema } from "../../core/content/schema.js";
+import { Refusal } from "../refusal.js";
 import { TABLES } from "../tables/columns.js";
 import { findSheets } from "../tables/findSheets.js";
 import { readTable } from "../tables/readTable.js";
@@ -10,13 +13,23 @@ import { groundOf, pathsOf } from "./map/drawn.js";
 import { readMap } from "./map/readMap.js";
 import { mediaIn } from "./media.js";
 import { readPlaces } from "./places.js";
-import { inReadingOrder, isSound, Origin } from "./problems.js";
+import { inReadingOrder, isSound } from "./problems.js";
 import { readSettings } from "./settings.js";
 import { readSitePlan } from "./sitePlan.js";
 
 const sound = entries => entries.filter(isSound).map(entry => entry.item);
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
+
+function requireCampusFolder(dir) {
+  const holds = name => existsSync(path.join(dir, name));
+  if (!existsSync(dir))
+    throw new Refusal(`There is no folder ${dir}. Correct the name, or start one with campus-guide init.`);
+  if (!isFolder(dir)) throw new Refusal(`${dir} is a file. Give the folder that holds the tables and the map.`);
+  if (holds("manifest.json") && !holds("map.geojson")) {
+    throw new Refusal(`${dir} is a host folder. Give the campus folder that is published to it.`);
+  }
+}
 
 async function readParts(dir, problems) {
   const { settings: settingsSheet, ...sheets } = await findSheets(dir, problems);
@@ -58,11 +71,8 @@ function contentOf({ settings, map, buildings, lists, plan }, at) {
  * @example await readCampus("riverside") // { content, ground, problems: [] }
  */
 export async function readCampus(dir, { at = Date.now(), examine } = {}) {
+  requireCampusFolder(dir);
   const problems = [];
-  if (!isFolder(dir)) {
-    new Origin(problems, dir).error(null, "There is no such folder. Start a campus with campus-guide init.");
-    return { content: null, ground: [], problems };
-  }
   const parts = await readParts(dir, problems);
   const content = parts.settings.values.campusName ? contentOf(parts, at) : null;
   if (content) await examine?.({ dir, at, content, ...parts });

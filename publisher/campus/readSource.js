@@ -5,9 +5,11 @@ import { counted } from "../../core/words/phrases.js";
 import { Refusal } from "../refusal.js";
 import { isFolder, readJson } from "./files.js";
 import { errorsIn, Origin, problemText } from "./problems.js";
-import { readCampus } from "./readCampus.js";
 
 const MOST_SHOWN = 10;
+
+/** Loaded only for a folder: a content.json needs none of the table and map readers. */
+const readFolder = async dir => (await import("./readCampus.js")).readCampus(dir);
 
 function readContentFile(file) {
   const origin = new Origin([], file);
@@ -27,7 +29,7 @@ function readContentFile(file) {
  */
 export async function readSource(source) {
   if (!existsSync(source)) throw new Refusal(`There is nothing at ${source}. Give a campus folder or a content.json.`);
-  const { content, problems } = isFolder(source) ? await readCampus(source) : readContentFile(source);
+  const { content, problems } = isFolder(source) ? await readFolder(source) : readContentFile(source);
   const errors = errorsIn(problems).filter(problem => !problem.stopsOnlyPublishing);
   if (!errors.length) return content;
   const shown = errors.slice(0, MOST_SHOWN).map(problemText);

@@ -15,7 +15,7 @@ function requireSound({ email, emergency }) {
 export async function run(file, options) {
   requireSound(options);
   requireUnused(options.to);
-  console.error(`Reading ${file}`);
+  console.error(`Reading ${file}…`);
   const campus = surveyCampus(await readOsm(file), options.hospital);
   writeNewFolder(options.to, { ...tableFiles(campus, options), "map.geojson": mapFile(campus) });
   console.log(importReport(campus, options));

@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { namesIn } from "../campus/files.js";
 import { writeNewFolder } from "../newFolder.js";
@@ -11,7 +11,6 @@ const starterFile = name => (name.endsWith(".csv") ? "\uFEFF" : "") + readFileSy
 
 export function run(dir) {
   writeNewFolder(dir, Object.fromEntries(namesIn(STARTER).map(name => [name, starterFile(name)])));
-  for (const folder of ["images", "videos"]) mkdirSync(path.join(dir, folder));
   console.log(`Started an invented campus in ${dir}. To make it your own:
   1. In settings.csv, give your hospital's name, time zone, email address and emergency number.
   2. Draw your buildings and paths in map.geojson, or start from OpenStreetMap with campus-guide import-osm.

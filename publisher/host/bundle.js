@@ -1,11 +1,9 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
-import { contentSchema } from "../../core/content/schema.js";
+import { strToU8, zipSync } from "fflate";
+import { readContent, unpackBundle } from "../../core/updates/readBundle.js";
 import { hostFile, isIntact } from "./hostFiles.js";
 import { holdTo } from "./limits.js";
-
-const ENTRY = "content.json";
 
 /** A zip stores local time, so a fixed local time gives the same bytes in every time zone. */
 const ENTRY_TIME = new Date(2000, 0, 1, 12);
@@ -14,7 +12,7 @@ const ENTRY_TIME = new Date(2000, 0, 1, 12);
 export function bundleOf(content) {
   const json = strToU8(JSON.stringify(content));
   holdTo("contentBytes", json.length);
-  const zip = zipSync({ [ENTRY]: [json, { mtime: ENTRY_TIME }] });
+  const zip = zipSync({ "content.json": [json, { mtime: ENTRY_TIME }] });
   holdTo("zipBytes", zip.length);
   return hostFile({ folder: "bundles", name: "content", extension: "zip" }, zip);
 }
@@ -23,6 +21,5 @@ export function bundleOf(content) {
 export async function readBundle(host, manifest) {
   const file = manifest.files.find(each => each.path === manifest.bundleUrl);
   if (!file || !(await isIntact(host, file))) return null;
-  const entries = unzipSync(await readFile(path.join(host, file.path)));
-  return contentSchema.parse(JSON.parse(strFromU8(entries[ENTRY])));
+  return readContent(unpackBundle(await readFile(path.join(host, file.path))));
 }

@@ -1,4 +1,5 @@
 import { listedPlace, listedPlaces } from "../../core/content/lookup.js";
+import { counted } from "../../core/words/phrases.js";
 
 // A doubt is a sentence about a change that is more often a mistake than meant. It has to be confirmed.
 
@@ -8,7 +9,7 @@ function vanishedPlaces(before, after) {
   const all = listedPlaces(before);
   const gone = all.filter(place => !listedPlace(after, place.id));
   if (gone.length * 5 <= all.length) return null;
-  return `${gone.length} of the ${all.length} places would vanish. Check that no rows were deleted or left out by mistake.`;
+  return `${gone.length} of the ${counted(all.length, "place")} would vanish. Check that no rows were deleted or left out by mistake.`;
 }
 
 /** Tells places apart without their ids: by name, and where several share one (as toilets do) by position too. */

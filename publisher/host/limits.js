@@ -1,7 +1,8 @@
 import { BUNDLE_LIMITS } from "../../core/content/limits.js";
+import { MB } from "../campus/limits.js";
 import { Refusal } from "../refusal.js";
 
-const megabytes = bytes => `${Math.ceil((bytes / 2 ** 20) * 10) / 10} MB`;
+const megabytes = bytes => `${Math.ceil((bytes / MB) * 10) / 10} MB`;
 
 const LESS_TEXT = "Shorten the longest cells, or simplify map.geojson.";
 const FEWER_PHOTOS = "Use fewer photos: a place with none shows its building's.";

@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import { MB } from "../campus/limits.js";
 
 // sharp writes no metadata unless asked to, so a camera's position, owner and date never reach the host.
 
@@ -8,7 +9,7 @@ const PHOTO_SIDE = 1600;
 const PLAN_SIDE = 4096;
 
 /** A drawing stays well under this when kept pixel for pixel. Only a scan or an aerial photo passes it. */
-const LOSSLESS_PLAN_BYTES = 3 * 2 ** 20;
+const LOSSLESS_PLAN_BYTES = 3 * MB;
 
 const upright = (original, side) =>
   sharp(original)

@@ -1,5 +1,6 @@
-import { existsSync, statSync } from "node:fs";
+import { existsSync } from "node:fs";
 import path from "node:path";
+import { isFolder } from "../campus/files.js";
 import { Refusal } from "../refusal.js";
 import { listenWith, sendText } from "./listen.js";
 import { sendFile } from "./sendFile.js";
@@ -18,7 +19,7 @@ const OPEN_TO_ALL_PAGES = new Map([
  * @example const { url, close } = await serveHost("host");
  */
 export async function serveHost(host, where = {}) {
-  if (!statSync(host, { throwIfNoEntry: false })?.isDirectory()) {
+  if (!isFolder(host)) {
     throw new Refusal(`There is no folder ${host}. Make it with: campus-guide publish CAMPUS --to ${host}`);
   }
   if (existsSync(path.join(host, "map.geojson"))) {

@@ -1,6 +1,7 @@
+import { holderFinder, wallFinder } from "../geometry/finders.js";
+import { squareMetres } from "../geometry/shapes.js";
 import { readSigns } from "./buildingSigns.js";
-import { holderFinder, nearestFinder } from "./nearby.js";
-import { edgesOf, positionOf, shapesOf, squareMetres } from "./shapes.js";
+import { positionOf, shapesOf } from "./elementShapes.js";
 import { isBuried, isSet, nameOf } from "./tags.js";
 
 /** Tagged as buildings, but with no walls to walk around or nothing to go into. */
@@ -16,8 +17,6 @@ export const isWing = element =>
   isSet(element.tags["building:part"]) && Boolean(nameOf(element.tags)) && shapesOf(element).length > 0;
 
 const toBuilding = element => ({ id: element.id, element, shapes: shapesOf(element), ...readSigns(element.tags) });
-
-const wallFinder = buildings => nearestFinder(buildings, building => edgesOf(building.shapes));
 
 /** The hospital's buildings, and ways to find the one at a point, the nearest wall, and the nearest with a sign. */
 export function findBuildings(elements, grounds) {

@@ -1,4 +1,4 @@
-import { cornersOf } from "./shapes.js";
+import { cornersOf } from "./elementShapes.js";
 import { lookUp } from "./tags.js";
 
 const ADJOINING_METRES = 30;

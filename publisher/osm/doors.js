@@ -1,4 +1,4 @@
-import { positionOf } from "./shapes.js";
+import { positionOf } from "./elementShapes.js";
 import { floorOf, isRestricted, isSet, lookUp, nameOf, wheelchairOf } from "./tags.js";
 
 /** A door drawn beside its wall, not on it, still belongs to it. */

@@ -1,7 +1,7 @@
 import { oncePer } from "../../core/content/oncePer.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
+import { between } from "../geometry/shapes.js";
 import { groupBy } from "./groupBy.js";
-import { between } from "./shapes.js";
 import { endsOf, isNamedStreet, streetFinder } from "./streetNetwork.js";
 import { isRestricted } from "./tags.js";
 import { tellApart } from "./tellApart.js";

@@ -1,10 +1,11 @@
 import { oncePer } from "../../core/content/oncePer.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
 import { isInside } from "../../core/geometry/outlines.js";
+import { holderFinder, nearestFinder } from "../geometry/finders.js";
+import { edgesOf, toPair } from "../geometry/shapes.js";
 import { isBuilding } from "./buildings.js";
+import { positionOf, shapesOf } from "./elementShapes.js";
 import { isHospital } from "./hospitals.js";
-import { holderFinder, nearestFinder } from "./nearby.js";
-import { edgesOf, positionOf, shapesOf, toPair } from "./shapes.js";
 
 const OWN_BUILDING_METRES = 200;
 

@@ -2,10 +2,11 @@ import { campusIdFrom } from "../../core/content/campusId.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
 import { heartOf } from "../../core/geometry/outlines.js";
 import { REACH } from "../campus/positions.js";
+import { holderFinder } from "../geometry/finders.js";
+import { squareMetres } from "../geometry/shapes.js";
 import { Refusal } from "../refusal.js";
+import { mendedShapesOf, positionOf, shapesOf } from "./elementShapes.js";
 import { groupBy } from "./groupBy.js";
-import { holderFinder } from "./nearby.js";
-import { mendedShapesOf, positionOf, shapesOf, squareMetres } from "./shapes.js";
 import { isSet, nameOf, otherNames } from "./tags.js";
 
 /** Objects of one name are one hospital when they lie this close, as the parts of a site split by a road do. */

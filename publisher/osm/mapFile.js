@@ -1,4 +1,4 @@
-import { toPair } from "./shapes.js";
+import { toPair } from "../geometry/shapes.js";
 import { lookUp } from "./tags.js";
 
 /** How wide to draw each class of road, in metres. Lesser ways take the site plan's own widths. */

@@ -3,9 +3,9 @@ import { buildingShortLabel } from "../../core/content/whereabouts.js";
 import { isInside } from "../../core/geometry/outlines.js";
 import { isWing } from "./buildings.js";
 import { describeCarPark, isAdjoiningCarPark } from "./carParks.js";
+import { cornersOf, positionOf, shapesOf } from "./elementShapes.js";
 import { groupBy } from "./groupBy.js";
 import { categoryByName, placeKind, specialitiesOf } from "./placeKinds.js";
-import { cornersOf, positionOf, shapesOf } from "./shapes.js";
 import { emailOf, floorOf, isRestricted, nameOf, otherNames, phoneOf, valuesOf } from "./tags.js";
 import { tellApart } from "./tellApart.js";
 

@@ -2,8 +2,9 @@ import { flatGround, metresBetween } from "../../core/geometry/flatGround.js";
 import { boundsOf } from "../../core/geometry/outlines.js";
 import { FOLDER_LIMITS } from "../campus/limits.js";
 import { REACH } from "../campus/positions.js";
+import { edgesOf, toPair, toPoint } from "../geometry/shapes.js";
 import { isBuilding } from "./buildings.js";
-import { edgesOf, shapesOf, toPair, toPoint } from "./shapes.js";
+import { shapesOf } from "./elementShapes.js";
 import { isBuried, isSet } from "./tags.js";
 import { isRoad } from "./walkways.js";
 

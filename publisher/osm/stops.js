@@ -1,7 +1,7 @@
 import { modeLabel } from "../../core/content/categories.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
+import { positionOf } from "./elementShapes.js";
 import { groupBy } from "./groupBy.js";
-import { positionOf } from "./shapes.js";
 import { lookUp, nameOf, valuesOf } from "./tags.js";
 import { tellApart } from "./tellApart.js";
 

@@ -1,9 +1,9 @@
+import { metresBetween } from "../../core/geometry/flatGround.js";
+import { nearestFinder } from "../geometry/finders.js";
+import { toPair } from "../geometry/shapes.js";
+import { groupBy } from "./groupBy.js";
 import createGraph from "ngraph.graph";
 import pathSearch from "ngraph.path";
-import { metresBetween } from "../../core/geometry/flatGround.js";
-import { groupBy } from "./groupBy.js";
-import { nearestFinder } from "./nearby.js";
-import { toPair } from "./shapes.js";
 
 export const endsOf = link => [link.from, link.to];
 

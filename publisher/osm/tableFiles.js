@@ -1,6 +1,7 @@
 import timeZoneAt from "@photostructure/tz-lookup";
 import { stringify } from "csv-stringify/sync";
 import { METRES_A_SECOND, wholeMinutes } from "../../core/routes/course.js";
+import { TABLES } from "../tables/columns.js";
 import { rounded } from "./mapFile.js";
 import { phoneOf } from "./tags.js";
 
@@ -10,9 +11,9 @@ const CREDIT = "© OpenStreetMap contributors";
 const STREET_FIRST = /^Europe\/(?!London|Dublin|Paris|Luxembourg)/;
 
 /** Excel needs the byte order mark to read UTF-8, and an apostrophe to leave "=" and "+" as text. */
-const toCsv = (columns, rows = []) =>
+const toCsv = (table, rows = []) =>
   stringify(rows, {
-    columns: columns.split(" "),
+    columns: Object.keys(TABLES[table]),
     header: true,
     bom: true,
     escape_formulas: true,
@@ -68,17 +69,11 @@ const stopRow = stop => ({
 export function tableFiles({ hospital, places, entrances, stops }, options) {
   const timeZone = timeZoneAt(hospital.position.lat, hospital.position.lng);
   const entranceRow = entrance => ({ ...entrance, address: addressOn(entrance.street, hospital.tags, timeZone) });
-  return {
-    "settings.csv": toCsv("setting value", settingsRows(hospital, timeZone, options)),
-    "places.csv": toCsv(
-      "id name category building floor description hours phone email keywords formerNames staffOnly photo lat lng",
-      placeRows(places)
-    ),
-    "entrances.csv": toCsv("id name address notes lat lng", entrances.map(entranceRow)),
-    "transport.csv": toCsv("id mode stopName routes walkMinutes notes lat lng", stops.map(stopRow)),
-    "buildings.csv": toCsv("id number name photo"),
-    "doors.csv": toCsv("id name kind building floor lat lng wheelchair hours"),
-    "contacts.csv": toCsv("id name department phone email hours placeIds urgent"),
-    "alerts.csv": toCsv("id title body startsAt endsAt placeIds closes"),
+  const rows = {
+    settings: settingsRows(hospital, timeZone, options),
+    places: placeRows(places),
+    entrances: entrances.map(entranceRow),
+    transport: stops.map(stopRow),
   };
+  return Object.fromEntries(Object.keys(TABLES).map(table => [`${table}.csv`, toCsv(table, rows[table])]));
 }

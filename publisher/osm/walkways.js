@@ -1,6 +1,6 @@
 import { metresBetween } from "../../core/geometry/flatGround.js";
+import { between } from "../geometry/shapes.js";
 import { doorType } from "./doors.js";
-import { between } from "./shapes.js";
 import { isRestricted, isSet, wheelchairOf } from "./tags.js";
 
 const ROAD =

@@ -12,6 +12,7 @@ export const PALETTE = {
   parking: "#DEE4F0",
   parkingEdge: "#CDD6E7",
   plaza: "#F8F6F1",
+  plazaEdge: "#D5D1C8",
   paving: "#FFFFFF",
   kerb: "#D5D1C8",
   tread: "#A59F94",

@@ -1,7 +1,6 @@
 import { flatGround } from "../../core/geometry/flatGround.js";
 import { boundsOf } from "../../core/geometry/outlines.js";
-import { latLngs } from "../campus/map/shapes.js";
-import { toPair } from "../osm/shapes.js";
+import { latLngs, toPair } from "../geometry/shapes.js";
 
 const MAX_PIXELS = 4096;
 const MAX_PIXELS_PER_METRE = 6;

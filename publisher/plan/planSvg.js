@@ -1,3 +1,4 @@
+import { ringArea } from "../geometry/shapes.js";
 import { PALETTE } from "./palette.js";
 import { parkingBays } from "./parkingBays.js";
 import { area, disc, line, lineData, tag } from "./svg.js";
@@ -10,10 +11,12 @@ const APRON = 16;
 const SKIRT = 1.4;
 const TREE_RADIUS = 2.6;
 
-const areas =
-  (kind, fill, stroke = "none") =>
-  ({ kinds, scale }) =>
-    kinds(kind).map(({ pixels }) => area(pixels, { fill, stroke, strokeWidth: KERB * scale }));
+const SURFACES = ["green", "water", "plaza", "parking"];
+
+const patch = ({ kind, pixels }, scale) =>
+  area(pixels, { fill: PALETTE[kind], stroke: PALETTE[`${kind}Edge`] ?? "none", strokeWidth: KERB * scale });
+
+const patches = ({ kinds, scale }, kind) => kinds(kind).map(feature => patch(feature, scale));
 
 /** A band of colour around each building. */
 const surrounds = ({ buildings, scale }, metres, colour) =>
@@ -21,21 +24,30 @@ const surrounds = ({ buildings, scale }, metres, colour) =>
 
 /** A campus with no boundary stands on an apron, so that its buildings do not float. */
 function grounds(scene) {
-  const drawn = areas("grounds", PALETTE.grounds, PALETTE.groundsEdge)(scene);
+  const drawn = patches(scene, "grounds");
   if (drawn.length) return drawn;
   return [surrounds(scene, APRON + KERB, PALETTE.groundsEdge), surrounds(scene, APRON, PALETTE.grounds)];
 }
 
-function bays({ kinds, scale }) {
-  return kinds("parking").map(({ pixels }, index) => [
-    tag("clipPath", { id: `bays${index}` }, [area(pixels, { clipRule: "evenodd" })]),
-    tag("path", {
-      d: parkingBays(pixels[0], scale).map(lineData).join(""),
-      stroke: PALETTE.paving,
-      strokeWidth: 0.3 * scale,
-      clipPath: `url(#bays${index})`,
-    }),
-  ]);
+const bays = ({ pixels }, id, scale) => [
+  tag("clipPath", { id }, [area(pixels, { clipRule: "evenodd" })]),
+  tag("path", {
+    d: parkingBays(pixels[0], scale).map(lineData).join(""),
+    stroke: PALETTE.paving,
+    strokeWidth: 0.3 * scale,
+    clipPath: `url(#${id})`,
+  }),
+];
+
+/** The largest goes down first, so that a pond shows in its plaza, and an island in its pond. */
+function surfaces({ kinds, scale }) {
+  return SURFACES.flatMap(kinds)
+    .map(feature => ({ ...feature, size: ringArea(feature.pixels[0]) }))
+    .sort((a, b) => b.size - a.size)
+    .map((feature, index) => [
+      patch(feature, scale),
+      feature.kind === "parking" ? bays(feature, `bays${index}`, scale) : [],
+    ]);
 }
 
 /** Pales what is not the hospital's, so that its own grounds stand forward. */
@@ -106,15 +118,11 @@ function fadingEdges({ width, height, margin }) {
 
 const LAYERS = [
   grounds,
-  areas("green", PALETTE.green),
+  surfaces,
   scene => surrounds(scene, SKIRT, PALETTE.plaza),
-  areas("water", PALETTE.water, PALETTE.waterEdge),
-  areas("plaza", PALETTE.plaza, PALETTE.kerb),
-  areas("parking", PALETTE.parking, PALETTE.parkingEdge),
-  bays,
   trees,
   veil,
-  areas("neighbour", PALETTE.neighbour),
+  scene => patches(scene, "neighbour"),
   ways,
   rails,
   footprints,

@@ -30,50 +30,31 @@ export const line = cell =>
     .replace(/^(-?\d+)\.0$/, "$1");
 
 export function id(cell) {
-  if (/[;,]/.test(cell.text)) throw new Refusal('An id cannot hold ";" or ",", which separate ids in a list.');
+  if (/[;,|]/.test(cell.text)) throw new Refusal('An id cannot hold ";", "," or "|", which separate ids in a list.');
   return line(cell);
 }
 
-const listBy = separator => cell => {
-  const items = cell.text.split(cell.text.includes(";") ? /[;\n]/ : separator);
-  return [...new Set(items.map(item => line({ ...cell, text: item.trim() })).filter(Boolean))];
-};
+/** A database or a script exports a list as ["a", "b"] or ['a', 'b']. */
+const EXPORTED_LIST = /^\[[^[\]]*\]$/;
+const EXPORTED_ITEM = /"([^"]*)"|'([^']*)'|([^\s,[\]][^,\]]*)/g;
 
-export const list = listBy(/[,\n]/);
+function itemsIn(text, separator) {
+  if (!EXPORTED_LIST.test(text)) return text.split(separator);
+  return [...text.matchAll(EXPORTED_ITEM)].map(([, ...forms]) => forms.join(""));
+}
+
+function listOf(cell, separator) {
+  const items = itemsIn(cell.text, separator).map(item => line({ ...cell, text: item.trim() }));
+  return [...new Set(items.filter(Boolean))];
+}
+
+export const ids = cell => listOf(cell, /[;|,\n]/);
 
 /** A list whose items may hold commas, as "Ear, Nose and Throat" does. */
-export const phrases = listBy("\n");
+export const phrases = cell => listOf(cell, /[;|\n]/);
 
-/** One of some words, in any case or spacing and singular or plural. `otherWords` maps further words to them. */
-export function oneOf(choices, otherWords = {}) {
-  const singular = word =>
-    bareName(word)
-      .replace(/ies$/, "y")
-      .replace(/s(es)?$/, "");
-  const words = [...choices.map(choice => [choice, choice]), ...Object.entries(otherWords)];
-  const byWord = new Map(words.map(([word, choice]) => [singular(word), choice]));
-  return ({ text }) => {
-    const choice = byWord.get(singular(text));
-    if (choice) return choice;
-    const hint = didYouMean(nearestName(text, choices));
-    throw new Refusal(`${quoted(text)} is not known.${hint} Use one of: ${choices.join(", ")}.`);
-  };
-}
-
-export function yesNo({ text }) {
-  if (/^(yes|y|true|t|1|ja|wahr)$/i.test(text)) return true;
-  if (/^(no|n|false|f|0|nein|falsch)$/i.test(text)) return false;
-  throw new Refusal(`${quoted(text)} is not known. Write yes or no.`);
-}
-
-/** "unknown" is kept apart from an empty cell, so that a table can take back the map's "yes". */
-export function yesNoUnknown(cell) {
-  if (/^(unknown|limited|\?)$/i.test(cell.text)) return "unknown";
-  return yesNo(cell) ? "yes" : "no";
-}
-
-/** What the content holds for such an answer: true, false, or null for no claim. */
-export const claimOf = answer => ({ yes: true, no: false })[answer] ?? null;
+/** A list that commas split unless something stronger does. */
+export const list = cell => (/[;|]/.test(cell.text) ? phrases(cell) : ids(cell));
 
 /** Long digits with no 0 or + before them have lost it, except in North America, whose numbers start with neither. */
 function hasLostItsStart(text, { timeZone }) {
@@ -96,9 +77,10 @@ export function phone(cell, { settings }) {
   throw new Refusal(`${quoted(text)} cannot be dialled. Write one number, such as 01632 960114 ext. 22.`);
 }
 
+/** A mail program copies an address as "Name <address>". */
 export function email({ text, link }) {
   const written = text.includes("@") ? text : (link?.split("?")[0] ?? text);
-  const address = written.replace(/^mailto:/i, "");
+  const address = written.replace(/^[^<@]*<([^<>]*)>$/, "$1").replace(/^mailto:/i, "");
   if (isEmail(address)) return address;
   throw new Refusal(`${quoted(text)} is not an email address. Write one address, such as guide@example.org.`);
 }

@@ -1,22 +1,8 @@
-import { CATEGORIES, MODES } from "../../core/content/categories.js";
-import * as cell from "./cells.js";
+import { asTyped, email, id, ids, line, list, phone, phrases, prose, timeZone, webPage } from "./cells.js";
+import { category, dateOrder, doorKind, mode, pathType, yesNo, yesNoUnknown } from "./choices.js";
 import { days, end, start } from "./dates.js";
 import { optional, required } from "./fields.js";
 import { latitude, longitude, metres, minutes, planPoint, seconds } from "./numbers.js";
-
-const { asTyped, email, id, line, list, oneOf, phone, phrases, prose, yesNo } = cell;
-
-const category = oneOf(Object.keys(CATEGORIES), { "car park": "parking", café: "food", WC: "toilets" });
-const mode = oneOf(Object.keys(MODES), { rail: "train" });
-const dateOrder = oneOf(["dmy", "mdy", "ymd"], {
-  "day first": "dmy",
-  "day/month/year": "dmy",
-  "dd/mm/yyyy": "dmy",
-  "month first": "mdy",
-  "month/day/year": "mdy",
-  "mm/dd/yyyy": "mdy",
-});
-const doorKind = oneOf(["main", "public", "staff", "fireExit", "lift"], { elevator: "lift" });
 
 const position = need => ({
   lat: need(latitude, "latitude"),
@@ -24,12 +10,12 @@ const position = need => ({
 });
 const building = optional(line, "buildingId");
 const hours = optional(asTyped, "openingHours");
-const wheelchair = optional(cell.yesNoUnknown);
+const wheelchair = optional(yesNoUnknown);
 const waysToReach = { phone: optional(phone, "telephone", "phoneNumber"), email: optional(email, "emailAddress") };
 
 /** Every table's columns. */
 export const TABLES = {
-  settings: { setting: required(line), value: { ...optional(whole => whole), mustHaveColumn: true } },
+  settings: { setting: required(line, "key"), value: { ...optional(whole => whole), mustHaveColumn: true } },
   places: {
     id: required(id),
     name: required(line),
@@ -41,7 +27,7 @@ export const TABLES = {
     photo: optional(prose),
     hours,
     ...waysToReach,
-    bookingUrl: optional(cell.webPage),
+    bookingUrl: optional(webPage),
     keywords: optional(list),
     formerNames: optional(phrases),
     howToBeSeen: optional(prose),
@@ -55,7 +41,12 @@ export const TABLES = {
     nightDoor: optional(id, "nightDoorId"),
     active: optional(yesNo),
   },
-  buildings: { id: required(line), number: optional(line), name: optional(line), photo: optional(prose) },
+  buildings: {
+    id: optional(line, "building", "buildingId"),
+    number: optional(line),
+    name: optional(line),
+    photo: optional(prose),
+  },
   entrances: {
     id: optional(id),
     name: required(line),
@@ -77,22 +68,22 @@ export const TABLES = {
     id: required(id),
     title: required(line),
     body: optional(prose),
-    startsAt: required(start),
-    endsAt: optional(end),
-    placeIds: optional(list),
-    closes: optional(list),
+    startsAt: required(start, "start", "startDate"),
+    endsAt: optional(end, "end", "endDate"),
+    placeIds: optional(ids),
+    closes: optional(ids),
   },
   contacts: {
-    id: required(id),
+    id: optional(id),
     name: required(line),
     department: optional(line),
     ...waysToReach,
     hours,
-    placeIds: optional(list),
+    placeIds: optional(ids),
     urgent: optional(yesNo),
   },
   transport: {
-    id: required(id),
+    id: optional(id),
     mode: required(mode),
     stopName: required(line),
     routes: optional(list),
@@ -101,7 +92,7 @@ export const TABLES = {
     notes: optional(prose),
   },
   videos: {
-    id: required(id),
+    id: optional(id),
     title: required(line),
     fromPlaceId: required(id),
     toPlaceId: required(id),
@@ -114,7 +105,7 @@ export const TABLES = {
 /** The settings. Each is read knowing those above it, so timeZone and dateOrder come before phones and dates. */
 export const SETTINGS = {
   campusName: required(line),
-  timeZone: required(cell.timeZone),
+  timeZone: required(timeZone),
   dateOrder: optional(dateOrder),
   suggestionEmail: optional(email),
   emergencyNumber: optional(phone),
@@ -144,7 +135,7 @@ export const FEATURES = {
     usualType: "footway",
     properties: {
       id: optional(id),
-      type: optional(oneOf(["footway", "road", "crossing", "corridor", "steps"], { stairs: "steps" })),
+      type: optional(pathType),
       wheelchair,
       ...groundLine.properties,
     },

@@ -1,9 +1,10 @@
 import { parse } from "csv-parse/sync";
 import { FOLDER_LIMITS, occursOver, pastLimit } from "../campus/limits.js";
 import { Refusal } from "../refusal.js";
-import { findHeader, HEADER_DEPTH } from "./header.js";
+import { countNamed } from "./fields.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const TOP_LINES = 60;
 const OPTIONS = { record_delimiter: ["\r\n", "\n", "\r"], relax_column_count: true, relax_quotes: true, trim: true };
 const UNCLOSED =
   'A cell starts with a quote (") that does not close at its end, so the rows from here on were not read. ' +
@@ -35,8 +36,10 @@ function parseRows(text, delimiter, count) {
 
 /** The delimiter is the one with which most of the table's own columns appear. */
 function delimiterOf(text, columns) {
-  const top = text.slice(0, 65536);
-  const found = DELIMITERS.map(each => findHeader(parseRows(top, each, HEADER_DEPTH).rows, columns)?.indexes.size ?? 0);
+  const lines = text.slice(0, 65536).split(/[\r\n]+/, TOP_LINES);
+  const found = DELIMITERS.map(each =>
+    Math.max(...lines.map(line => (line.includes(each) ? countNamed(columns, line.split(each)) : 0)))
+  );
   return DELIMITERS[found.indexOf(Math.max(...found))];
 }
 

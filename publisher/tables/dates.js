@@ -1,8 +1,9 @@
-import { addDays, instantOf, MINUTE } from "../../core/time/campusClock.js";
+import { addDays, instantOf, MINUTE, weekdayOf } from "../../core/time/campusClock.js";
 import { quoted } from "../campus/problems.js";
 import { Refusal } from "../refusal.js";
 
 const MONTHS = "january february march april may june july august september october november december".split(" ");
+const WEEKDAYS = "Monday Tuesday Wednesday Thursday Friday Saturday Sunday".split(" ");
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const ZONE = /(?<=:\d\d(?:[.,]\d{1,9})?|[ap]m) ?(?:z|utc|gmt|(?:utc|gmt)?([+-][01]\d):?([0-5]\d)?)$/;
 const TIME = /(?:,? (?:at )?|t)(\d\d?)(?:[:.]([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?|(?= ?[ap]))(?: ?([ap])\.?m\.?)?$/;
@@ -29,6 +30,13 @@ function possibleOrders([first, second], dateOrder) {
   return dateOrder ? [dateOrder] : ["dmy", "mdy", "ymd"];
 }
 
+/** A weekday that does not fit shows that a part of the date is wrong, such as last year's number. */
+function checkWeekday(day, written, text) {
+  const weekday = WEEKDAYS[weekdayOf(day)];
+  if (weekday.toLowerCase().startsWith(WEEKDAY.exec(written)?.[1] ?? "")) return;
+  throw new Refusal(`${quoted(text)} cannot be right, since ${day} is a ${weekday}. Correct the date or the weekday.`);
+}
+
 function readDay(written, text, dateOrder) {
   const parts = written
     .replace(WEEKDAY, "")
@@ -51,12 +59,18 @@ function minutesOf([, hour, minute = 0, , half], text) {
 }
 
 function readMoment(text, dateOrder) {
-  const plain = text.toLowerCase().replace(/\s+/g, " ");
+  const plain = text
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .replace(/\b(the|of) /g, "")
+    .replace(/ (12 ?)?(noon|midday)$/, " 12:00");
   if (plain.length > 60) throw notADate(text);
   const zone = ZONE.exec(plain);
   const time = TIME.exec(plain.slice(0, zone?.index));
+  const day = readDay(plain.slice(0, time?.index), text, dateOrder);
+  checkWeekday(day, plain, text);
   return {
-    day: readDay(plain.slice(0, time?.index), text, dateOrder),
+    day,
     minutes: time && minutesOf(time, text),
     seconds: Number(time?.[3] ?? 0),
     offset: zone && `${zone[1] ?? "+00"}:${zone[2] ?? "00"}`,

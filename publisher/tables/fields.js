@@ -1,4 +1,5 @@
 import { stripVTControlCharacters } from "node:util";
+import { oncePer } from "../../core/content/oncePer.js";
 import { FOLDER_LIMITS } from "../campus/limits.js";
 import { quoted } from "../campus/problems.js";
 import { Refusal } from "../refusal.js";
@@ -58,6 +59,15 @@ export function readFields(fields, cells, { indexes, origin, settings }) {
   return values;
 }
 
+const fieldsByName = oncePer(fields => {
+  const namesOf = ([field, { otherNames }]) => [field, ...otherNames].map(name => [bareName(name), field]);
+  return new Map(Object.entries(fields).flatMap(namesOf));
+});
+
+/** How many of the fields are among the names that the team wrote. */
+export const countNamed = (fields, written) =>
+  new Set(written.flatMap(name => fieldsByName(fields).get(bareName(name)) ?? [])).size;
+
 /**
  * Finds the fields among the names that the team wrote. `indexes` maps a field to its index, and `strays` has the rest:
  * each `repeats` a field, is a slip for one that is `meant`, or is the team's own.
@@ -67,13 +77,10 @@ export function readFields(fields, cells, { indexes, origin, settings }) {
 export function matchNames(fields, written) {
   const bare = written.map(bareName);
   const indexes = new Map();
-  const fieldNamed = new Map();
-  for (const [field, { otherNames }] of Object.entries(fields)) {
-    for (const name of [field, ...otherNames].map(bareName)) {
-      fieldNamed.set(name, field);
-      if (!indexes.has(field) && bare.includes(name)) indexes.set(field, bare.indexOf(name));
-    }
-  }
+  const fieldNamed = fieldsByName(fields);
+  fieldNamed.forEach((field, name) => {
+    if (!indexes.has(field) && bare.includes(name)) indexes.set(field, bare.indexOf(name));
+  });
   const absent = Object.keys(fields).filter(name => !indexes.has(name));
   const strays = bare.flatMap((name, index) => {
     const repeats = fieldNamed.get(name);

@@ -1,17 +1,16 @@
-import { matchNames, reportStray } from "./fields.js";
+import { countNamed, matchNames, reportStray } from "./fields.js";
 
 /** How far down a table's header may be, below its titles and notes. */
-export const HEADER_DEPTH = 30;
+const HEADER_DEPTH = 30;
 
 /** The row near the top that names most of a table's columns, with what `matchNames` made of it, or null. */
 export function findHeader(rows, columns) {
-  let header = null;
-  for (const [index, row] of rows.slice(0, HEADER_DEPTH).entries()) {
-    const names = row.cells.map(cell => cell.text.trim());
-    const match = matchNames(columns, names);
-    if (match.indexes.size > (header?.indexes.size ?? 0)) header = { index, number: row.number, names, ...match };
-  }
-  return header;
+  const top = rows.slice(0, HEADER_DEPTH).map(row => row.cells.map(cell => cell.text.trim()));
+  const counts = top.map(names => countNamed(columns, names));
+  const index = counts.indexOf(Math.max(1, ...counts));
+  return index < 0
+    ? null
+    : { index, number: rows[index].number, names: top[index], ...matchNames(columns, top[index]) };
 }
 
 export const neededColumns = columns =>

@@ -1,7 +1,7 @@
 import { quoted } from "../campus/problems.js";
 import { Refusal } from "../refusal.js";
 
-// Readers of the cells that hold numbers. A workbook's number is taken whole, however few digits its cell shows.
+// Readers of the cells that hold numbers. A workbook's coordinate keeps all its digits, however few its cell shows.
 
 const decimalIn = text => {
   const plain = text.replace(",", ".");
@@ -28,9 +28,10 @@ export function metres({ text, number }) {
   throw new Refusal(`${quoted(text)} is not a width. Write metres, such as 2.5.`);
 }
 
-/** A whole number below 10,000, or null. 1.000 may be one or a thousand. */
+/** A whole number below 10,000, or null. 1.000 may be one or a thousand. A formula's 2.6 that shows as 3 is 3. */
 function countIn({ text, number }, unit) {
-  const count = number ?? (/[.,]000\b/.test(text) ? NaN : decimalIn(text.replace(unit, "")));
+  const shown = /[.,]000\b/.test(text) ? NaN : decimalIn(text.replace(unit, ""));
+  const count = Number.isInteger(shown) ? shown : number;
   return Number.isInteger(count) && count >= 0 && count < 10000 ? count : null;
 }
 
@@ -40,9 +41,19 @@ export function minutes(cell) {
   throw new Refusal(`${quoted(cell.text)} is not a number of minutes. Write a whole number, such as 5.`);
 }
 
+/**
+ * A spreadsheet takes 1:10 for a time of day, and saves it as 01:10:00. No video guide lasts an hour or under ten
+ * seconds, so that is 70 and 00:02:00 is 120, but 00:15:00 could be either and gives null.
+ */
+function secondsOnClock([first, second, third]) {
+  const lead = first * 60 + second;
+  if (third === undefined || (first > 0 && third === 0)) return lead;
+  return first === 0 && (third > 0 || lead < 10) ? lead * 60 + third : null;
+}
+
 export function seconds(cell) {
-  const clock = /^(?:00?:)?(\d\d?):([0-5]\d)$/.exec(cell.text);
-  const count = clock ? clock[1] * 60 + Number(clock[2]) : countIn(cell, / ?(s|sec(ond)?s?)$/i);
+  const isClock = /^\d\d?(:[0-5]\d){1,2}$/.test(cell.text);
+  const count = isClock ? secondsOnClock(cell.text.split(":").map(Number)) : countIn(cell, / ?(s|sec(ond)?s?)$/i);
   if (count !== null) return count;
   throw new Refusal(`${quoted(cell.text)} is not a number of seconds. Write digits alone, such as 70.`);
 }

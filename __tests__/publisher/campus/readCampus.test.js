@@ -5,7 +5,16 @@ import { isInside } from "../../../core/geometry/outlines.js";
 import { readCampus } from "../../../publisher/campus/readCampus.js";
 import { scratchFolder } from "../../support/command.js";
 import { readFiles, saying } from "../../support/reading.js";
-import { feature, FULL, mapOf, OUTPATIENTS, SMALLEST, TABLE_FILES, WALK } from "../../support/riversideFolder.js";
+import {
+  feature,
+  FULL,
+  MAP_AND_MEDIA,
+  mapOf,
+  OUTPATIENTS,
+  SMALLEST,
+  TABLE_FILES,
+  WALK,
+} from "../../support/riversideFolder.js";
 
 function withEdit(file, before, after) {
   expect(FULL[file]).toContain(before);
@@ -48,6 +57,13 @@ test.each([
   const door = feature({ kind: "door", id: "east", wheelchair: "yes" }, "Point", WALK[2]);
   const files = { "map.geojson": mapOf([OUTPATIENTS, door]), "doors.csv": `id,wheelchair\neast,${written}\n` };
   expect((await readFiles({ ...SMALLEST, ...files })).content.doors).toMatchObject([{ wheelchair }]);
+});
+
+test("a door just outside any of a building's walls is that building's", async () => {
+  const doors =
+    "id,lat,lng\nnorth,52.20041,-1.4982\neast,52.2002,-1.49779\nsouth,52.19999,-1.4982\nwest,52.2002,-1.49861";
+  const { content, said } = await readFiles({ ...SMALLEST, "doors.csv": doors });
+  expect([said, content.doors.map(door => door.buildingId)]).toEqual([[], Array(4).fill("building-3")]);
 });
 
 test.each(["3", "03", "Building 3", "OUTPATIENTS", "building-3"])("%s names the building", async name => {
@@ -94,6 +110,37 @@ test("every problem of a row is given at once, and only that row is left out", a
   const { content, problems } = await withEdit("places.csv", "cafe,Café Müller,food,1", "cafe,,fod,9");
   expect(problems.map(problem => problem.column)).toEqual(["name", "category", "building"]);
   expect(content.places.map(place => place.id)).toEqual(["eye", "04", "car-park"]);
+});
+
+test("a place in a category of the team's own is kept, with advice", async () => {
+  const { content, said } = await withEdit("places.csv", "food,1", "Chapel,1");
+  expect(said).toEqual(saying(/^advice: places.csv, row 4, column category: "Chapel" is not a category/));
+  expect(content.places[2]).toMatchObject({ id: "cafe", category: "chapel" });
+});
+
+test("contacts, stops, videos and buildings need no id column", async () => {
+  const { content, said } = await readFiles({
+    ...MAP_AND_MEDIA,
+    ...SMALLEST,
+    "buildings.csv": "number,name\n3,Clinics\n",
+    "contacts.csv": "name,phone\nAdvice Line,01632 960001\n",
+    "transport.csv": "mode,stopName,lat,lng\nbus,Gate,52.2,-1.5\ntram,Gate,52.2,-1.5\n",
+    "videos.csv": "title,fromPlaceId,toPlaceId,durationSec,streamPath\nA tour,eye,eye,70,/videos/to-eye.mp4\n",
+  });
+  expect(said).toEqual([]);
+  expect(content).toMatchObject({
+    buildings: [{ id: "building-3", name: "Clinics" }],
+    contacts: [{ id: "advice-line" }],
+    transport: [{ id: "gate" }, { id: "gate.2" }],
+    videos: [{ id: "a-tour", streamPath: "videos/to-eye.mp4" }],
+  });
+});
+
+test("a missing folder, a table by itself and a host are each refused for what they are", async () => {
+  const folder = scratchFolder({ ...SMALLEST, "host/manifest.json": "{}" });
+  await expect(readCampus(path.join(folder, "nowhere"))).rejects.toThrow("There is no folder");
+  await expect(readCampus(path.join(folder, "places.csv"))).rejects.toThrow("is a file");
+  await expect(readCampus(path.join(folder, "host"))).rejects.toThrow("is a host folder");
 });
 
 test("a name that fits two buildings is not settled by guessing", async () => {

@@ -38,9 +38,7 @@ test("it says what each alert closes and which closures end soon, and advice doe
 a,Lift works,2021-07-01 09:00,${inDays(3)},lift
 b,Resurfacing,2021-07-01,${inDays(30)},walk`;
   const { status, stdout } = check({ ...FULL, "alerts.csv": alerts });
-  expect(stdout).toMatch(
-    /"Lift works" closes, from 1 July 2021 at 09:00 until .*\n {2}lift \(.*Building 3, Outpatients/
-  );
+  expect(stdout).toMatch(/"Lift works" closes, from 1 July 2021, 09:00 until .*\n {2}lift \(.*Building 3, Outpatients/);
   expect(stdout).toContain("  walk (footway, Main Walk)");
   expect(stdout.match(/.*ends soon.*/g)).toEqual(saying("advice: alerts.csv, row 2, column endsAt"));
   expect(status).toBe(0);

@@ -56,6 +56,11 @@ describe("a small hospital", () => {
     expect(namesOf(campus.content.places)).toEqual(['=SUM(1,"2")', "Größere Klinik", "Notaufnahme"]);
   });
 
+  test("has a column or a folder for what only the team can add", () => {
+    expect(readFileSync(path.join(folder, "places.csv"), "utf8")).toContain(",howToBeSeen,");
+    expect(readdirSync(folder)).toEqual(expect.arrayContaining(["images", "videos", "videos.csv"]));
+  });
+
   test("ends with what the team should fill in", () => {
     const [, gaps] = result.stdout.split("For your team to fill in:");
     expect(gaps).toContain("mapped as both 1.1 and 1.2");

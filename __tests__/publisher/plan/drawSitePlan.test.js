@@ -40,6 +40,7 @@ describe("a campus with every kind of ground", () => {
   const ground = [
     patch("grounds", -10, -10, 120),
     ...[patch("green", 50, 0, 20), patch("water", 80, 0, 20), patch("parking", 0, 50, 20)],
+    ...[patch("green", 86, 46, 8), patch("water", 80, 40, 20), patch("plaza", 74, 34, 32)],
     patch("neighbour", 112, 0, 9),
     patch("water", -900, 130, 2000),
     feature({ kind: "tree" }, "Point", position(60, 60)),
@@ -56,6 +57,9 @@ describe("a campus with every kind of ground", () => {
     ["grounds", 20, 20],
     ["green", 60, 10],
     ["water", 90, 10],
+    ["plaza", 77, 50],
+    ["water", 83, 50],
+    ["green", 90, 50],
     ["parking", 10, 60],
     ["tree", 60, 60],
     ["paving", 50, 90],

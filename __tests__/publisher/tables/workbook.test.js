@@ -38,6 +38,7 @@ test("a workbook's numbers, dates, formulas, rich text and links give what the C
     ["alerts!D3", new Date("2021-03-04T09:30Z"), "m/d/yy h:mm"],
     ["alerts!E3", { formula: 'IF(TRUE,"",D3)', result: "" }, "dd/mm/yyyy"],
     ["contacts!E2", { formula: 'HYPERLINK("mailto:bookings@example.org","Write to us")', result: "Write to us" }],
+    ["transport!G2", { formula: "130/80", result: 1.625 }, "0"],
     ["videos!E2", 70 / 86400, "mm:ss"],
     ["videos!E3", 1205, "#,##0"]
   );

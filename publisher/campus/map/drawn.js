@@ -1,7 +1,7 @@
-import { claimOf } from "../../tables/cells.js";
+import { latLngs } from "../../geometry/shapes.js";
+import { claimOf } from "../../tables/choices.js";
 import { FEATURES } from "../../tables/columns.js";
 import { isSound } from "../problems.js";
-import { latLngs } from "./shapes.js";
 
 /** Each part of each feature that has no error, with its own id. */
 const soundParts = ({ features }) =>
@@ -20,10 +20,6 @@ export const pathsOf = map =>
 export const groundOf = map =>
   soundParts(map).map(({ coordinates, ...properties }) => ({
     type: "Feature",
-    properties: Object.fromEntries(
-      Object.entries(properties)
-
-        .filter(([, value]) => value)
-    ),
+    properties: Object.fromEntries(Object.entries(properties).filter(([, value]) => value)),
     geometry: { type: FEATURES[properties.kind].shape, coordinates },
   }));

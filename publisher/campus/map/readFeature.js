@@ -1,9 +1,10 @@
-import { oneOf } from "../../tables/cells.js";
+import { oneOf } from "../../tables/choices.js";
 import { FEATURES } from "../../tables/columns.js";
 import { matchNames, optional, readFields, reportStray } from "../../tables/fields.js";
-import { readShape } from "./shapes.js";
+import { readShape } from "./readShape.js";
 
-const KIND = { kind: optional(oneOf(Object.keys(FEATURES), { neighbor: "neighbour" })) };
+const KIND = { kind: optional(oneOf(Object.keys(FEATURES), { neighbour: ["neighbor"] })) };
+const ID = { id: FEATURES.path.properties.id };
 
 const cellOf = value =>
   typeof value === "object"
@@ -26,9 +27,7 @@ function readProperties(fields, written, origin) {
 /** An editor's own count of features would be mistaken for the numbers on the buildings' signs. */
 function outerId({ id }, values, origin) {
   const isCounter = /^\d+$/.test(cellOf(id).text) && "number" in values && (values.number || values.name);
-  return isCounter
-    ? null
-    : readProperties({ id: FEATURES.path.properties.id }, [["id", id]].filter(isGiven), origin).id;
+  return isCounter ? null : readProperties(ID, [["id", id]].filter(isGiven), origin).id;
 }
 
 /**

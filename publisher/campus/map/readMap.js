@@ -6,7 +6,7 @@ import { checkNearby, middleOf, REACH } from "../positions.js";
 import { Origin, quoted } from "../problems.js";
 import { withIds } from "./featureIds.js";
 import { readFeature } from "./readFeature.js";
-import { IN_DEGREES, pointCount } from "./shapes.js";
+import { IN_DEGREES, pointCount } from "./readShape.js";
 
 const MAP_FILE = "map.geojson";
 

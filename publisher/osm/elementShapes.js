@@ -1,13 +1,12 @@
 import { oncePer } from "../../core/content/oncePer.js";
-import { flatGround, metresBetween } from "../../core/geometry/flatGround.js";
+import { metresBetween } from "../../core/geometry/flatGround.js";
 import { heartOf, isInside } from "../../core/geometry/outlines.js";
+import { leastBy } from "../../core/routes/ground/plane.js";
+import { between, squareMetres, toPair, toPoint } from "../geometry/shapes.js";
 import { groupBy } from "./groupBy.js";
 
 /** A boundary in more pieces than this is too broken to guess at. */
 const MAX_GAPS = 50;
-
-export const toPair = ({ lat, lng }) => [lat, lng];
-export const toPoint = ([lat, lng]) => ({ lat, lng });
 
 const isClosed = nodes => nodes[0] === nodes.at(-1);
 
@@ -38,7 +37,7 @@ function bridgeGaps(chains) {
       const gap = end => metresBetween(ring.at(-1), end.node);
       const ends = [...left].flatMap(chain => [chain[0], chain.at(-1)].map(node => ({ node, chain })));
       const ownStart = { node: ring[0], chain: [ring[0]] };
-      const { node, chain } = ends.reduce((best, end) => (gap(end) < gap(best) ? end : best), ownStart);
+      const { node, chain } = leastBy([ownStart, ...ends], gap);
       left.delete(chain);
       ring = ring.concat(chain[0] === node ? chain : chain.toReversed());
     }
@@ -46,12 +45,6 @@ function bridgeGaps(chains) {
   }
   return rings;
 }
-
-export const squareMetres = oncePer(({ outline }) => {
-  const ground = flatGround(toPoint(outline[0]));
-  const ring = outline.map(point => ground.toMetres(...point));
-  return Math.abs(ring.slice(1).reduce((sum, [x, y], index) => sum + ring[index][0] * y - x * ring[index][1], 0)) / 2;
-});
 
 function runsByRole(element) {
   if (element.type === "way") return { outer: element.runs, inner: [] };
@@ -82,9 +75,6 @@ export const shapesOf = oncePer(element => assemble(element, () => []));
 /** The same for a boundary, which is worth having even when its ends do not meet. */
 export const mendedShapesOf = element => assemble(element, bridgeGaps);
 
-/** Every ring of these shapes. */
-export const edgesOf = shapes => shapes.flatMap(shape => [shape.outline, ...shape.courtyards]);
-
 /** One point that stands for an element, or undefined when the export holds none of it. */
 export function positionOf(element) {
   if (element.type === "node") return { lat: element.lat, lng: element.lng };
@@ -99,9 +89,3 @@ export function cornersOf(element) {
   const [shape] = shapesOf(element);
   return shape ? shape.outline.map(toPoint) : [positionOf(element)].filter(Boolean);
 }
-
-/** The point that lies a share of the way from one point to another. */
-export const between = (from, to, share) => ({
-  lat: from.lat + (to.lat - from.lat) * share,
-  lng: from.lng + (to.lng - from.lng) * share,
-});

@@ -55,6 +55,3 @@ export function readShape(geometry, shape) {
   }
   return parts;
 }
-
-/** GeoJSON's [lng, lat] points as the content's [lat, lng]. */
-export const latLngs = points => points.map(([lng, lat]) => [lat, lng]);
