@@ -1,5 +1,6 @@
 import { statSync } from "node:fs";
 import path from "node:path";
+import { openPicture } from "../openPicture.js";
 import { Refusal } from "../refusal.js";
 import { Directory } from "./directory.js";
 import { fileInside, filesUnder, isFolder } from "./files.js";
@@ -71,9 +72,9 @@ export function mediaIn(dir, problems) {
 
 /** The size in pixels of a picture once it is turned upright, or undefined when its error has been taken down. */
 export async function pictureSize(dir, { file, origin, column }) {
-  const { default: sharp } = await import("sharp");
+  const picture = await openPicture(path.join(dir, file));
   try {
-    return (await sharp(path.join(dir, file)).metadata()).autoOrient;
+    return (await picture.metadata()).autoOrient;
   } catch {
     return origin.error(column, `${quoted(file)} cannot be read as a picture. Save it again as a JPEG or PNG.`);
   }

@@ -1,4 +1,4 @@
-import sharp from "sharp";
+import { openPicture } from "../openPicture.js";
 import { planFrame } from "./planFrame.js";
 import { planSvg } from "./planSvg.js";
 
@@ -14,7 +14,7 @@ const WEBP = { quality: 95, effort: 2 };
 export async function drawSitePlan({ content, ground }) {
   const frame = planFrame(content, ground);
   const { width, height } = frame;
-  const drawing = sharp(Buffer.from(planSvg(content, ground, frame)), { unlimited: true });
+  const drawing = await openPicture(Buffer.from(planSvg(content, ground, frame)), { unlimited: true });
   const bytes = await drawing.removeAlpha().webp(WEBP).toBuffer();
 
   const tied = (x, y) => {

@@ -1,6 +1,8 @@
 import { spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
+import { run } from "../../../publisher/commands/publish.js";
 import { BIN, campusGuide } from "../../support/command.js";
+import { printedBy } from "../../support/printed.js";
 import { campusToPublish, readAsPhone, snapshotOf } from "../../support/publishing.js";
 
 let campus;
@@ -9,6 +11,7 @@ beforeEach(async () => {
 });
 
 const publish = (...options) => campusGuide("publish", campus.dir, "--to", campus.host, ...options);
+const printed = options => printedBy(() => run(campus.dir, { to: campus.host, ...options }));
 const hostVersion = () => readAsPhone(campus.host).manifest.version;
 
 function publishOnTerminal(input) {
@@ -25,7 +28,7 @@ test("it says what changes, and then that nothing does", async () => {
     stdout: `Renamed place "Eye Clinic" (eye) to "Eye Centre"\nPublished version 2 of Riverside Hospital to ${campus.host}.\n`,
     stderr: expect.stringContaining("Reading"),
   });
-  expect(publish()).toMatchObject({ status: 0, stdout: "No changes since version 2.\n" });
+  expect(await printed()).toBe("No changes since version 2.\n");
 });
 
 test("--dry-run says only what would change, and makes no folder", () => {
