@@ -1,0 +1,71 @@
+import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
+import { test } from "node:test";
+import { openApp } from "./support/app.js";
+import { see, tap } from "./support/browser.js";
+import { seeWalk } from "./support/walks.js";
+
+const at = "2027-01-07T09:00Z";
+const MOST_TAB_STOPS = 60;
+
+async function planEyeClinic(t, day, options) {
+  const page = await openApp(t, "/place/eye-clinic", { at, ...options });
+  await tap(page, "Plan a visit");
+  await tap(page, day);
+  await page.getByRole("textbox", { name: "Time" }).fill("1030");
+  await tap(page, "Save visit");
+  await see(page, "This allows");
+  return page;
+}
+
+async function tabToAndPress(page, name) {
+  for (let stops = 0; stops < MOST_TAB_STOPS; stops++) {
+    await page.keyboard.press("Tab");
+    if (name.test(await page.evaluate(() => document.activeElement.ariaLabel))) return page.keyboard.press("Enter");
+  }
+  assert.fail(`The keyboard never reaches ${name}`);
+}
+
+test("Home to the line for today's visit is one tap, and no link tells of the visit", async t => {
+  const page = await planEyeClinic(t, /, today$/);
+  assert.match(page.url(), /\/visit$/);
+  await page.goto(new URL("/", page.url()).href);
+  await see(page, "Your visit · Today, 10:30");
+
+  await tap(page, "Directions to Eye Clinic");
+
+  await seeWalk(page, "Car Park A", "Eye Clinic");
+  assert.deepEqual([...new URL(page.url()).searchParams.keys()].sort(), ["from", "to"]);
+});
+
+test("Home to the line back to the car is two taps, choosing the start included", async t => {
+  const page = await openApp(t, "/place/car-park-b", { at });
+  await tap(page, "I parked here", "checkbox");
+  await page.getByRole("checkbox", { checked: true }).waitFor();
+  await page.goto(new URL("/", page.url()).href);
+
+  await tap(page, /^Back to my car, Car Park B/);
+  await tap(page, "Main Entrance");
+
+  await seeWalk(page, "Main Entrance", "Car Park B");
+});
+
+test("a browser in another time zone downloads the visit at the campus's time", async t => {
+  const page = await planEyeClinic(t, / 19 January$/, { timezoneId: "America/Los_Angeles" });
+  const [download] = await Promise.all([page.waitForEvent("download"), tap(page, "Add to calendar")]);
+  const event = await readFile(await download.path(), "utf8");
+  assert.match(event, /^DTSTART:20270119T103000Z$/m);
+  assert.match(event, /^SUMMARY:Eye Clinic$/m);
+});
+
+test("a visit is planned by the keyboard alone, on a small screen with text at 200%", async t => {
+  const page = await openApp(t, "/plan-visit?place=eye-clinic", { at, size: "small", textScale: 2 });
+  await tabToAndPress(page, /^Later month$/);
+  await tabToAndPress(page, / 2 February$/);
+  await page.locator("input:focus").waitFor();
+  await page.keyboard.type("2.15");
+  await tabToAndPress(page, /^Dropped off$/);
+  await tabToAndPress(page, /^Save visit$/);
+  await see(page, /Tuesday,? 2 February, 14:15/);
+  await see(page, "Drop-off and Taxi Point");
+});
