@@ -1,6 +1,6 @@
 #!/usr/bin/env node
+import { failureText } from "./failureText.js";
 import { program } from "./program.js";
-import { Refusal } from "./refusal.js";
 
 // A reader that has seen enough, such as `head`, closes the pipe. That is not a failure.
 process.stdout.on("error", error => process.exit(error.code === "EPIPE" ? 0 : 1));
@@ -8,6 +8,6 @@ process.stdout.on("error", error => process.exit(error.code === "EPIPE" ? 0 : 1)
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof Refusal ? error.message : `campus-guide could not finish: ${error.message}`);
+  console.error(failureText(error));
   process.exitCode = 1;
 }

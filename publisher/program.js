@@ -8,6 +8,12 @@ function port(text) {
   return Number(text);
 }
 
+/** An empty name, as an unset variable gives, would mean the current folder. */
+function folderToWrite(text) {
+  if (!text.trim()) throw new InvalidArgumentError("Name a folder.");
+  return text;
+}
+
 /** Each command is loaded only when it runs, so that none waits for another's libraries. */
 const run =
   file =>
@@ -22,14 +28,14 @@ export const program = new Command("campus-guide")
 program
   .command("init")
   .description("start a small campus to edit")
-  .argument("<dir>", "a new folder")
+  .argument("<dir>", "a new folder", folderToWrite)
   .action(run("init"));
 
 program
   .command("import-osm")
   .description("start a campus folder from an OpenStreetMap export")
   .argument("<file>", "an .osm file")
-  .requiredOption("--to <dir>", "a new folder")
+  .requiredOption("--to <dir>", "a new folder", folderToWrite)
   .option("--hospital <name>", "which hospital, when the file holds several")
   .option("--email <address>", "where suggestions go")
   .option("--emergency <number>", "the emergency number")
@@ -52,7 +58,7 @@ program
   .command("publish")
   .description("write the next version into a host folder")
   .argument("<dir>", "a campus folder")
-  .requiredOption("--to <host>", "the host folder")
+  .requiredOption("--to <host>", "the host folder", folderToWrite)
   .option("--dry-run", "only say what would change")
   .option("--yes", "confirm a change that looks like a mistake")
   .action(run("publish"));

@@ -44,7 +44,8 @@ function directoryOf(features, whole) {
     whole,
     loosen: name => name.replace(/^(building )?(0+(?=\d))?/, ""),
   });
-  for (const feature of features) directory.add(feature, [feature.values.number, feature.values.name, ...feature.ids]);
+  const namesOf = ({ values, ids }) => [values.number, values.name, ...ids, buildingLabel(values)];
+  for (const feature of features) directory.add(feature, namesOf(feature));
   return directory;
 }
 

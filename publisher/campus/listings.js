@@ -29,7 +29,10 @@ function placeIdsIn({ values, origin }, column, { places }) {
 function alertOf(row, campus) {
   const { values, origin } = row;
   if (values.endsAt && values.endsAt <= values.startsAt) {
-    origin.error("endsAt", "The alert ends before it starts. Correct a date, or leave endsAt empty for no end.");
+    origin.error(
+      "endsAt",
+      "The alert ends before it starts, or as it does. Correct a date, or leave endsAt empty for no end."
+    );
   }
   const closes = campus.ways.findAll(values.closes, origin, "closes");
   return { ...values, placeIds: placeIdsIn(row, "placeIds", campus), closes };

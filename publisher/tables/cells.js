@@ -11,6 +11,7 @@ import { bareName, didYouMean, nearestName } from "./names.js";
 const AS_TEXT = "Format the column as Text and type it";
 const MONTH = "(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)";
 const SHORT_DATE = new RegExp(`^(\\d\\d?-${MONTH}|${MONTH}-\\d\\d)$`);
+const DATE_IN_DIGITS = /^\d{1,4}([/.-])\d\d?\1\d{2,4}$/;
 const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$/i;
 
 /** Text that may run over several lines. */
@@ -28,6 +29,9 @@ export const line = cell =>
   asTyped(cell)
     .replace(/\s+/g, " ")
     .replace(/^(-?\d+)\.0$/, "$1");
+
+/** For floors and hours, where 07/24/27 is what a spreadsheet made of 24/7. An id or a list of routes may look so. */
+export const neverADate = read => cell => read({ ...cell, isDate: cell.isDate || DATE_IN_DIGITS.test(cell.text) });
 
 export function id(cell) {
   if (/[;,|]/.test(cell.text)) throw new Refusal('An id cannot hold ";", "," or "|", which separate ids in a list.');

@@ -1,4 +1,4 @@
-import { asTyped, email, id, ids, line, list, phone, phrases, prose, timeZone, webPage } from "./cells.js";
+import { asTyped, email, id, ids, line, list, neverADate, phone, phrases, prose, timeZone, webPage } from "./cells.js";
 import { category, dateOrder, doorKind, mode, pathType, yesNo, yesNoUnknown } from "./choices.js";
 import { days, end, start } from "./dates.js";
 import { optional, required } from "./fields.js";
@@ -9,7 +9,8 @@ const position = need => ({
   lng: need(longitude, "longitude", "lon", "long"),
 });
 const building = optional(line, "buildingId");
-const hours = optional(asTyped, "openingHours");
+const floor = optional(neverADate(line));
+const hours = optional(neverADate(asTyped), "openingHours", "openingTimes");
 const wheelchair = optional(yesNoUnknown);
 const waysToReach = { phone: optional(phone, "telephone", "phoneNumber"), email: optional(email, "emailAddress") };
 
@@ -21,7 +22,7 @@ export const TABLES = {
     name: required(line),
     category: required(category),
     building,
-    floor: optional(line),
+    floor,
     description: optional(prose),
     ...position(optional),
     photo: optional(prose),
@@ -32,7 +33,7 @@ export const TABLES = {
     formerNames: optional(phrases),
     howToBeSeen: optional(prose),
     beforeYouCome: optional(prose),
-    visitingHours: optional(asTyped),
+    visitingHours: optional(neverADate(asTyped)),
     visitingRules: optional(prose),
     access: optional(phrases),
     serves: optional(line),
@@ -59,7 +60,7 @@ export const TABLES = {
     name: optional(line),
     kind: optional(doorKind, "type"),
     building,
-    floor: optional(line),
+    floor,
     ...position(optional),
     wheelchair,
     hours,
@@ -147,7 +148,7 @@ export const FEATURES = {
       id: optional(id),
       type: optional(doorKind),
       building,
-      floor: optional(line),
+      floor,
       ...named,
       wheelchair,
       hours,

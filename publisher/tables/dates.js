@@ -101,6 +101,6 @@ export function end({ text }, { origin, column, settings }) {
 
 /** A list of days. The comma of "March 14, 2027" does not end one. */
 export function days({ text }, { settings }) {
-  const items = text.split(/[;\n]|(?<=\d{4}|\d[-/.]\d\d?),/).map(item => item.trim());
+  const items = text.split(/[;|\n]|(?<=\d{4}|\d[-/.]\d\d?),/).map(item => item.trim());
   return items.filter(Boolean).map(item => readMoment(item, settings.dateOrder).day);
 }

@@ -66,10 +66,13 @@ test("a door just outside any of a building's walls is that building's", async (
   expect([said, content.doors.map(door => door.buildingId)]).toEqual([[], Array(4).fill("building-3")]);
 });
 
-test.each(["3", "03", "Building 3", "OUTPATIENTS", "building-3"])("%s names the building", async name => {
-  const { content } = await withEdit("places.csv", "clinic,3", `clinic,${name}`);
-  expect(content.places[0]).toMatchObject({ id: "eye", buildingId: "building-3" });
-});
+test.each(["3", "03", "Building 3", "OUTPATIENTS", "building-3", '"Building 3, Outpatients"'])(
+  "%s names the building",
+  async name => {
+    const { content } = await withEdit("places.csv", "clinic,3", `clinic,${name}`);
+    expect(content.places[0]).toMatchObject({ id: "eye", buildingId: "building-3" });
+  }
+);
 
 test.each([
   ["places.csv", "cafe,", "EYE,", /^error: places.csv, row 4, column id: .* already used in row 2/],
