@@ -4,6 +4,10 @@ import { isNumber } from "./wordKey.js";
 
 /** @example isLetter({ key: "b" }) // true */
 export const isLetter = word => /^[a-z]$/.test(word.key);
+
+/** @example isAddressWord({ key: "floor" }) // true */
+export const isAddressWord = ({ key }) => key === "floor" || key === "building";
+
 const isCode = word => Boolean(word) && (isNumber(word.key) || isLetter(word) || word.key === "ground");
 
 /** Reads "second floor" as "floor 2". */
@@ -30,23 +34,25 @@ function withoutDates(words) {
 /**
  * A query's words with its dates and times dropped, and each code just after what it numbers.
  *
- * @example withTidyCodes(queryWords("2nd floor 10:30", campus)) // the words "floor" and "2"
+ * @example withTidyCodes(queryWords("2nd floor 10:30", index)) // the words "floor" and "2"
  */
 export const withTidyCodes = words => withFloorsFirst(withoutDates(withoutNumberSigns(words)));
 
-function takesCode({ keys, guesses }, senses) {
+function takesCode(word, next, senses) {
+  const { keys, guesses } = word;
+  if (isLetter(word)) return isNumber(next.key) && (word.end === next.start || !knowledge().filler.has(word.key));
   const lastWords = senses.map(({ text }) => text.slice(text.lastIndexOf(" ") + 1));
   return [...keys, ...guesses, ...lastWords].some(key => knowledge().numbered.has(key));
 }
 
 /**
- * The words that number the phrase just before `from`, given its senses. The "a" of "park a car" and the "x" of
- * "outpatients x-ray" are not such words.
+ * The words that number the phrase or the letter just before `from`, given its senses. The "a" of "park a car" and the
+ * "x" of "outpatients x-ray" are not such words.
  *
- * @example codeAt(queryWords("ward 4b east", campus), 1, []) // the words "4" and "b"
+ * @example codeAt(queryWords("ward 4b east", index), 1, []) // the words "4" and "b"
  */
 export function codeAt(words, from, senses) {
-  if (!takesCode(words[from - 1], senses)) return [];
+  if (!isCode(words[from]) || !takesCode(words[from - 1], words[from], senses)) return [];
   const { filler } = knowledge();
   function belongs(position) {
     const word = words[position];

@@ -5,29 +5,47 @@ import { isNumber } from "./wordKey.js";
 /** How far apart the words of a phrase may lie, as in "pain in the middle of my chest". */
 const REACH = 6;
 
-function standsByPlaceWord(keys, positions) {
-  const before = keys.slice(0, Math.min(...positions)).findLast(key => !isNumber(key));
-  return [before, ...positions.map(position => keys[position + 1])].some(key => knowledge().calm.has(key));
+/** Someone in a hurry leaves the end off "breathing". */
+const readingsOf = word => (word.spelling.length > 5 && word.endings?.length > 0 ? word.endings : word.keys);
+const isAmong = (choices, word) => word !== undefined && readingsOf(word).some(key => choices.includes(key));
+
+/** For each phrase of a list that is said, the words that say it. `find` gives the word for one of its later choices. */
+function sayings(phrases, words, find) {
+  const startingAt = (word, at) =>
+    readingsOf(word)
+      .flatMap(key => phrases.get(key) ?? [])
+      .map(others => [word, ...others.map((choices, nth) => find(choices, at, nth))]);
+  return words.flatMap(startingAt).filter(said => said.every(Boolean));
 }
 
-function isSaidAt(keys, first, { others, mayBePlace }) {
-  const findNear = choices => keys.findIndex((key, at) => Math.abs(at - first) <= REACH && choices.includes(key));
-  const positions = [first, ...others.map(findNear)];
-  return !positions.includes(-1) && !(mayBePlace && standsByPlaceWord(keys, positions));
+function withoutHarmless(words) {
+  const next = (choices, at, nth) => isAmong(choices, words[at + nth + 1]) && words[at + nth + 1];
+  const harmless = sayings(knowledge().notEmergencies, words, next).flat();
+  return words.filter(word => !harmless.includes(word));
 }
+
+function standsByPlaceWord(words, said) {
+  const positions = said.map(word => words.indexOf(word));
+  const before = words.slice(0, Math.min(...positions)).findLast(({ key }) => !isNumber(key));
+  return [before, ...positions.map(position => words[position + 1])].some(word => knowledge().calm.has(word?.key));
+}
+
+const namesService = (words, said) => said.includes(words.at(-2)) && knowledge().serviceEndings.has(words.at(-1).key);
 
 /**
  * The vocabulary's emergency phrases that a query holds.
  *
- * @example urgentPhrases(queryWords("pain in my chest", campus)).length // 1
- * @example urgentPhrases(queryWords("chest pain clinic", campus)).length // 0
+ * @example urgentPhrases(queryWords("pain in my chest", index)).length // 1
+ * @example urgentPhrases(queryWords("chest pain clinic", index)).length // 0
  */
 export function urgentPhrases(words) {
-  const { emergencies } = knowledge();
-  const keys = words.map(word => word.keys.find(key => emergencies.has(key)) ?? word.key);
-  return keys.flatMap(
-    (key, position) => emergencies.get(key)?.filter(phrase => isSaidAt(keys, position, phrase)) ?? []
-  );
+  const { emergencies, emergenciesOrPlaces } = knowledge();
+  const telling = withoutHarmless(words);
+  const nearby = (choices, first) =>
+    telling.find((word, at) => at !== first && Math.abs(at - first) <= REACH && isAmong(choices, word));
+  const doubtful = sayings(emergenciesOrPlaces, telling, nearby).filter(said => !standsByPlaceWord(words, said));
+  const sure = sayings(emergencies, telling, nearby).filter(said => !namesService(words, said));
+  return [...sure.map(() => ({ mayBePlace: false })), ...doubtful.map(() => ({ mayBePlace: true }))];
 }
 
 /** More than words can score, so that "not breathing" never puts the chest clinic first. */

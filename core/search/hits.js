@@ -8,12 +8,16 @@ const WHOLE_NAME = 0.6;
 const SPARE_SMALL_WORD = -0.01;
 /** The content team's word for a place counts for nearly as much as its name. */
 const TEAMS_WORD = 0.45;
+/** What is left of those two for a roundabout match, so that it never passes a name that holds the very word. */
+const ROUNDABOUT = 0.65;
 /** For a children's, staff or private place that was not asked for. */
 const OTHER_AUDIENCE = -0.7;
 /** The same for a place that merely stands in such a building. */
 const OTHER_AUDIENCES_BUILDING = -0.1;
 /** A building or a gate is seldom where the walk should end. */
 const NOT_A_PLACE = -0.2;
+/** Other things being equal, people want the clinic and not the ward or the pharmacy of the same name. */
+const NOT_A_CLINIC = -0.005;
 /** More than any score, so that what was corrected always comes below what matches as typed. */
 const CORRECTED = -100;
 
@@ -23,7 +27,7 @@ function count(bits) {
   return ones;
 }
 
-const AMENITIES = ["food", "shop", "toilets", "parking"];
+const AMENITIES = ["food", "toilets", "parking"];
 
 /** Not everything in the Heart Centre is cardiology, and the Emergency Car Park is not A&E. */
 const isOnlyNextDoor = ({ item }, { sense, label }) =>
@@ -31,7 +35,7 @@ const isOnlyNextDoor = ({ item }, { sense, label }) =>
   (label.field === FIELDS.building || (sense.service.section === "care" && AMENITIES.includes(item.category)));
 
 function tally(entry, terms) {
-  const sum = { score: 0, bits: 0, corrected: false, byTeam: false, sure: false };
+  const sum = { score: 0, bits: 0, corrected: false, byTeam: false, direct: false, sure: false };
   terms.forEach(term => {
     const match = term.matches.get(entry);
     if (!match) return;
@@ -42,6 +46,7 @@ function tally(entry, terms) {
     const guessed = match.way === WAYS.guess;
     sum.corrected ||= guessed || term.slips > 0;
     sum.byTeam ||= field === FIELDS.keyword || field === FIELDS.formerName;
+    sum.direct ||= match.way.direct && match.step === 0;
     sum.sure ||= guessed ? term.code.length > 0 : !isOnlyNextDoor(entry, match);
   });
   return sum;
@@ -60,10 +65,11 @@ export function hitOf(index, { terms, services }, entry) {
   const share = words && count(words & sum.bits) / count(words);
   const forOthers = audience !== null && !services.has(audience.audience);
 
-  let score = sum.score + Math.max(WHOLE_NAME * share, sum.byTeam ? TEAMS_WORD : 0);
+  let score = sum.score + Math.max(WHOLE_NAME * share, sum.byTeam ? TEAMS_WORD : 0) * (sum.direct ? 1 : ROUNDABOUT);
   score += SPARE_SMALL_WORD * count(name.minor & ~sum.bits);
   if (forOthers) score += audience.field === FIELDS.building ? OTHER_AUDIENCES_BUILDING : OTHER_AUDIENCE;
   if (entry.kind !== "place") score += NOT_A_PLACE;
+  if (entry.item.category !== "clinic") score += NOT_A_CLINIC;
   if (sum.corrected) score += CORRECTED;
   return { entry, position, score, rank: 0, sure: sum.sure, whole: share === 1 && !forOthers, bits: sum.bits };
 }
@@ -94,9 +100,17 @@ function leadsTo(entry, { leads, matches }) {
  * @example partialHits(index, dermatologyStMarys).map(hit => hit.entry.name) // ["Dermatology"]
  */
 export function partialHits(index, question) {
-  const { needed } = question;
-  const isNamed = ({ entry, whole, bits }) => whole && (index.facts.get(entry).name.codes & ~bits) === 0;
-  return [...new Set(needed.flatMap(term => [...term.matches.keys()]))]
-    .map(entry => hitOf(index, question, entry))
-    .filter(hit => hit.sure && (isNamed(hit) || needed.some(term => leadsTo(hit.entry, term))));
+  // A broad word gives way to a leading one: "drop off a sample" is not the drop-off point.
+  const hasLead = question.needed.some(term => term.leads && !term.isLandmark && term.matches.size > 0);
+  const needed = question.needed.filter(term => !term.isSort && (term.telling || !hasLead));
+  function mayBeAnswer({ entry, whole, bits }) {
+    const hasOtherCode = (index.facts.get(entry).name.codes & ~bits) !== 0;
+    // "Oak 9" is not Oak 3.
+    return (whole && !hasOtherCode) || needed.some(term => leadsTo(entry, term) && !(term.isByNumber && hasOtherCode));
+  }
+  const candidates = new Set();
+  for (const { leads, matches } of needed) {
+    matches.forEach((match, entry) => (leads || match.bits !== 0) && candidates.add(entry));
+  }
+  return [...candidates].map(entry => hitOf(index, question, entry)).filter(hit => hit.sure && mayBeAnswer(hit));
 }

@@ -6,15 +6,22 @@ const listed = list => list?.split(",").map(phrase => phrase.trim()) ?? [];
 
 function readServices(sections, keyOfPhrase) {
   const senses = new Map();
+  const names = new Map();
   const byFirstName = new Map();
 
+  function addSense(sense) {
+    const phrase = keyOfPhrase(sense.text);
+    addTo(senses, phrase, sense);
+    if (sense.isName) addTo(names, phrase, sense);
+  }
+
   for (const [section, services] of Object.entries(sections)) {
-    for (const { names, words, otherwise } of services) {
-      const service = { section, otherwise: listed(otherwise) };
-      const add = isName => text => addTo(senses, keyOfPhrase(text), { service, text, isName });
-      const ownNames = listed(names);
-      ownNames.forEach(add(true));
-      listed(words).forEach(add(false));
+    for (const { partOf, otherwise = partOf, ...lists } of services) {
+      const isClinical = section === "care" || section === "test";
+      const service = { section, isClinical, partOf: listed(partOf), otherwise: listed(otherwise) };
+      const ownNames = listed(lists.names);
+      ownNames.forEach(text => addSense({ service, text, isName: true }));
+      listed(lists.words).forEach(text => addSense({ service, text, isName: false }));
       byFirstName.set(ownNames[0], service);
     }
   }
@@ -23,19 +30,20 @@ function readServices(sections, keyOfPhrase) {
     if (!byFirstName.has(name)) throw new Error(`No service in the vocabulary has "${name}" as its first name.`);
     return byFirstName.get(name);
   }
-  byFirstName.forEach(service => (service.otherwise = service.otherwise.map(serviceNamed)));
-  return { senses, emergencyService: serviceNamed("emergency department") };
+  byFirstName.forEach(service => {
+    service.partOf = service.partOf.map(serviceNamed);
+    service.otherwise = service.otherwise.map(serviceNamed);
+  });
+  return { senses, names, emergencyService: serviceNamed("emergency department") };
 }
 
-/** Each phrase is filed under every choice for its first word. */
-function readEmergencies({ EMERGENCY_PHRASES, EMERGENCY_OR_PLACE }, lexicon) {
+/** Each phrase is filed under every choice for its first word, as the choices for its other words. */
+function readPhrases(list, lexicon) {
   const byFirstKey = new Map();
-  const add = mayBePlace => phrase => {
+  for (const phrase of listed(list)) {
     const [first, ...others] = phrase.split(/\s+/).map(lexicon.learn);
-    first.forEach(key => addTo(byFirstKey, key, { others, mayBePlace }));
-  };
-  listed(EMERGENCY_PHRASES).forEach(add(false));
-  listed(EMERGENCY_OR_PLACE).forEach(add(true));
+    first.forEach(key => addTo(byFirstKey, key, others));
+  }
   return byFirstKey;
 }
 
@@ -51,24 +59,29 @@ const readVocabulary = oncePer(lists => {
   return {
     lexicon,
     ...readServices({ audience, care, test, amenity, support }, keyOfPhrase),
-    emergencies: readEmergencies(lists, lexicon),
+    emergencies: readPhrases(Object.values(lists.EMERGENCY_PHRASES).join(), lexicon),
+    emergenciesOrPlaces: readPhrases(lists.EMERGENCY_OR_PLACE, lexicon),
+    notEmergencies: readPhrases(lists.NOT_EMERGENCIES, lexicon),
     silent,
     joining: keysIn(lists.JOINING_WORDS),
     general: keysIn(lists.JOINING_WORDS, lists.PLACE_KINDS, lists.GENERAL_WORDS),
     filler: keysIn(lists.JOINING_WORDS, lists.FILLER_WORDS, lists.NEAR_WORDS, lists.DATE_WORDS),
     near: keysIn(lists.NEAR_WORDS),
     broad: keysIn(lists.BROAD_WORDS),
+    withSorts: keysIn(lists.WORDS_WITH_SORTS),
     numbered: keysIn(lists.NUMBERED),
     dates: keysIn(lists.DATE_WORDS),
     titles: keysIn(lists.TITLES),
     tens: keysIn(lists.TENS),
-    calm: keysIn(lists.CALM_WORDS, lists.PLACE_KINDS, lists.NUMBERED),
+    calm: keysIn(lists.CALM_WORDS, lists.SERVICE_ENDINGS, lists.PLACE_KINDS, lists.NUMBERED),
+    serviceEndings: keysIn(lists.SERVICE_ENDINGS),
   };
 });
 
 /**
- * The vocabulary made ready for look-up, at first use. `senses` gives what a phrase may mean. A phrase is filed under
- * its words' keys run together, less the `silent` ones, so that spacing never matters.
+ * The vocabulary made ready for look-up, at first use. `senses` gives what a phrase may mean, and `names` what it may
+ * mean on a sign. A phrase is filed under its words' keys run together, less the `silent` ones, so that spacing never
+ * matters.
  *
  * @example knowledge().senses.get("bloodtest") // [{ service, text: "blood test", isName: true }]
  */

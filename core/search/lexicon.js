@@ -3,18 +3,19 @@ import { wordKey } from "./wordKey.js";
 import { spellingsOf, wordsOf } from "./words.js";
 
 /**
- * The words of a campus, or of the vocabulary. `learn` takes in a text and gives the keys of its words.
+ * The words of a campus, or of the vocabulary. `learn` takes in a text and gives the keys of its words. Keys that
+ * an `earlier` lexicon has worked out are not worked out again.
  *
  * @example newLexicon().learn("Operating Theatres") // ["operating", "theater"]
  */
-export function newLexicon() {
+export function newLexicon(earlier) {
   const keyByWritten = new Map();
   const keyBySpelling = new Map();
   const keys = new Set();
 
   function learnWord(written) {
     const spellings = spellingsOf(written);
-    const key = keyBySpelling.get(spellings[0]) ?? wordKey(spellings[0]);
+    const key = keyBySpelling.get(spellings[0]) ?? earlier?.keyBySpelling.get(spellings[0]) ?? wordKey(spellings[0]);
     spellings.forEach(spelling => keyBySpelling.set(spelling, key));
     keyByWritten.set(written, key);
     keys.add(key);

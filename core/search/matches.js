@@ -1,17 +1,19 @@
+import { isAddressWord } from "./codes.js";
 import { FIELDS } from "./fields.js";
 import { knowledge } from "./knowledge.js";
 
-// A term's matches are a map from each entry to { quality, bits, label, way, sense, step }: how good the best match is,
-// which words of the entry's name the term accounts for, and where and how the best match was made.
+// A term's matches are a map from each entry to { quality, bits, label, way, sense, step, isMeant }: how good the best
+// match is, which words of the entry's name the term accounts for, where and how the best match was made, and whether
+// the entry offers a service that the term means.
 
 /** The ways in which a term can match, and how good each is. */
 export const WAYS = {
-  word: { quality: 1 },
-  otherName: { quality: 0.95 },
-  initials: { quality: 0.7 },
-  everydayWord: { quality: 0.6 },
-  start: { quality: 0.5 },
-  guess: { quality: 0.4 },
+  word: { quality: 1, direct: true },
+  otherName: { quality: 0.95, direct: true },
+  initials: { quality: 0.9, direct: true },
+  everydayWord: { quality: 0.6, direct: false },
+  start: { quality: 0.5, direct: false },
+  guess: { quality: 0.4, direct: false },
 };
 
 /** Each fall-back is worth this much of the one before it. */
@@ -21,19 +23,21 @@ const MEANT_TOO = 0.1;
 /** What is left for a name that has the word and means something else by it: for "bloods", Blood Bank. */
 const MEANT_OTHERWISE = 0.5;
 
-const matchAt = ({ label, bits }, way, sense = null, step = 0) => ({
+const matchAt = ({ label, bits, sense: signed }, way, sense = null, step = 0) => ({
   quality: way.quality * label.field.quality * STEP_DOWN ** step,
   bits: label.field === FIELDS.name ? bits : 0,
   label,
   way,
   sense,
   step,
+  isMeant: signed !== undefined,
 });
 
 function better(a, b) {
   const best = a.quality >= b.quality ? a : b;
   const bits = a.bits | b.bits;
-  return bits === best.bits ? best : { ...best, bits };
+  const isMeant = a.isMeant || b.isMeant;
+  return bits === best.bits && isMeant === best.isMeant ? best : { ...best, bits, isMeant };
 }
 
 function add(matches, match) {
@@ -42,6 +46,8 @@ function add(matches, match) {
     matches.set(entry, other ? better(other, match) : match);
   });
 }
+
+const isOwn = ({ label }) => label.field.own;
 
 function wordMatches(index, { spelling, keys, begun, guesses }, isWanted = () => true) {
   const matches = new Map();
@@ -76,14 +82,13 @@ export function serviceMatches(index, senses, unfinished = false) {
   const matches = new Map();
   const isForEveryone = entry => entry.kind === "place" && !index.facts.get(entry).audience?.field.own;
   for (const sense of senses) {
-    const finished = sense.isName ? WAYS.otherName : WAYS.everydayWord;
-    [sense.service, ...sense.service.otherwise].some((service, step) => {
-      const postings = index.byService.get(service) ?? [];
-      postings.forEach(posting => {
-        if (unfinished) add(matches, matchAt(posting, WAYS.start, sense, step));
-        else
-          add(matches, posting.sense === sense ? matchAt(posting, WAYS.word) : matchAt(posting, finished, sense, step));
-      });
+    const way = unfinished ? WAYS.start : sense.isName ? WAYS.otherName : WAYS.everydayWord;
+    const matchOf = (posting, step) =>
+      posting.sense === sense && !unfinished ? matchAt(posting, WAYS.word) : matchAt(posting, way, sense, step);
+    const choices = [sense.service, ...sense.service.otherwise].map(service => index.byService.get(service));
+    if (sense.isName) choices.push(index.byEverydayWord.get(sense.service));
+    choices.some((postings = [], step) => {
+      postings.forEach(posting => add(matches, matchOf(posting, step)));
       return postings.some(({ label }) => label.field.own && label.entries.some(isForEveryone));
     });
   }
@@ -99,14 +104,14 @@ function addMeanings(matches, meanings) {
     const worded = matches.get(entry);
     const best = worded ? better(worded, meant) : meant;
     const agree = worded?.way === WAYS.word && worded.label === meant.label && meant.step === 0;
-    matches.set(entry, agree ? { ...worded, bits: best.bits, quality: best.quality + MEANT_TOO } : best);
+    matches.set(entry, agree ? { ...best, quality: best.quality + MEANT_TOO } : best);
   });
 }
 
 /** The 2 of "level 2" must be the floor's, and the 9 of "ward 9" the ward's own and not its floor's or building's. */
 function codeMatches(index, { words, code, isAddress }) {
   const addresses = isAddress && new Set(index.byKey.get(words[0].key)?.map(({ label }) => label));
-  const isWanted = ({ label }) => (addresses ? addresses.has(label) : label.field.own);
+  const isWanted = addresses ? ({ label }) => addresses.has(label) : isOwn;
   // "Ward 7w" may be 7 West, but "car park c" is never Car Park A for the c of Car.
   return code.map((word, position) => wordMatches(index, position === 0 ? { ...word, begun: [] } : word, isWanted));
 }
@@ -117,15 +122,15 @@ function codeMatches(index, { words, code, isAddress }) {
  * @example matchesOf(index, bloodTest).get(phlebotomy).sense.text // "blood test"
  */
 export function matchesOf(index, term) {
-  const { silent, lexicon } = knowledge();
+  const { silent } = knowledge();
   const [first, ...others] = term.words;
+  // Everything is on a floor of a building, so without a number those words say nothing of a place.
+  const isWanted = isAddressWord(first) && !term.isAddress ? isOwn : undefined;
   const matches = others
     .filter(word => !silent.has(word.key))
     .map(word => wordMatches(index, word))
-    .reduce(both, wordMatches(index, first));
+    .reduce(both, wordMatches(index, first, isWanted));
   if (term.senses.length > 0) addMeanings(matches, serviceMatches(index, term.senses, term.unfinished));
-  if (others.length === 0 && !lexicon.keyBySpelling.has(first.spelling)) {
-    index.byInitials.get(first.spelling)?.forEach(posting => add(matches, matchAt(posting, WAYS.initials)));
-  }
+  if (others.length === 0) first.initials.forEach(posting => add(matches, matchAt(posting, WAYS.initials)));
   return codeMatches(index, term).reduce(both, matches);
 }

@@ -20,7 +20,7 @@ export function soleTerm(terms) {
  */
 export function rankByMeaning({ entry, rank, whole }, term) {
   const match = term.matches.get(entry);
-  if (!match?.label.field.own || match.way === WAYS.start || rank === RANKS.exact) return rank;
+  if (!match?.isMeant || !match.label.field.own || rank === RANKS.exact) return rank;
   const isName = match.way === WAYS.otherName || (match.way === WAYS.word && rank !== RANKS.substring);
   return isName && whole && match.step === 0 ? RANKS.otherName : Math.min(rank, RANKS.meant);
 }

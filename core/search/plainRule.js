@@ -1,3 +1,4 @@
+import { oncePer } from "../content/oncePer.js";
 import { FIELDS } from "./fields.js";
 import { fold } from "./words.js";
 
@@ -13,6 +14,9 @@ function rankOf({ field, folded }, typed) {
   return endsWord(folded[typed.length]) ? RANKS.firstWords : RANKS.prefix;
 }
 
+/** One look through this shows that most longer queries are in no text at all. */
+const allTextsOf = oncePer(({ ownLabels }) => ownLabels.map(({ folded }) => folded).join("\n"));
+
 /**
  * The plain rule: every entry whose own texts hold the query, case and accents aside, with its rank.
  *
@@ -21,7 +25,7 @@ function rankOf({ field, folded }, typed) {
 export function plainRanks(index, query) {
   const typed = fold(query);
   const ranks = new Map();
-  if (!typed) return ranks;
+  if (!typed || !allTextsOf(index).includes(typed)) return ranks;
   for (const label of index.ownLabels.filter(({ folded }) => folded.includes(typed))) {
     const rank = rankOf(label, typed);
     label.entries.forEach(entry => ranks.set(entry, Math.min(rank, ranks.get(entry) ?? rank)));

@@ -1,4 +1,5 @@
 import { isCommonEnglish } from "./english.js";
+import { namesWithInitials } from "./initials.js";
 import { knowledge } from "./knowledge.js";
 import { startingWith } from "./lexicon.js";
 import { isKnown, parted, rejoined } from "./respace.js";
@@ -16,15 +17,17 @@ function typedWord({ written, start, end }, before, after, campus) {
   const spellings = spellingsOf(written);
   const spelling = spellings.find(each => campus.keyBySpelling.has(each)) ?? spellings[0];
   const inCode = before?.end === start || after?.start === end;
-  return { spelling, key: campus.keyBySpelling.get(spelling) ?? wordKey(spelling), start, end, inCode };
+  const key = campus.keyBySpelling.get(spelling) ?? wordKey(spelling);
+  return { spelling, key, start, end, inCode, inCapitals: written === written.toUpperCase() };
 }
 
-const asTyped = (word, begun = []) => ({ ...word, keys: [word.key], begun, guesses: [], slips: 0 });
+const asTyped = (word, begun = []) => ({ ...word, keys: [word.key], begun, guesses: [], initials: [], slips: 0 });
 
 function corrected(word, candidates) {
   const slips = Math.min(...candidates.map(({ cost }) => cost));
   const keys = [...new Set(candidates.filter(({ cost }) => cost === slips).map(({ key }) => key))];
-  return { ...asTyped(word), key: keys[0], keys, slips };
+  const guesses = candidates.map(({ key }) => key).filter(key => !keys.includes(key));
+  return { ...asTyped(word), key: keys[0], keys, guesses, slips };
 }
 
 /** A word that is probably meant as it is, with the campus's words that it could be if the rest of the query agrees. */
@@ -66,8 +69,9 @@ function readUnknown(word, campus, isLast) {
   return candidates.length > 0 ? corrected(word, candidates) : withGuesses(word, campus);
 }
 
-function readWord(word, campus, isLast) {
+function readWord(word, index, isLast) {
   const { lexicon, senses, filler, general } = knowledge();
+  const { campus } = index;
   const { spelling, key } = word;
   if (isNumber(key)) return asTyped(word);
 
@@ -76,32 +80,48 @@ function readWord(word, campus, isLast) {
   const begun = mayBeCutShort
     ? [...new Set(startingWith(campus.keyBySpelling, spelling))].filter(other => other !== key)
     : [];
+  const initials = namesWithInitials(index, word, begun);
   const meansSomething = campus.keys.has(key) || senses.has(key) || filler.has(key) || general.has(key);
-  if (meansSomething) return asTyped(word, begun);
+  if (meansSomething || initials.length > 0) return { ...asTyped(word, begun), initials };
 
   const endings = isLast && !known ? startingWith(lexicon.keyBySpelling, spelling) : [];
   const mayBeFiller = endings.some(other => filler.has(other) || general.has(other));
   if (begun.length > 0) return { ...asTyped(word, begun), mayBeFiller };
   return known || endings.length > 0
-    ? { ...withGuesses(word, campus), mayBeFiller }
+    ? { ...withGuesses(word, campus), endings, mayBeFiller }
     : readUnknown(word, campus, isLast);
+}
+
+/** Of the words that a slip may be, takes those that make a phrase with a neighbour: "intensive cair" is no car. */
+function settledByNeighbours(word, position, words) {
+  const { senses } = knowledge();
+  const makesPhrase = key =>
+    words[position - 1]?.keys.some(before => senses.has(before + key)) ||
+    words[position + 1]?.keys.some(after => senses.has(key + after));
+  const key = word.slips > 0 && [...word.keys, ...word.guesses].find(makesPhrase);
+  return key ? { ...word, key, keys: [key] } : word;
 }
 
 /**
  * The words of a query, respaced and corrected. Each has:
  * - `keys`: what it is, or after `slips` what it most likely is. A real word is never corrected.
- * - `begun`: the campus's words that it may be the start of.
- * - `guesses`: campus words one slip away, which count only where the rest of the query agrees.
+ * - `begun`: the campus's words that it may be the start of. Where there are none, `endings` has the vocabulary's.
+ * - `guesses`: other words that it is near, which count only where the rest of the query agrees.
+ * - `initials`: the postings of the names that it is the initials of.
  * - `mayBeFiller`: whether it could be the start of a small word, as "depar" could.
  * - `inCode`: whether it touches its neighbour, as the X and the 5 of "X5" do.
  *
- * @example queryWords("blood tset", index.campus).map(word => word.key) // ["blood", "test"]
+ * @example queryWords("blood tset", index).map(word => word.key) // ["blood", "test"]
  */
-export function queryWords(query, campus) {
+export function queryWords(query, index) {
+  const { campus } = index;
   const placed = placedWordsOf(query).slice(0, MOST_WORDS);
   const words = rejoined(
     placed.map((word, position) => typedWord(word, placed[position - 1], placed[position + 1], campus)),
     campus
   );
-  return words.flatMap(word => readWord(word, campus, word === words.at(-1))).slice(0, MOST_WORDS);
+  return words
+    .flatMap(word => readWord(word, index, word === words.at(-1)))
+    .slice(0, MOST_WORDS)
+    .map(settledByNeighbours);
 }

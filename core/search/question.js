@@ -10,7 +10,7 @@ import { termsOf } from "./terms.js";
  * @example questionOf(index, "kids x-ray").terms.length // 2
  */
 export function questionOf(index, query) {
-  const words = queryWords(query, index.campus);
+  const words = queryWords(query, index);
   const urgent = urgentPhrases(words);
   // Someone who types "want to die" is not on the way to typing Dietetics.
   const meant = urgent.length > 0 ? words.map(word => ({ ...word, begun: [], guesses: [] })) : words;

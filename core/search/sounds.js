@@ -1,6 +1,6 @@
 /** Applied in order. Each makes letters that sound alike the same. */
 const SOUNDS = [
-  [/ph/g, "f"],
+  [/ph|p(?=th)/g, "f"],
   [/\b(?:p(?=[sn])|k(?=n)|w(?=r))/g, ""],
   [/[ts]ion/g, "shun"],
   [/c(?=[eiy])|z/g, "s"],
@@ -8,6 +8,8 @@ const SOUNDS = [
   [/ch|c|q/g, "k"],
   [/x/g, "ks"],
   [/\Bh/g, ""],
+  [/ai([lmnr])\b/g, "a$1e"],
+  [/oa([kmnt])\b/g, "o$1e"],
   [/e[uw]|oo|\byou?|\byu/g, "u"],
   [/a[uw]|or(?![aeiouy])/g, "o"],
   [/[ao]e|ea/g, "e"],

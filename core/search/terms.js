@@ -1,4 +1,4 @@
-import { codeAt, isLetter, withTidyCodes } from "./codes.js";
+import { codeAt, isAddressWord, isLetter, withTidyCodes } from "./codes.js";
 import { isCommonEnglish } from "./english.js";
 import { knowledge } from "./knowledge.js";
 import { phraseAt } from "./phrases.js";
@@ -40,26 +40,35 @@ function roleOf({ words, code, senses, unfinished, isAddress, isPerson }, index)
 
   const isIn = (...sections) => senses.some(({ service }) => sections.includes(service.section));
   if (isIn("audience")) return senses.some(sense => sense.isName) ? ROLES.narrowing : ROLES.broad;
-  if (words.every(({ key }) => broad.has(key) || filler.has(key))) return ROLES.broad;
+  const telling = words.filter(({ key }) => !filler.has(key));
+  if (telling.length === 1 && broad.has(telling[0].key)) return ROLES.broad;
   if (unfinished) return ROLES.plain;
   if (isIn("test", "amenity")) return ROLES.decisive;
   return senses.length > 0 || isProperName(first, index) ? ROLES.leading : ROLES.plain;
 }
 
+/** Whether a term is the "shop" of "shoe shop", and so perhaps not the hospital's. */
+const isSortOf = ({ words: [word, ...others], code }, before) =>
+  knowledge().withSorts.has(word.key) &&
+  others.length + code.length === 0 &&
+  before?.mayNameSort === true &&
+  before.words.at(-1).end + 1 >= word.start;
+
 function termAt(words, from) {
   const { length, senses, unfinished } = phraseAt(words, from);
   const own = words.slice(from, from + length);
   const code = codeAt(words, from + length, senses);
-  const isAddress = code.length > 0 && ["floor", "building"].includes(own[0].key);
+  const isAddress = code.length > 0 && isAddressWord(own[0]);
   const slips = own.reduce((sum, word) => sum + word.slips, 0);
-  const isPerson = senses.length === 0 && knowledge().titles.has(words[from - 1]?.key);
-  return { words: own, code, senses, unfinished, isAddress, isPerson, slips };
+  const isPerson = !senses.some(sense => sense.isName) && knowledge().titles.has(words[from - 1]?.key);
+  const isByNumber = [words[from - 1], words[from + length]].some(word => word && isNumber(word.key));
+  return { words: own, code, senses, unfinished, isAddress, isPerson, isByNumber, slips };
 }
 
 /**
  * A query as the things that it asks for. A term is a word or a phrase of the vocabulary, with any `code` that follows.
  *
- * @example termsOf(queryWords("blood test, level 2", campus), index).length // 2
+ * @example termsOf(queryWords("blood test, level 2", index), index).length // 2
  */
 export function termsOf(typed, index) {
   const words = withTidyCodes(typed);
@@ -70,7 +79,9 @@ export function termsOf(typed, index) {
     const term = termAt(words, from);
     const role = roleOf(term, index);
     const weight = role.weight * share * (isLandmark ? LANDMARK : 1);
-    terms.push({ ...term, ...role, weight, isLandmark, isFiller: role === ROLES.filler });
+    const mayNameSort = role === ROLES.plain;
+    const isSort = isSortOf(term, terms.at(-1));
+    terms.push({ ...term, ...role, weight, isLandmark, mayNameSort, isSort, isFiller: role === ROLES.filler });
     isLandmark = knowledge().near.has(words[from].key) || (isLandmark && !role.needed);
     if (role.leads) share *= LATER_TERM;
     from += term.words.length + term.code.length;
@@ -78,6 +89,7 @@ export function termsOf(typed, index) {
 
   // In "main building" or "I need help" the small words are all there is.
   if (terms.some(term => term.needed)) return terms;
-  const saysSomething = term => term.senses.length > 0 || !(term.isFiller || isLetter(term.words[0]));
+  const saysSomething = ({ senses, isFiller, words: [first] }) =>
+    senses.length > 0 || first.initials.length > 0 || first.slips > 0 || !(isFiller || isLetter(first));
   return terms.map(term => ({ ...term, needed: saysSomething(term) }));
 }

@@ -31,6 +31,9 @@ const SHORTEST_CHANGED = 4;
 /** @example isNumber("14.21") // true */
 export const isNumber = word => word[0] <= "9";
 
+/** @example isCodeKey("b") && isCodeKey("42") // true */
+export const isCodeKey = key => key.length === 1 || isNumber(key);
+
 /**
  * The one form that stands for all forms of a word. Words match when their keys are equal.
  *

@@ -16,6 +16,32 @@ test.each([
   ...["emergency department", "room 112", "breathing test", "heart clinic", "labour ward", "level 0", "drying"],
 ])("%j does not raise it", query => expect(ask(query).emergency).toBe(false));
 
+describe.each(
+  Object.entries({
+    chest: ["grandad is gripping his chest", "dad's chest went tight", "pain spreading to my jaw"],
+    breathing: ["couldn't catch her breath", "not breathin", "cant breth", "lips have gone blue"],
+    stroke: ["can't lift his arm", "her smile is lopsided", "speech is slured"],
+    bleeding: ["covered in blood", "lost a lot of blood", "wont stop bleading"],
+    "overdose and poisoning": ["he swallowed a whole box of tablets", "toddler drank detergent"],
+    "self-harm": ["no reason to live", "he doesn't want to be alive", "she has been cutting herself"],
+    "collapse and seizures": ["he blacked out", "she's fitting", "fainted during a blood test", "unconscious clinic 3"],
+    falls: ["I've fallen and can't stand", "he fell off a ladder"],
+    burns: ["kettle spilt on him", "scalded her hand"],
+    "allergy and sepsis": ["lips swelling after nuts", "fever and a stiff neck", "his skin is mottled"],
+    "pregnancy and babies": ["baby hasn't kicked today", "haven't felt the baby", "newborn is limp"],
+    sight: ["lost the sight in one eye", "suddenly I cannot see"],
+    injuries: ["bone poking through", "hit by a van", "chopped off a finger"],
+  })
+)("%s", (kind, queries) => {
+  test.each(queries)("%j raises the card", query => expect(ask(query).emergency).toBe(true));
+});
+
+test.each([
+  ...["cardiac arrest team", "heart attack rehab", "falls clinic", "burns unit", "non-emergency transport"],
+  ...["battery is dying", "dying for a cuppa", "where is wheelchair fitting", "going to the blue lift"],
+  ...["parking lot for the blood bank", "visiting mum after her stroke", "emergency car park", "got my flu shot"],
+])("%j only sounds like an emergency", query => expect(ask(query).emergency).toBe(false));
+
 test("a word that is also a place's name raises the card and still finds the place", () => {
   const { emergency, groups } = ask("stroke");
   expect(emergency).toBe(true);

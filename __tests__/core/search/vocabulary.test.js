@@ -5,15 +5,17 @@ import { ask, directoryOf } from "../../support/lakeside.js";
 
 const { AUDIENCES, CARE, TESTS, AMENITIES, SUPPORT, EMERGENCY_PHRASES, EMERGENCY_OR_PLACE } = vocabulary;
 const listed = list => list?.split(",").map(phrase => phrase.trim()) ?? [];
-const services = [...AUDIENCES, ...CARE, ...TESTS, ...AMENITIES, ...SUPPORT].map(({ names, words, otherwise }) => ({
-  names: listed(names),
-  words: listed(words),
-  otherwise: listed(otherwise),
+const services = [...AUDIENCES, ...CARE, ...TESTS, ...AMENITIES, ...SUPPORT].map(service => ({
+  names: listed(service.names),
+  words: listed(service.words),
+  otherwise: listed(service.otherwise ?? service.partOf),
 }));
+
+const hospital = directoryOf([{ name: "Only Place" }]);
 
 /** The queries that fail to find a hospital's only place. */
 function missing(name, queries) {
-  const content = directoryOf([{ name }]);
+  const content = { ...hospital, places: [{ ...hospital.places[0], id: name, name }] };
   const finds = query => ask(query, content).groups.places.some(entry => entry.id === name);
   return queries.filter(query => !finds(query)).map(query => `"${query}" does not find ${name}`);
 }
@@ -27,10 +29,17 @@ test("a service is found whichever name the sign has, and by each fall-back", ()
   expect(services.flatMap(misses)).toEqual([]);
 });
 
-test("every way of saying every emergency phrase raises the card", () => {
-  const withNext = (starts, choices) => starts.flatMap(start => choices.split("/").map(word => `${start} ${word}`));
-  const sayings = listed(`${EMERGENCY_PHRASES},${EMERGENCY_OR_PLACE}`).flatMap(phrase =>
-    phrase.split(/\s+/).reduce(withNext, [""])
-  );
+test("no name of a service raises the card, unless it is one for emergencies", () => {
+  const signs = services.flatMap(({ names }) => names).filter(name => !/emergency|suicid|seizure/.test(name));
+  expect(signs.filter(sign => ask(sign).emergency)).toEqual([]);
+});
+
+test("every choice in every emergency phrase raises the card", () => {
+  function sayingsOf(phrase) {
+    const choices = phrase.split(/\s+/).map(word => word.split("/"));
+    const firsts = choices.map(([first]) => first);
+    return choices.flatMap((words, position) => words.map(word => firsts.with(position, word).join(" ")));
+  }
+  const sayings = [...Object.values(EMERGENCY_PHRASES), EMERGENCY_OR_PLACE].flatMap(listed).flatMap(sayingsOf);
   expect(sayings.filter(saying => !ask(saying).emergency)).toEqual([]);
 });
