@@ -38,6 +38,8 @@ async function effectOf(page, point, act) {
   return { growth, right: moved("x"), down: moved("y") };
 }
 
+const passesAxe = async page => assert.deepEqual((await new AxeBuilder({ page }).analyze()).violations, []);
+
 const near = (actual, expected, within) =>
   assert.ok(Math.abs(actual - expected) <= within, `${actual} is not within ${within} of ${expected}`);
 
@@ -118,10 +120,13 @@ test("a keyboard alone zooms, pans and opens a building", async t => {
 for (const size of ["phone", "small", "landscape", "tablet"]) {
   test(`Show on map puts the pin clear of everything, and axe finds nothing (${size})`, async t => {
     const page = await openMap(t, { size }, "/map?show=eye-clinic");
-    assert.deepEqual((await new AxeBuilder({ page }).analyze()).violations, []);
+    await passesAxe(page);
     await tap(page, "Whole campus");
     await settled(page);
-    assert.deepEqual((await new AxeBuilder({ page }).analyze()).violations, []);
+    await passesAxe(page);
+    await mark(page, "2 places in Building 2").dispatchEvent("click");
+    await page.getByRole("dialog").waitFor();
+    await passesAxe(page);
 
     await page.reload();
     await settled(page);

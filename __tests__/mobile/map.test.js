@@ -166,9 +166,9 @@ test("a pinch on the site plan parts a count into its pins once the fingers lift
 test("a tap on a building's roof opens its directory, unless a mark took the tap", async () => {
   await openMap("site plan");
   const tapAt = (x, y) => onDevice(() => fireGestureHandler(getByGestureTestId("tap"), [{ x, y }]));
-  await tapAt(315, 500);
+  await tapAt(315, 538);
   expect(screen.queryByRole("heading", { name: /^Building/ })).toBeNull();
-  await tapAt(275, 475);
+  await tapAt(275, 513);
   await heading("Building 2, Emergency Centre");
 });
 

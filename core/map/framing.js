@@ -7,7 +7,7 @@ import { lookingAt } from "./camera.js";
 
 /** Room for a pin and a few words at the edge of what is framed. */
 export const MARGIN = 30;
-const CLOSEST_FRAMING = 5;
+const CLOSEST_FRAMING = 4;
 const SMALLEST_ROOM = 48;
 
 /**

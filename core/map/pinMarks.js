@@ -69,7 +69,7 @@ export function putCrowd(board, crowd, options) {
  * @example putChosen(board, eyeClinicSpot, favourites).width // 40
  */
 export const putChosen = (board, spot, favourites) =>
-  board.insist(markFor(board, { ...board.pointOf(spot), members: [spot] }, { favourites, chosen: true }));
+  putCrowd(board, { ...board.pointOf(spot), members: [spot] }, { favourites, chosen: true, mustShow: true });
 
 /**
  * Puts the crowds of one building. A crowd with no room joins the nearest that has some, so a building shows either all

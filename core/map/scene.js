@@ -1,46 +1,21 @@
 import { buildingOf } from "../content/lookup.js";
 import { pointSpot } from "../content/spots.js";
+import { putAskedFor } from "./askedMarks.js";
 import { emptyBoard } from "./board.js";
 import { nameBuilding, putBuilding, signedBuildings } from "./buildingMarks.js";
 import { nameClosure, putClosures } from "./closures.js";
 import { crowdsOf } from "./crowds.js";
 import { nameDoor, putDoors } from "./doorMarks.js";
-import { keepWalkClear, linesOf } from "./lines.js";
+import { linesOf } from "./lines.js";
 import { isWholeBuilding, mapSpots } from "./mapSpots.js";
-import { namePin, OVERVIEW_UNTIL, putChosen, putCrowd, putIndoors } from "./pinMarks.js";
+import { namePin, OVERVIEW_UNTIL, putCrowd, putIndoors } from "./pinMarks.js";
 import { putRoadNames } from "./roadNames.js";
 import { outlinesOn } from "./shapes.js";
 
 /** From this scale on, every spot has a pin or is in a count, however little room there is. */
 const EVERYTHING_FROM = 3;
-const DOT = 22;
-const RING = 18;
 
-const disc = (kind, size) => ({ key: kind, kind, width: size, height: size });
 const marksOf = (board, kind) => board.marks.filter(mark => mark.kind === kind);
-
-/** What the user asked for: where they are, the chosen spots and their buildings, and the walk between them. */
-function putAskedFor(board, { position, chosen, lit, walk, favourites }) {
-  if (position) board.put({ ...disc("position", DOT), label: "You are here", ...board.pointOf(position) });
-
-  const isOwnDot = spot => position && spot.lat === position.lat && spot.lng === position.lng;
-  const isSigned = spot => spot.kind === "building" && lit.has(spot.buildingId) && (spot.item.number || spot.item.name);
-  const pins = chosen
-    .filter(spot => !isOwnDot(spot) && !isSigned(spot))
-    .map(spot => putChosen(board, spot, favourites));
-
-  if (walk?.line.length > 1) {
-    const [lat, lng] = walk.line.at(-1);
-    board.put({ ...disc("arrival", RING), ...board.pointOf({ lat, lng }) });
-    keepWalkClear(board, walk);
-  }
-  pins.forEach(pin => namePin(board, pin));
-
-  const isNamed = ({ item }) => !item.number && pins.some(pin => pin.opens.spots[0].name === item.name);
-  for (const building of signedBuildings(board.sheet))
-    if (lit.has(building.buildingId) && !isNamed(building)) putBuilding(board, building, true);
-  return pins;
-}
 
 /** Sorts the other spots into crowds: those that stand out, those out of doors, and those of each building. */
 function sortedCrowds(board, { only, chosen, walk, favourites }) {
@@ -90,12 +65,12 @@ function putCampus(board, asked) {
 }
 
 /** Whatever room is left goes to doors, and to the names of pins, closures and roads. */
-function putDetails(board, { closures }, namedPins) {
+function putDetails(board, { closures }) {
   const doors = putDoors(board, new Set(closures.flatMap(alert => alert.closes)));
   marksOf(board, "closure").forEach(sign => nameClosure(board, sign));
 
   const repeatsBuilding = ({ opens: { spots } }) => buildingOf(board.sheet.content, spots[0])?.name === spots[0].name;
-  for (const pin of marksOf(board, "pin")) if (!namedPins.includes(pin) && !repeatsBuilding(pin)) namePin(board, pin);
+  for (const pin of marksOf(board, "pin")) if (!pin.chosen && !repeatsBuilding(pin)) namePin(board, pin);
 
   doors.forEach(sign => nameDoor(board, sign));
   putRoadNames(board);
@@ -119,9 +94,9 @@ export function sceneOf(sheet, scale, shown = {}) {
   const asked = { ...shown, chosen, closures, favourites, lit };
 
   const board = emptyBoard(sheet, scale, textScale);
-  const namedPins = putAskedFor(board, asked);
+  putAskedFor(board, asked);
   putCampus(board, asked);
-  putDetails(board, asked, namedPins);
+  putDetails(board, asked);
 
   const accuracy = position && { middle: sheet.toSheet(position.lat, position.lng), radius: position.accuracy };
   return { scale, outlines: outlinesOn(sheet), lit, lines: linesOf(board, asked), accuracy, marks: board.marks };

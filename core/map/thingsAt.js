@@ -16,21 +16,28 @@ function metresToLine(point, line) {
   return Math.min(...segmentsOf(corners).map(segment => apart(nearestOn(segment, ORIGIN), ORIGIN)));
 }
 
+const nearest = (items, scale, metresTo) =>
+  items
+    .map(item => ({ item, metres: metresTo(item) }))
+    .filter(({ metres }) => metres * scale <= REACH)
+    .sort((a, b) => a.metres - b.metres)[0]?.item;
+
 /**
- * What the content team may want to copy from a click at some scale: its coordinates, and the ids of the door, path and
+ * The door or lift at a click, which is { lat, lng } with the map's `scale`.
+ *
+ * @example doorAt(content, { ...mainEntrance, scale: 2 }).id // "b1-main"
+ */
+export const doorAt = (content, point) => nearest(content.doors, point.scale, door => metresBetween(point, door));
+
+/**
+ * What the content team may want to copy from a click: its coordinates, and the ids of the door, path and
  * building there.
  *
- * @example thingsAt(content, onTheMainWalk, 2)[1] // { what: "Path id · Main Walk", text: "main-walk" }
+ * @example thingsAt(content, onTheMainWalk)[1] // { what: "Path id · Main Walk", text: "main-walk" }
  */
-export function thingsAt(content, point, scale) {
-  const nearest = (items, metresTo) =>
-    items
-      .map(item => ({ item, metres: metresTo(item) }))
-      .filter(({ metres }) => metres * scale <= REACH)
-      .sort((a, b) => a.metres - b.metres)[0]?.item;
-
-  const door = nearest(content.doors, each => metresBetween(point, each));
-  const path = nearest(content.paths, each => metresToLine(point, each.line));
+export function thingsAt(content, point) {
+  const door = doorAt(content, point);
+  const path = nearest(content.paths, point.scale, each => metresToLine(point, each.line));
   const building = buildingOf(content, pointSpot(content, point));
   return [
     { what: "lat, lng", text: `${point.lat.toFixed(6)}, ${point.lng.toFixed(6)}` },

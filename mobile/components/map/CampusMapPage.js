@@ -16,6 +16,7 @@ import { PositionCard } from "./sections/PositionCard.js";
 import { SpotCard } from "./sections/SpotCard.js";
 
 const WIDE = SIDE_PANEL + 280;
+const LOW = 600;
 
 /** A view's last height while in sight, and its onLayout. */
 function useHeight() {
@@ -36,11 +37,13 @@ export function CampusMapPage({ route, navigation }) {
   const statusBar = useSafeAreaInsets().top;
   const top = headerHeight ?? statusBar + usualHeaderHeight(wide);
   const hasCards = Boolean(spot || pointed) || mine.status !== "off";
+  // A small phone has no room for the chips, a card and a map. The chips go, unless one is on.
+  const offered = hasCards && !wide && size?.height < LOW && !filter ? [] : filters;
   const covered = wide ? { left: SIDE_PANEL } : { bottom: panelHeight ?? 0 };
 
   return (
     <View style={styles.page} {...measuring}>
-      <MapHeader wide={wide} filters={filters} filter={filter} onFilter={chooseFilter} onLayout={onHeaderLayout} />
+      <MapHeader wide={wide} filters={offered} filter={filter} onFilter={chooseFilter} onLayout={onHeaderLayout} />
       {hasCards && size && (
         <MapPanel wide={wide} top={top} room={size.height - top} onLayout={onPanelLayout}>
           {mine.status !== "off" && <PositionCard mine={mine} to={spot?.ref} />}

@@ -5,23 +5,23 @@ import { IconButton } from "../../common/Button.js";
 /** The strip at the map's foot that is left to the credit and the street map's logo. */
 export const CREDIT_STRIP = 28;
 
-/** The room that the buttons take. They stand in a column, unless the map is too low for that. */
+const JOINED = 3 * size.target;
+
+/** The room that the buttons take. They stand in a column, and spread sideways as the map gets too low for that. */
 export function buttonsSize(clearHeight, hasExtra) {
-  const length = 3 * size.target + (hasExtra ? size.target + space.s : 0);
-  const upright = clearHeight >= length + CREDIT_STRIP + size.target;
-  return {
-    width: (upright ? size.target : length) + space.m,
-    height: (upright ? length : size.target) + CREDIT_STRIP,
-    upright,
-  };
+  const extra = hasExtra ? size.target + space.s : 0;
+  const room = clearHeight - CREDIT_STRIP - space.s;
+  const [upright, stacked] = [room >= JOINED, room >= JOINED + extra];
+  const width = (upright ? size.target : JOINED) + (stacked ? 0 : extra) + space.m;
+  const height = (upright ? JOINED : size.target) + (stacked ? extra : 0) + CREDIT_STRIP;
+  return { width, height, upright, stacked };
 }
 
 /** Zoom and whole campus. Children are one more button. */
-export function MapButtons({ upright, steering, children }) {
-  const direction = !upright && styles.row;
+export function MapButtons({ layout: { upright, stacked }, steering, children }) {
   return (
-    <View style={[styles.corner, direction]}>
-      <View style={[styles.joined, direction]}>
+    <View style={[styles.corner, !stacked && styles.beside]}>
+      <View style={[styles.joined, !upright && styles.row]}>
         <IconButton label="Zoom in" icon="plus" onPress={() => steering.zoomBy(2)} />
         <IconButton label="Zoom out" icon="minus" onPress={() => steering.zoomBy(0.5)} />
         <IconButton label="Whole campus" icon="fit-to-screen-outline" onPress={steering.showCampus} />
@@ -32,7 +32,8 @@ export function MapButtons({ upright, steering, children }) {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: "absolute", right: space.m, bottom: CREDIT_STRIP, gap: space.s },
+  corner: { position: "absolute", right: space.m, bottom: CREDIT_STRIP, gap: space.s, pointerEvents: "box-none" },
+  beside: { flexDirection: "row-reverse", alignItems: "flex-end" },
   row: { flexDirection: "row" },
   joined: { ...floating, borderRadius: radius.round, backgroundColor: colours.card },
 });

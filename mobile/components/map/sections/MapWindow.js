@@ -1,9 +1,6 @@
-import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import useLatestCallback from "use-latest-callback";
-import { buildingUnder, isOnMark } from "../../../../core/map/inView.js";
 import { useMapScene } from "../../../hooks/useMapScene.js";
-import { useOpen } from "../../../hooks/useOpen.js";
+import { useMapTaps } from "../../../hooks/useMapTaps.js";
 import { useViewpoint } from "../../../hooks/useViewpoint.js";
 import { colours, fonts, mapColours, space } from "../../../styles/theme.js";
 import { MapButtons } from "../elements/MapButtons.js";
@@ -14,42 +11,19 @@ import { CrowdSheet } from "./CrowdSheet.js";
 /** How wide a low map must be for its foot to hold more than its row of buttons. */
 const ROOM_FOR_BOTH = 480;
 
-/** A CampusCanvas whose size is known: a surface, what a tap on it does, its buttons and the credit. */
+/** A CampusCanvas whose size is known: a surface, its buttons and the credit. */
 export function MapWindow({ surface, sheet, maker, view, frame, extraButton, foot, onOpenSpot, onPoint, ...shown }) {
   const viewpoint = useViewpoint(sheet, view, frame, shown.only);
   const scene = useMapScene(sheet, viewpoint.camera.scale, shown);
-  const [count, setCount] = useState(null);
-  const open = useOpen();
+  const { onOpen, onTap, count, closeCount } = useMapTaps(sheet, scene, viewpoint.steering, { onOpenSpot, onPoint });
   const { content } = sheet;
-
-  function pointAt({ lat, lng }) {
-    if (!onPoint) return;
-    viewpoint.steering.holdStill();
-    onPoint({ lat, lng, scale: scene.scale });
-  }
-
-  const onOpen = useLatestCallback(mark => {
-    const { alert, spots } = mark.opens;
-    if (spots?.[0].kind === "building") pointAt(spots[0]);
-    if (alert) open("Alert", { id: alert.id });
-    else if (spots.length > 1) setCount(mark);
-    else onOpenSpot(spots[0]);
-  });
-
-  const onTap = useLatestCallback(point => {
-    if (!scene || isOnMark(scene, point)) return;
-    const [lat, lng] = sheet.toLatLng(...point);
-    pointAt({ lat, lng });
-    const building = buildingUnder(content, { lat, lng });
-    if (building) onOpenSpot(building);
-  });
 
   const Surface = surface === "street" ? StreetMap : SitePlan;
   return (
     <>
       <View style={[styles.clear, view.insets]}>
-        {(view.buttons.upright || view.width - view.insets.left >= ROOM_FOR_BOTH) && foot}
-        <MapButtons upright={view.buttons.upright} steering={viewpoint.steering}>
+        {(view.buttons.stacked || view.width - view.insets.left >= ROOM_FOR_BOTH) && foot}
+        <MapButtons layout={view.buttons} steering={viewpoint.steering}>
           {scene && extraButton}
         </MapButtons>
         {content.credit !== "" && (
@@ -59,7 +33,7 @@ export function MapWindow({ surface, sheet, maker, view, frame, extraButton, foo
         )}
       </View>
       <Surface key={`${surface} ${content.version}`} {...{ maker, sheet, scene, view, onOpen, onTap }} {...viewpoint} />
-      {count && <CrowdSheet count={count} onClose={() => setCount(null)} />}
+      {count && <CrowdSheet count={count} onClose={closeCount} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useMemo, useRef, useState } from "react";
 import MapView, { PROVIDER_GOOGLE } from "react-native-maps";
 import { marksNear } from "../../../../core/map/inView.js";
@@ -25,6 +25,12 @@ const QUIET = {
     stylers: [{ visibility: "off" }],
   })),
 };
+
+/** On a tablet, a map that has opened a page stays in sight beside it. */
+function useIsCovered() {
+  const [focused, tablet, tab] = [useIsFocused(), useTablet(), useNavigation().getParent()];
+  return !focused && !(tablet && tab.isFocused());
+}
 
 /**
  * The street map, with a scene drawn over it.
@@ -54,8 +60,7 @@ export function StreetMap({ maker, sheet, scene, view, camera, aim, steering, on
     () => [...shapes, ...markFeatures(sheet, marksNear(scene, camera, view), scene.scale, onOpen)],
     [shapes, sheet, scene, camera, view, onOpen]
   );
-  const [focused, besideItsDetail] = [useIsFocused(), useTablet()];
-  const queue = useArrivalOrder(features, !focused && !besideItsDetail);
+  const queue = useArrivalOrder(features, useIsCovered());
 
   return (
     <MapView
