@@ -9,13 +9,17 @@ const REACH = 6;
 const readingsOf = word => (word.spelling.length > 5 && word.endings?.length > 0 ? word.endings : word.keys);
 const isAmong = (choices, word) => word !== undefined && readingsOf(word).some(key => choices.includes(key));
 
-/** For each phrase of a list that is said, the words that say it. `find` gives the word for one of its later choices. */
+/** A corrected word with no other to bear it out must be close, and not a name: Dr Browning is not drowning. */
+const isFarFetched = ([{ slips, start, written }, ...others]) =>
+  others.length === 0 && slips > 0 && (slips >= 2 || (start > 0 && /^[A-Z][a-z]/.test(written)));
+
+/** For each phrase of a list that is said, the words that say it. `find` gives the word for a later choice. */
 function sayings(phrases, words, find) {
   const startingAt = (word, at) =>
     readingsOf(word)
       .flatMap(key => phrases.get(key) ?? [])
       .map(others => [word, ...others.map((choices, nth) => find(choices, at, nth))]);
-  return words.flatMap(startingAt).filter(said => said.every(Boolean));
+  return words.flatMap(startingAt).filter(said => said.every(Boolean) && !isFarFetched(said));
 }
 
 function withoutHarmless(words) {

@@ -1,3 +1,4 @@
+import { FIELDS } from "./fields.js";
 import { knowledge, LONGEST_PHRASE } from "./knowledge.js";
 import { addTo } from "./lexicon.js";
 
@@ -17,21 +18,25 @@ function file(index, service, posting) {
   if (service.section === "audience" && !posting.label.keys.includes("adult")) posting.label.audience = service;
 }
 
+function fileAsEverydayWord(index, label, { senses, silent }) {
+  const phrase = label.keys.filter(key => !silent.has(key)).join("");
+  senses.get(phrase)?.forEach(sense => addTo(index.byEverydayWord, sense.service, { label, bits: 0, sense }));
+}
+
 /**
- * Files a label under each service that it names, and under those that they are part of. One that is just an everyday
- * word for a service, as Asthma Clinic is, is filed apart as a last resort.
+ * Files a label under each service that it names, and under those that they are part of. A name that is just an
+ * everyday word for a service, as Asthma Clinic is, is filed apart as a last resort.
  *
  * @example fileServices(index, heartFailureClinic) // index.byService now has it for heart failure and for cardiology
  */
 export function fileServices(index, label) {
   const known = knowledge();
   const { keys } = label;
-  let whole = "";
+  let namesService = false;
   let specialityEnd = -1;
   for (let from = 0; from < keys.length; from++) {
     if (known.silent.has(keys[from])) continue;
     const name = nameAt(keys, from, known);
-    whole += name?.phrase ?? keys[from];
     if (!name || (from === specialityEnd && known.withSorts.has(name.phrase))) continue;
 
     const bits = (1 << name.to) - (1 << from);
@@ -41,8 +46,8 @@ export function fileServices(index, label) {
       sense.service.partOf.forEach(wider => file(index, wider, { label, bits: 0, sense }));
       if (sense.service.isClinical) specialityEnd = name.to;
     }
+    namesService = true;
     from = name.to - 1;
   }
-  if (!label.field.own || known.names.has(whole)) return;
-  known.senses.get(whole)?.forEach(sense => addTo(index.byEverydayWord, sense.service, { label, bits: 0, sense }));
+  if (!namesService && label.field === FIELDS.name) fileAsEverydayWord(index, label, known);
 }

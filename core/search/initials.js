@@ -18,9 +18,10 @@ function spell(letters, keys, at) {
   );
 }
 
-function mayBeInitials({ spelling, key, inCapitals }, begun) {
+function mayBeInitials({ spelling, key, written }, begun) {
   const { lexicon, senses } = knowledge();
   if (spelling.length < 2 || spelling.length > MOST_INITIALS) return false;
+  const inCapitals = written === written.toUpperCase();
   // "ph" is on its way to Pharmacy, and not Public Health.
   if (!lexicon.keys.has(key)) return inCapitals || begun.length === 0;
   // CT is never Camera Tests, nor MRI the Medical Research Institute.

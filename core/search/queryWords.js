@@ -18,7 +18,7 @@ function typedWord({ written, start, end }, before, after, campus) {
   const spelling = spellings.find(each => campus.keyBySpelling.has(each)) ?? spellings[0];
   const inCode = before?.end === start || after?.start === end;
   const key = campus.keyBySpelling.get(spelling) ?? wordKey(spelling);
-  return { spelling, key, start, end, inCode, inCapitals: written === written.toUpperCase() };
+  return { spelling, key, start, end, inCode, written };
 }
 
 const asTyped = (word, begun = []) => ({ ...word, keys: [word.key], begun, guesses: [], initials: [], slips: 0 });

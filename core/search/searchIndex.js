@@ -29,7 +29,7 @@ function newLabel(index, field, text) {
     field,
     text,
     keys,
-    folded: fold(text),
+    folded: field.own ? fold(text) : null,
     entries: [],
     telling: 0,
     minor: 0,

@@ -1363,4 +1363,4 @@ export const OTHER_REAL_WORDS = `
   bakery, banking, bingo, blond, bloom, bowling, brewery, bride, burger, butcher, camping, canal, cart, casino,
   circus, dancer, denial, dessert, ferry, gym, hostel, kitten, laundry, lever, lottery, lunge, mall, motel, plumber,
   prostrate, rental, salon, sauna, scam, ski, skiing, snake, spa, spice, stadium, steak, stripe, sushi, tattoo, yoga,
-  zoo, launderette, laundrette, laundromat`;
+  zoo, launderette, laundrette, laundromat, blurring, overran, overrun, scabbed, stubbed, swabbed, swabbing`;

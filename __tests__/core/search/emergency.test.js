@@ -40,6 +40,7 @@ test.each([
   ...["cardiac arrest team", "heart attack rehab", "falls clinic", "burns unit", "non-emergency transport"],
   ...["battery is dying", "dying for a cuppa", "where is wheelchair fitting", "going to the blue lift"],
   ...["parking lot for the blood bank", "visiting mum after her stroke", "emergency car park", "got my flu shot"],
+  ...["Dr Browning, dermatology", "Dermatology, Royal Stoke", "overworked"],
 ])("%j only sounds like an emergency", query => expect(ask(query).emergency).toBe(false));
 
 test("a word that is also a place's name raises the card and still finds the place", () => {
