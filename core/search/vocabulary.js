@@ -58,7 +58,7 @@ export const EMERGENCY_PHRASES = {
     blood everywhere/pouring/gushing/spurting/squirting/soaking/soaked/pool/covered, lot/loads/much blood`,
   overdoseAndPoisoning: `
     overdose/overdosed/overdosing/OD/ODed, poisoned/poisoning, carbon monoxide, inhaled/inhalation/breathed smoke/fumes,
-    too many/much pills/tablets/paracetamol/Tylenol/Panadol/painkillers/insulin/medicine/medication/meds/drugs,
+    many/much pills/tablets/paracetamol/Tylenol/Panadol/painkillers/insulin/medicine/medication/meds/drugs,
     took/taken/swallowed/ate/eaten all/whole/bottle/packet/box/handful/loads/lots pills/tablets/paracetamol/Tylenol,
     took/taken/swallowed/ate/eaten all/whole/bottle/packet/box/handful/loads/lots Panadol/painkillers/meds/medication,
     swallowed/drank/drunk/ate/eaten/ingested battery/bleach/magnet/chemical/poison/detergent/antifreeze/cleaner/petrol,

@@ -22,7 +22,7 @@ describe.each(
     breathing: ["couldn't catch her breath", "not breathin", "cant breth", "lips have gone blue"],
     stroke: ["can't lift his arm", "her smile is lopsided", "speech is slured"],
     bleeding: ["covered in blood", "lost a lot of blood", "wont stop bleading"],
-    "overdose and poisoning": ["he swallowed a whole box of tablets", "toddler drank detergent"],
+    "overdose and poisoning": ["he swallowed a whole box of tablets", "taken to many pills", "toddler drank detergent"],
     "self-harm": ["no reason to live", "he doesn't want to be alive", "she has been cutting herself"],
     "collapse and seizures": ["he blacked out", "she's fitting", "fainted during a blood test", "unconscious clinic 3"],
     falls: ["I've fallen and can't stand", "he fell off a ladder"],
