@@ -14,18 +14,19 @@ const ringsOf = ({ outline, courtyards = [] }) => [outline, ...courtyards];
  */
 export function boundsOf(points) {
   const bounds = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
-  for (const [lat, lng] of points) {
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.north = Math.max(bounds.north, lat);
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.east = Math.max(bounds.east, lng);
-  }
+  // Without a JIT, destructuring each point would cost more than all the rest.
+  points.forEach(point => {
+    if (point[0] < bounds.south) bounds.south = point[0];
+    if (point[0] > bounds.north) bounds.north = point[0];
+    if (point[1] < bounds.west) bounds.west = point[1];
+    if (point[1] > bounds.east) bounds.east = point[1];
+  });
   return bounds;
 }
 
 const polygonOf = oncePer(shape => {
   const { west, south, east, north } = boundsOf(shape.outline);
-  const coordinates = ringsOf(shape).map(ring => [...ring, ring[0]].map(([lat, lng]) => [lng, lat]));
+  const coordinates = ringsOf(shape).map(ring => [...ring, ring[0]].map(point => [point[1], point[0]]));
   return { type: "Polygon", coordinates, bbox: [west, south, east, north] };
 });
 
