@@ -35,11 +35,12 @@ function checkWalk(content, walk, avoidSteps, name) {
   );
   assert.doesNotMatch(walk.steps[0].text, /^(Turn|Bear|Go straight)/, name);
   assert.doesNotMatch(walk.steps.map(step => step.text).join("\n"), /undefined|null|false| {2}| [,.]|\s$/, name);
+  assert.ok(!walk.steps.some(({ text }) => /^Head (north|south|east|west)/.test(text)), name);
   assert.ok(walk.steps.length <= 8 + walk.metres / 70, `${name}: ${walk.steps.length} steps in ${walk.metres} m`);
 
-  // Mapped paths may pass under buildings, and corridors through them. A stretch that is guessed outdoors may not.
-  for (const { line, text, turn } of walk.steps) {
-    if (turn === "corridor" || !text.includes("approximate")) continue;
+  // Mapped paths may pass under buildings, and corridors through them. A guess may not, unless it never goes out.
+  for (const { line, text } of walk.steps) {
+    if (text.startsWith("Stay in") || !text.includes("approximate")) continue;
     assert.ok(
       content.buildings.every(building => metresInside(line, building) <= 1),
       `${name}: ${text}`

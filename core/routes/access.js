@@ -31,6 +31,7 @@ export function accessOf(content, course, rules) {
     course.links.every(link => link.path) &&
     !hasUnknownThreshold(course.links) &&
     ways.every(({ kind, floors }) => kind !== "wall" && kind !== "opening" && floors.by !== "unknown") &&
+    ways.every(({ inside }) => !inside.some(link => link.doubtful)) &&
     [course.from, course.to].every(end => floorIsSettled(content, end, rules));
   return allMarked ? "stepFree" : "avoidsKnownSteps";
 }

@@ -1,7 +1,9 @@
 import { activeAlerts } from "../alerts/activeAlerts.js";
 import { accessOf } from "./access.js";
-import { doorsOn, findCourse, partsOf, wholeMinutes } from "./course.js";
+import { doorsOn, partsOf, wholeMinutes } from "./course.js";
 import { walkEnd } from "./ends/walkEnd.js";
+import { findCourse } from "./findCourse.js";
+import { around } from "./ground/nearby.js";
 import { pointsOf } from "./ground/plane.js";
 import { siteOf } from "./ground/site.js";
 import { legsOf, runsOf } from "./legs.js";
@@ -32,17 +34,17 @@ function whyNoWay(search, rules) {
 function drawn(content, course) {
   const site = siteOf(content);
   const legs = legsOf(site, course);
-  const lineAlong = (some, point) => site.lineOf(some.length ? pointsOf(some) : [point, point]);
-  const steps = wordSteps(content, course, legs);
-  return {
-    metres: steps.reduce((sum, step) => sum + step.metres, 0),
-    line: lineAlong(legs, course.wayIn.point),
-    stretches: runsOf(legs, leg => leg.approximate).map(run => ({
-      line: lineAlong(run),
-      approximate: run[0].approximate,
-    })),
-    steps: steps.map(({ text, metres, turn, legs, point }) => ({ text, metres, turn, line: lineAlong(legs, point) })),
-  };
+  const lineAlong = some => site.lineOf(pointsOf(some));
+  const line = lineAlong(legs.length ? legs : [around(course.wayIn.point)]);
+  const steps = wordSteps(content, course, legs).map(({ legs: covered, ...step }, index) => {
+    const end = line.at(index ? -1 : 0);
+    return { ...step, line: covered.length ? lineAlong(covered) : [end, end] };
+  });
+  const stretches = runsOf(legs, leg => leg.approximate).map(run => ({
+    line: lineAlong(run),
+    approximate: run[0].approximate,
+  }));
+  return { metres: steps.reduce((sum, step) => sum + step.metres, 0), line, stretches, steps };
 }
 
 const noWalk = (reason, closures = [], doors = []) => ({ found: false, reason, closures, doors });

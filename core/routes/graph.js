@@ -13,11 +13,11 @@ const farEnd = (link, node) => (link.a === node ? link.b : link.a);
  * @example cheapestLinks(node => node.links, gate, door, link => link.metres).at(-1).b === door // true
  */
 export function cheapestLinks(linksAt, start, goal, costOf) {
-  const wrapped = new Map();
-  const getNode = id => wrapped.get(id) ?? wrapped.set(id, { id }).get(id);
-
   // ngraph.path reads a graph through these two methods alone. Handing it a view lets one network serve every search,
-  // and keeps barred links out of its sight: its own `blocked` option still reports a goal that lies beyond them.
+  // and keeps barred links out of its sight: its own `blocked` option still reports a goal that lies beyond them. As
+  // it does not promise to take a view, its version is pinned.
+  const goalNode = { id: goal };
+  const getNode = id => (id === goal ? goalNode : { id });
   const view = {
     getNode,
     forEachLinkedNode: (node, visit) => linksAt(node).forEach(link => visit(getNode(farEnd(link, node)), link)),
@@ -55,13 +55,14 @@ export function reachedFrom(linksAt, starts, onLink) {
  * @example largestPart(node => node.links, nodes).has(gate) // true
  */
 export function largestPart(linksAt, nodes) {
-  const unseen = new Set(nodes);
+  const smaller = new Set();
   let largest = { part: new Set(), metres: -1 };
-  for (const start of unseen) {
+  nodes.forEach(start => {
+    if (largest.part.has(start) || smaller.has(start)) return;
     let metres = 0;
     const part = reachedFrom(linksAt, [start], link => (metres += link.indoors ? 0 : link.metres));
-    part.forEach(unseen.delete, unseen);
+    (metres > largest.metres ? largest.part : part).forEach(node => smaller.add(node));
     if (metres > largest.metres) largest = { part, metres };
-  }
+  });
   return largest.part;
 }

@@ -1,9 +1,10 @@
 import { listedPlaces } from "../content/lookup.js";
 import { placeSpot } from "../content/spots.js";
-import { METRES_A_SECOND, findCourse, wholeMinutes } from "./course.js";
+import { METRES_A_SECOND, wholeMinutes } from "./course.js";
 import { storeysAbove } from "./ends/floorChange.js";
 import { walkEnd } from "./ends/walkEnd.js";
-import { apart } from "./ground/plane.js";
+import { findCourse } from "./findCourse.js";
+import { apart, lengthOf } from "./ground/plane.js";
 import { siteOf } from "./ground/site.js";
 import { hasWalks } from "./network.js";
 import { rulesAt } from "./rules.js";
@@ -37,7 +38,7 @@ export function nearestOf(content, fromSpot, spots, options) {
   if (!best) return null;
 
   const { spot } = best.to;
-  const metres = Math.round(best.links.reduce((sum, link) => sum + link.metres, 0));
+  const metres = Math.round(lengthOf(best.links));
   return { spot, minutes: wholeMinutes(best.seconds), metres, sameFloor: onSameFloor(fromSpot, spot) };
 }
 

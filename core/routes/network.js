@@ -80,27 +80,21 @@ function goesInside(site, link, doorway, building) {
 
 function hangDoors(content, site, linksNear) {
   for (const door of content.doors) {
-    const building = buildingOf(content, door);
-    if (door.kind === "lift" || !building) continue;
+    const building = door.kind !== "lift" && buildingOf(content, door);
+    if (!building) continue;
     const doorway = site.pointOf(door);
-    for (const link of linksNear(around(doorway), TOUCH)) {
+    linksNear(around(doorway), TOUCH).forEach(link => {
       const passesThrough = touches(link, doorway) && (link.indoors || goesInside(site, link, doorway, building));
-      if (passesThrough) link.doors = [...link.doors, door];
-    }
+      if (passesThrough) link.doors = link.doors.concat(door);
+    });
   }
 }
 
 /** Few links have a door, so only the nodes beside a private one need their links sifted. */
 function publicGraph(links) {
   const barred = links.filter(({ doors }) => doors !== NONE && !doors.every(isPublicDoor));
-  const sifted = new Map();
-  for (const link of barred) {
-    for (const node of [link.a, link.b])
-      sifted.set(
-        node,
-        (sifted.get(node) ?? node.links).filter(other => other !== link)
-      );
-  }
+  const ends = barred.flatMap(({ a, b }) => [a, b]);
+  const sifted = new Map(ends.map(node => [node, node.links.filter(({ doors }) => doors.every(isPublicDoor))]));
   return node => sifted.get(node) ?? node.links;
 }
 
@@ -114,7 +108,8 @@ export const networkOf = oncePer(content => {
   const { nodes, links } = linkPaths(site, content.paths);
   const linksNear = segmentIndex(links);
   hangDoors(content, site, linksNear);
-  return { links, linksNear, main: largestPart(publicGraph(links), nodes) };
+  const corridors = links.filter(link => link.indoors);
+  return { corridors, linksNear, main: largestPart(publicGraph(links), nodes) };
 });
 
 const doorsByBuilding = oncePer(content => {

@@ -27,7 +27,7 @@ export function overlayOn(site, beneath = MAPPED_PATHS) {
     const node = { x: point.x, y: point.y };
     for (const other of stopsOn(link)) {
       const part = linkBetween(node, other, link.path);
-      add({ ...part, doors: link.doors.filter(door => touches(part, site.pointOf(door))) });
+      add({ ...part, building: link.building, doors: link.doors.filter(door => touches(part, site.pointOf(door))) });
     }
     stops.set(link, [...stopsOn(link), node]);
     return node;
@@ -42,5 +42,5 @@ export function overlayOn(site, beneath = MAPPED_PATHS) {
     return nodes[0];
   }
 
-  return { linksAt, stopsOn, add, attach };
+  return { linksAt, stopsOn, stopAt, add, attach };
 }

@@ -1,6 +1,7 @@
 import { openState } from "../hours/openState.js";
 import { MINUTE, clockAt } from "../time/campusClock.js";
 import { timeText } from "../words/measures.js";
+import { METRES_A_SECOND, wholeMinutes } from "./course.js";
 import { doorName } from "./steps/names.js";
 
 /** Someone who sets off this many minutes late should still not meet a shut door unwarned. */
@@ -31,6 +32,16 @@ const NO_WALK_WORDS = {
 export function noWalkWords({ reason, doors }) {
   const [title, text] = NO_WALK_WORDS[reason];
   return { title, text: [text, ...doors.map(door => `Hours of ${doorName(door)}: ${door.hours}.`)].join(" ") };
+}
+
+/**
+ * Explains minutes that are many more than the line accounts for, or is "".
+ *
+ * @example indoorTimeWords({ minutes: 7, metres: 50 }) // "About 6 min of this is indoors, beyond the line."
+ */
+export function indoorTimeWords({ minutes, metres }) {
+  const indoors = minutes - wholeMinutes(metres / METRES_A_SECOND);
+  return indoors > 1 ? `About ${indoors} min of this is indoors, beyond the line.` : "";
 }
 
 /**

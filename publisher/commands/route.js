@@ -1,7 +1,7 @@
 import { listedPlaces } from "../../core/content/lookup.js";
 import { buildingSpot, entranceSpot, findSpot, placeSpot, stopSpot } from "../../core/content/spots.js";
 import { findWalk } from "../../core/routes/findWalk.js";
-import { ACCESS_WORDS, doorCautions, noWalkWords } from "../../core/routes/walkWords.js";
+import { ACCESS_WORDS, doorCautions, indoorTimeWords, noWalkWords } from "../../core/routes/walkWords.js";
 import { PLAIN_LOCALE, distanceText } from "../../core/words/measures.js";
 import { dotted } from "../../core/words/phrases.js";
 import { printable, quoted } from "../campus/problems.js";
@@ -56,13 +56,13 @@ export async function run(source, options) {
     );
   }
 
-  const lines = [
+  const summary = [
     `${from.name} to ${to.name}`,
     dotted(`${walk.minutes} min`, distance(walk.metres), ACCESS_WORDS[walk.access]),
+    indoorTimeWords(walk),
     ...closureLines(walk),
     ...doorCautions(content, walk, at, PLAIN_LOCALE),
-    "",
-    ...walk.steps.map((step, index) => `${index + 1}. ${dotted(step.text, distance(step.metres))}`),
-  ];
-  console.log(options.json ? asJson(walk) : asText(lines));
+  ].filter(Boolean);
+  const steps = walk.steps.map((step, index) => `${index + 1}. ${dotted(step.text, distance(step.metres))}`);
+  console.log(options.json ? asJson(walk) : asText([...summary, "", ...steps]));
 }

@@ -7,6 +7,7 @@ import { siteOf } from "../ground/site.js";
 import { doorsOf } from "../network.js";
 import { allowsDoor, isPublicDoor } from "../rules.js";
 import { floorChange } from "./floorChange.js";
+import { indoorWalk } from "./indoorWalk.js";
 import { footholds, isOnMain, joinsOf, mainJoin } from "./joins.js";
 import { wallJoins } from "./wallJoins.js";
 import { waysInto } from "./waysIn.js";
@@ -86,7 +87,8 @@ function mayLookForDoor(content, building, rules) {
 }
 
 /**
- * The ways to an end that the rules allow, each with its change of floor and its rank, 0 being the most wanted.
+ * The ways to an end that the rules allow, each with its change of floor, the links `inside` from the end to it, and
+ * its rank, 0 being the most wanted.
  *
  * @example openWays(content, emergencyEnd, rulesAtNight)[0] // { kind: "door", doors: [nightDoor], rank: 0, … }
  */
@@ -94,8 +96,12 @@ export function openWays(content, end, rules) {
   const ways = end.ways
     .filter(({ doors }) => doors.every(door => allowsDoor(rules, door)))
     .filter(({ kind }) => kind !== "wall" || mayLookForDoor(content, end.building, rules))
-    .map(way => ({ ...way, floors: floorChange(content, end, way.doors[0]?.floor ?? "", rules) }))
-    .filter(way => way.floors);
+    .map(way => ({
+      ...way,
+      floors: floorChange(content, end, way.doors[0]?.floor ?? "", rules),
+      inside: end.building ? indoorWalk(content, end.building, end.point, way.point, rules) : [],
+    }))
+    .filter(way => way.floors && way.inside);
   const best = Math.min(...ways.map(way => rankOf(way, end.spot)));
   return ways.map(way => ({ ...way, rank: rankOf(way, end.spot) - best }));
 }

@@ -1,11 +1,14 @@
 import Flatbush from "flatbush";
 
-const edgesOf = ({ a, b }, margin = 0) => [
-  Math.min(a.x, b.x) - margin,
-  Math.min(a.y, b.y) - margin,
-  Math.max(a.x, b.x) + margin,
-  Math.max(a.y, b.y) + margin,
-];
+/** Without a JIT, a search is quickest when each level of the index has few boxes. */
+const BOXES_A_LEVEL = 6;
+
+const edgesOf = ({ a, b }, margin = 0) => ({
+  west: Math.min(a.x, b.x) - margin,
+  north: Math.min(a.y, b.y) - margin,
+  east: Math.max(a.x, b.x) + margin,
+  south: Math.max(a.y, b.y) + margin,
+});
 
 /**
  * Indexes items that each fill the box between their points `a` and `b`. The result lists those whose box comes within
@@ -15,10 +18,16 @@ const edgesOf = ({ a, b }, margin = 0) => [
  */
 export function nearbyIndex(items) {
   if (!items.length) return () => [];
-  const index = new Flatbush(items.length);
-  for (const item of items) index.add(...edgesOf(item));
+  const index = new Flatbush(items.length, BOXES_A_LEVEL);
+  items.forEach(item => {
+    const { west, north, east, south } = edgesOf(item);
+    index.add(west, north, east, south);
+  });
   index.finish();
-  return (box, margin) => index.search(...edgesOf(box, margin)).map(found => items[found]);
+  return (box, margin) => {
+    const { west, north, east, south } = edgesOf(box, margin);
+    return index.search(west, north, east, south).map(found => items[found]);
+  };
 }
 
 const CHAIN_LENGTH = 12;
@@ -52,7 +61,7 @@ const spans = (one, other, low, high) => (one >= low || other >= low) && (one <=
 export function segmentIndex(segments) {
   const chainsNear = nearbyIndex(chainsOf(segments));
   return (box, margin) => {
-    const [west, north, east, south] = edgesOf(box, margin);
+    const { west, north, east, south } = edgesOf(box, margin);
     const isNear = ({ a, b }) => spans(a.x, b.x, west, east) && spans(a.y, b.y, north, south);
     return chainsNear(box, margin).flatMap(chain => chain.segments.filter(isNear));
   };

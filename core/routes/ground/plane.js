@@ -4,7 +4,11 @@
 export const TOUCH = 1.5;
 
 /** @example apart({ x: 0, y: 0 }, { x: 3, y: 4 }) // 5 */
-export const apart = (a, b) => Math.sqrt((a.x - b.x) * (a.x - b.x) + (a.y - b.y) * (a.y - b.y));
+export function apart(a, b) {
+  const east = a.x - b.x;
+  const south = a.y - b.y;
+  return Math.sqrt(east * east + south * south);
+}
 
 /** @example partWay({ x: 0, y: 0 }, { x: 8, y: 0 }, 0.25) // { x: 2, y: 0 } */
 export const partWay = (a, b, share) => ({ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share });
@@ -46,12 +50,8 @@ export function crossingShare({ a, b }, { a: c, b: d }) {
   return otherShare >= 0 && otherShare <= 1 ? share : null;
 }
 
-/**
- * Degrees clockwise from north.
- *
- * @example bearingOf({ a: { x: 0, y: 0 }, b: { x: 8, y: 0 } }) // 90
- */
-export const bearingOf = ({ a, b }) => (Math.atan2(b.x - a.x, a.y - b.y) * 180) / Math.PI;
+/** Degrees clockwise from north. */
+const bearingOf = ({ a, b }) => (Math.atan2(b.x - a.x, a.y - b.y) * 180) / Math.PI;
 
 /**
  * The turn from one heading to the next, in degrees: right is positive and left negative.

@@ -2,7 +2,7 @@ import { oncePer } from "../../content/oncePer.js";
 import { flatGround } from "../../geometry/flatGround.js";
 import { boundsOf, isInside } from "../../geometry/outlines.js";
 import { around, nearbyIndex } from "./nearby.js";
-import { apart, crossingShare, leastBy, metresFrom, nearestOn, partWay, segmentsOf } from "./plane.js";
+import { apart, crossingShare, leastBy, metresFrom, nearestOn, partWay } from "./plane.js";
 
 /** A line that starts or ends on a wall may overlap it by this many metres, since coordinates are rounded. */
 const GRAZE = 0.1;
@@ -29,11 +29,12 @@ export const siteOf = oncePer(content => {
   const boxesNear = nearbyIndex(content.buildings.map(boxOf));
   const buildingsNear = (box, margin) => boxesNear(box, margin).map(({ building }) => building);
 
-  const ringsOf = oncePer(({ outline, courtyards }) =>
-    [outline, ...courtyards].map(ring =>
-      segmentsOf([...ring, ring[0]].map(corner => pointAt(corner[0], corner[1]))).filter(({ a, b }) => apart(a, b) > 0)
-    )
-  );
+  function wallsAround(ring) {
+    const corners = ring.map(corner => pointAt(corner[0], corner[1]));
+    const walls = corners.map((a, index) => ({ a, b: corners[(index + 1) % corners.length] }));
+    return walls.filter(({ a, b }) => a.x !== b.x || a.y !== b.y);
+  }
+  const ringsOf = oncePer(({ outline, courtyards }) => [outline, ...courtyards].map(wallsAround));
   const wallsOf = oncePer(building => ringsOf(building).flat());
 
   function holds(shape, { x, y }) {
@@ -47,12 +48,12 @@ export const siteOf = oncePer(content => {
 
   function wallCrossings(segment, buildings = buildingsNear(segment)) {
     const crossings = [];
-    for (const building of buildings) {
-      for (const wall of wallsOf(building)) {
+    buildings.forEach(building =>
+      wallsOf(building).forEach(wall => {
         const share = crossingShare(segment, wall);
         if (share !== null) crossings.push({ building, share, point: partWay(segment.a, segment.b, share) });
-      }
-    }
+      })
+    );
     return crossings.sort((one, other) => one.share - other.share);
   }
 

@@ -10,6 +10,10 @@ const AT_TURN = 18;
 const BESIDE = 30;
 const AHEAD = 90;
 
+/** From nearer than this a stop or car park is all around, and from farther than that no sign can be read. */
+const UNDERFOOT = 4;
+const FAR_OFF = 150;
+
 /** A name such as "Car park by Fry Hall" is a description, which no sign shows. */
 const signName = ({ name }) => (/^car park by /i.test(name) ? "the car park" : name);
 
@@ -31,7 +35,12 @@ function inSight(content, point, reach) {
     .buildingsNear(around(point), reach)
     .filter(landmarkName)
     .map(building => ({ name: landmarkName(building), a: point, b: site.nearestWall(building, point) }));
-  const others = outdoorLandmarksNear(content)(around(point), reach).map(({ name, b }) => ({ name, a: point, b }));
+  const others = outdoorLandmarksNear(content)(around(point), reach).map(({ name, b }) => ({
+    name,
+    a: point,
+    b,
+    outdoors: true,
+  }));
   return [...buildings, ...others]
     .filter(sight => apart(point, sight.b) <= reach && site.staysOutdoors(sight))
     .sort((one, other) => apart(point, one.b) - apart(point, other.b));
@@ -74,6 +83,19 @@ export function landmarkAhead(content, { a, b }) {
   const sight = { a: partWay(a, b, 0.5), b: partWay(a, b, 1 + AHEAD / apart(a, b)) };
   const first = siteOf(content).wallCrossings(sight)[0];
   return (first && landmarkName(first.building)) || null;
+}
+
+/**
+ * The nearest thing in sight from the start of a leg, in any direction, with its angle from a heading. Or null.
+ *
+ * @example landmarkAround(content, firstLeg, upTheDrive) // { name: "Gatehouse", angle: 170 }
+ */
+export function landmarkAround(content, { a, b }, heading) {
+  const onePaceOn = partWay(a, b, Math.min(1, 1 / apart(a, b)));
+  const nearestWithin = reach =>
+    inSight(content, onePaceOn, reach).find(sight => !sight.outdoors || apart(a, sight.b) > UNDERFOOT);
+  const sight = nearestWithin(BESIDE) ?? nearestWithin(FAR_OFF);
+  return sight ? { name: sight.name, angle: turnBetween(heading, sight) } : null;
 }
 
 /**

@@ -37,6 +37,16 @@ export function doorName({ name, kind }) {
 }
 
 /**
+ * Names a door that has a sign to look for.
+ *
+ * @example `Enter Outpatients${byDoor(eastDoor)}` // "Enter Outpatients by the East Door"
+ */
+export const byDoor = door => (door && (door.name || door.kind === "main") ? ` by ${doorName(door)}` : "");
+
+/** @example corridorName(legBetweenTwoBuildings) // "the link corridor" */
+export const corridorName = ({ path, building }) => spoken(path.name || (building ? "corridor" : "link corridor"));
+
+/**
  * An end of a walk, by the name that is looked for on the way to it. A bare position has none.
  *
  * @example endName({ spot: infirmaryRoad, wing: null }) // "Infirmary Road bus stop"

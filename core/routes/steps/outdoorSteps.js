@@ -1,26 +1,12 @@
-import { bearingOf, leastBy, lengthOf, turnBetween } from "../ground/plane.js";
+import { leastBy, lengthOf, turnBetween } from "../ground/plane.js";
 import { runsOf } from "../legs.js";
-import { buildingOver, landmarkAhead, landmarkAt, landmarkBeside } from "./landmarks.js";
+import { buildingOver, landmarkAt, landmarkBeside } from "./landmarks.js";
 import { landmarkName, spoken, wayWord } from "./names.js";
-import { splitAtTurns, turnName } from "./turns.js";
-
-const COMPASS = ["north", "north-east", "east", "south-east", "south", "south-west", "west", "north-west"];
+import { settingOff } from "./settingOff.js";
+import { splitAtTurns, turnName, turnWords } from "./turns.js";
 
 /** From farther than this many metres, something on the way is a better guide than the end itself. */
 const GOAL_IN_SIGHT = 120;
-
-const TURN_WORDS = {
-  straight: "Go straight ahead",
-  left: "Turn left",
-  right: "Turn right",
-  bearLeft: "Bear left",
-  bearRight: "Bear right",
-  sharpLeft: "Turn sharp left",
-  sharpRight: "Turn sharp right",
-};
-
-/** @example compassPoint(upTheDrive) // "north" */
-export const compassPoint = heading => COMPASS.at(Math.round(bearingOf(heading) / 45));
 
 /** The name of the path that most of some legs follow, or "". */
 function pathName(legs) {
@@ -36,27 +22,11 @@ function metOn(content, leg) {
   return over && `pass under ${landmarkName(over) || "a building"}`;
 }
 
-/** What the walker will meet on the way, in order, and should not be surprised by. */
-function onTheWay(content, { legs, bends }) {
+/** How far to go, and what the walker will meet on the way, in order, and should not be surprised by. */
+function onTheWay(content, { legs, bends }, target) {
   const things = [...new Set(legs.map(leg => metOn(content, leg)))].filter(Boolean);
-  if (things.length) return `. On the way, ${things.join(", then ")}`;
-  return bends ? `, and follow the ${wayWord(legs.at(-1).path)} round` : "";
-}
-
-/** Nobody knows which way the walker faces, so the way is given by what can be seen, or failing that by the compass. */
-function settingOff(content, { legs, heading }, nextPiece) {
-  const name = pathName(legs);
-  const along = name && ` along ${name}`;
-  const ahead = landmarkAhead(content, heading);
-  if (ahead) return { text: `Head${along} towards ${ahead}`, landmark: ahead };
-
-  const firstLegs = legs.slice(0, legs.findIndex(leg => leg.b === heading.b) + 1 || legs.length);
-  const beside = landmarkBeside(content, firstLegs, () => true);
-  if (beside) return { text: `Set off${along} with ${beside.name} on your ${beside.side}`, landmark: beside.name };
-
-  const nextName = nextPiece && pathName(nextPiece.legs);
-  const target = nextName && nextName !== name ? nextName : landmarkAt(content, legs.at(-1).b, () => true);
-  return { text: `Head ${compassPoint(heading)}${along}${target ? ` to ${target}` : ""}`, landmark: target };
+  if (bends && !things.length) return `, and follow the ${wayWord(legs.at(-1).path)} round${target && ` to ${target}`}`;
+  return (target && `, as far as ${target}`) + (things.length ? `. On the way, ${things.join(", then ")}` : "");
 }
 
 function landmarkWords(content, { legs, angles }, { isFresh, goal }) {
@@ -67,13 +37,17 @@ function landmarkWords(content, { legs, angles }, { isFresh, goal }) {
   return beside ? { after: `, past ${beside.name}`, landmark: beside.name } : {};
 }
 
-function turning(piece, { at = "", after = "", landmark }) {
-  const [first, second] = piece.angles;
-  const then =
-    second === undefined ? "" : `, then ${second < 0 ? "left" : "right"}${first * second > 0 ? " again" : ""}`;
-  const name = pathName(piece.legs);
-  const onto = name && ` ${turnName(first) === "straight" ? "along" : "onto"} ${name}`;
-  return { text: `${TURN_WORDS[turnName(first)]}${at}${then}${onto}${after}`, landmark };
+function turning(angles, { before, along }, { at = "", after = "", landmark }) {
+  const isStraight = turnName(angles[0]) === "straight";
+  const onto = along === before ? "to stay on" : "onto";
+  const path = along && ` ${isStraight ? "along" : onto} ${along}`;
+  return { text: `${turnWords(...angles)}${at}${path}${after}`, landmark };
+}
+
+/** The names of the path before a piece, of its own, and of another that starts where it ends. */
+function namesAround(pieces, index) {
+  const [before, along, next] = [-1, 0, 1].map(by => (pieces[index + by] ? pathName(pieces[index + by].legs) : ""));
+  return { before, along, target: next !== along && pieces[index + 1]?.angles.length === 1 ? next : "" };
 }
 
 /**
@@ -90,11 +64,12 @@ export function outdoorSteps(content, legs, { facing, goal, ends }) {
   return splitAtTurns(legs).map((piece, index, pieces) => {
     const angles = index === 0 && facing ? [turnBetween(facing, piece.heading)] : piece.angles;
     const sights = { isFresh, goal: index === pieces.length - 1 && lengthOf(piece.legs) <= GOAL_IN_SIGHT && goal };
+    const names = namesAround(pieces, index);
     const { text, landmark } = angles.length
-      ? turning({ ...piece, angles }, landmarkWords(content, piece, sights))
-      : settingOff(content, piece, pieces[index + 1]);
+      ? turning(angles, names, landmarkWords(content, piece, sights))
+      : settingOff(content, piece, { start: ends[0], along: names.along });
     told.add(landmark);
     const turn = angles.length ? turnName(angles[0]) : "start";
-    return { text: text + onTheWay(content, piece), turn, legs: piece.legs };
+    return { text: text + onTheWay(content, piece, landmark ? "" : names.target), turn, legs: piece.legs };
   });
 }

@@ -11,6 +11,16 @@ const LEAST_BEND = 60;
 const ONE_BREATH = 25;
 const FEW_PACES = 6;
 
+const TURN_WORDS = {
+  straight: "Go straight ahead",
+  left: "Turn left",
+  right: "Turn right",
+  bearLeft: "Bear left",
+  bearRight: "Bear right",
+  sharpLeft: "Turn sharp left",
+  sharpRight: "Turn sharp right",
+};
+
 const isJunction = node => node.links?.length > 2;
 
 /** A bend where no other path leaves needs no step of its own: there is nowhere else to go. */
@@ -68,4 +78,14 @@ export function turnName(angle) {
   if (size < 55) return angle < 0 ? "bearLeft" : "bearRight";
   if (size > 135) return angle < 0 ? "sharpLeft" : "sharpRight";
   return angle < 0 ? "left" : "right";
+}
+
+/**
+ * One turn in words, or two that are told in one breath.
+ *
+ * @example turnWords(-90, -80) // "Turn left, then left again"
+ */
+export function turnWords(first, second) {
+  const then = second ? `, then ${second < 0 ? "left" : "right"}${first * second > 0 ? " again" : ""}` : "";
+  return TURN_WORDS[turnName(first)] + then;
 }

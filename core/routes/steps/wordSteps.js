@@ -1,10 +1,11 @@
 import { apart, leastBy, lengthOf, metresFrom, nearestOn, partWay, turnBetween } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { runsOf } from "../legs.js";
-import { corridorStep, enteringStep, leavingStep, stayingStep } from "./indoorSteps.js";
-import { landmarkAhead } from "./landmarks.js";
+import { corridorSteps } from "./corridorSteps.js";
+import { enteringStep, leavingStep, stayingStep } from "./indoorSteps.js";
 import { endName, landmarkName, spoken, wayWord } from "./names.js";
-import { compassPoint, outdoorSteps } from "./outdoorSteps.js";
+import { outdoorSteps } from "./outdoorSteps.js";
+import { settingOff } from "./settingOff.js";
 import { turnName } from "./turns.js";
 
 /** A gap shorter than this at the start, in metres, is plain to see and needs no step of its own. */
@@ -12,9 +13,9 @@ const PLAIN_GAP = 12;
 
 const isGap = leg => !leg.indoors && !leg.path;
 
-/** Runs of legs that are each told in one manner: a gap, outdoor paths, or corridors in one building. */
+/** Runs of legs that are each told in one manner: a gap, outdoor paths, or corridors. */
 function passagesOf(legs) {
-  const runs = runsOf(legs, leg => (leg.indoors ? leg.building : isGap(leg)));
+  const runs = runsOf(legs, leg => (leg.indoors ? "indoors" : isGap(leg)));
   const [first, second, ...rest] = runs;
   const startsPlainly = second && isGap(first[0]) && !second[0].indoors && lengthOf(first) < PLAIN_GAP;
   return startsPlainly ? [[...first, ...second], ...rest] : runs;
@@ -29,24 +30,22 @@ function facingOut(site, building, door) {
   return site.holds(building, b) ? { a: b, b: a } : { a, b };
 }
 
-function gapStep(content, legs, next) {
-  const heading = { a: legs[0].a, b: legs.at(-1).b };
+function gapStep(content, legs, next, start) {
   const path = next && !next[0].indoors && next[0].path;
-  const target = path ? ` to reach ${path.name ? spoken(path.name) : `the ${wayWord(path)}`}` : "";
-  const ahead = landmarkAhead(content, heading);
-  const direction = ahead ? `towards ${ahead}` : compassPoint(heading);
-  return { text: `Head ${direction}${target} (line approximate)`, turn: "gap", legs };
+  const target = path ? `, to reach ${path.name ? spoken(path.name) : `the ${wayWord(path)}`}` : "";
+  const { text } = settingOff(content, { legs, heading: legs[0] }, { start, along: "" });
+  return { text: `${text}${target} (line approximate)`, turn: "gap", legs };
 }
 
 function stepsBetweenEnds(content, { from, to, wayOut }, runs) {
-  const ends = [endName(from), endName(to)];
+  const ends = [from, to].map(endName);
   const leftByDoor = wayOut.kind !== "wall" && from.building;
   const isOutdoors = run => Boolean(run) && !run[0].indoors;
 
   return runs.flatMap((run, index) => {
     const [before, next] = [runs[index - 1], runs[index + 1]];
-    if (run[0].indoors) return corridorStep(run, { entering: isOutdoors(before), leaving: isOutdoors(next) });
-    if (run.every(isGap)) return before && !next ? [] : gapStep(content, run, next);
+    if (run[0].indoors) return corridorSteps(run, { entering: isOutdoors(before), leaving: isOutdoors(next) });
+    if (run.every(isGap)) return before && !next ? [] : gapStep(content, run, next, ends[0]);
 
     const behind = before ? before[0].building : leftByDoor;
     const facing = behind ? facingOut(siteOf(content), behind, run[0].a) : before?.at(-1);
@@ -69,7 +68,7 @@ function lastStep(content, course, runs) {
   if (!to.building) {
     const name = endName(to) || "the spot";
     const text = where ? `Look for ${name}${where} (line approximate)` : `You have reached ${name}`;
-    return { text, turn: "arrive", point: wayIn.point, legs };
+    return { text, turn: "arrive", legs };
   }
   const step = enteringStep(content, course);
   if (!where && wayIn.kind !== "wall") return step;
@@ -79,7 +78,7 @@ function lastStep(content, course, runs) {
 
 function allSteps(content, course, legs) {
   const { from, to, wayIn } = course;
-  if (from.spot.ref === to.spot.ref) return [{ text: "You are already there", turn: "arrive", point: wayIn.point }];
+  if (from.spot.ref === to.spot.ref) return [{ text: "You are already there", turn: "arrive" }];
   if (wayIn.kind === "within") return [stayingStep(content, course, legs)];
   const runs = passagesOf(legs);
   const first = from.building ? [leavingStep(content, course)] : [];
@@ -87,7 +86,7 @@ function allSteps(content, course, legs) {
 }
 
 /**
- * A course in words. A step covers some `legs`, or happens at a `point`; `turn` chooses its icon. The steps' whole
+ * A course in words. A step covers some `legs`, or none at an end; `turn` chooses its icon. The steps' whole
  * metres add up to the walk's.
  *
  * @example wordSteps(content, course, legs)[1] // { text: "Turn right onto Main Walk", turn: "right", metres: 100, … }
