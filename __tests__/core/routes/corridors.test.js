@@ -63,6 +63,14 @@ describe("corridors", () => {
     expect(walkOn(linked(allTheWay, { alerts: [closing("link")] }), "gate", "ward").reason).toBe("closed");
   });
 
+  test("are told turn by turn, and by name only where they have one", () => {
+    const corridors = [corridor("red", "100,60 100,40", { name: "Red Corridor" }), corridor("link", "100,40 170,40")];
+    expect(textsOf(walkOn(linked(corridors), "gate", "ward")).slice(-3, -1)).toEqual([
+      "Go into A Block and follow the Red Corridor",
+      "Turn right along the corridor into B Block",
+    ]);
+  });
+
   test("behind a staff door are not used", () => {
     const doors = [frontDoor, doorOf("A", "staff", [120, 40], { kind: "staff" }), doorOf("B", "b", [160, 60])];
     expect(endOf(walkOn(linked(wallToWall, { doors }), "clinic", "ward"))).toEqual([160, 60]);

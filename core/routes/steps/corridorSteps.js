@@ -17,6 +17,13 @@ function opening({ legs: [first], angles }, before, entering) {
   return `Go into ${buildingName(first.building)}${byDoor(first.doors[0])} and follow ${way}`;
 }
 
+/** An unnamed corridor in the same building is nothing to look out for. */
+function upTo(last, next) {
+  if (next.building && next.building !== last.building) return ` into ${buildingName(next.building)}`;
+  const standsOut = next.path && (next.path.name || !next.building) && next.path.name !== last.path?.name;
+  return standsOut ? ` to ${corridorName(next)}` : "";
+}
+
 function leadsTo(legs, next, leaving) {
   const last = legs.at(-1);
   const entered = runsOf(legs, leg => leg.building).flatMap(([leg], index) => (index && leg.building) || []);
@@ -24,8 +31,7 @@ function leadsTo(legs, next, leaving) {
     const staysIn = building === last.building && (next || !leaving);
     return ` ${staysIn ? "into" : "through"} ${buildingName(building)}`;
   });
-  if (next)
-    return passed.join() || (next.path && next.path.name !== last.path?.name ? ` to ${corridorName(next)}` : "");
+  if (next) return passed.join() || upTo(last, next);
   const exit = last.doors.at(-1);
   return passed.join() + (leaving ? ` to ${exit ? doorName(exit) : "the way out"}` : "");
 }
