@@ -165,10 +165,10 @@ test("a pinch on the site plan parts a count into its pins once the fingers lift
 
 test("a tap on a building's roof opens its directory, unless a mark took the tap", async () => {
   await openMap("site plan");
-  const tapAt = (x, y) => onDevice(() => fireGestureHandler(getByGestureTestId("tap"), [{ x, y }]));
+  const tapAt = (x, y) => onDevice(() => fireGestureHandler(getByGestureTestId("tap"), Array(2).fill({ x, y })));
   await tapAt(315, 538);
   expect(screen.queryByRole("heading", { name: /^Building/ })).toBeNull();
-  await tapAt(275, 513);
+  await tapAt(274, 563);
   await heading("Building 2, Emergency Centre");
 });
 

@@ -9,6 +9,9 @@ const ZOOM_TIME = 250;
 const SLOWEST_FLING = 150;
 const FASTEST_FLING = 2400;
 
+/** A finger that stops before it lifts can still be reported at its last speed. */
+const STILL_AFTER = 150;
+
 /** A cubic ease starts at three times its mean speed, so a fling that coasts this far leaves at the finger's speed. */
 const FLING_TIME = 600;
 const COASTING_SECONDS = FLING_TIME / 3 / 1000;
@@ -26,6 +29,7 @@ function glide(live, to, duration, onRest) {
 export function usePlanGestures({ aim, limits, onRest, onTap }) {
   const live = useSharedValue(aim);
   const touchedAt = useSharedValue(aim);
+  const movedAt = useSharedValue(0);
   const pinched = useSharedValue(false);
   const glideTime = useGlideTime();
   const coasts = !useReducedMotion();
@@ -45,9 +49,13 @@ export function usePlanGestures({ aim, limits, onRest, onTap }) {
         cancelAnimation(live);
         pinched.set(false);
       })
-      .onChange(({ changeX, changeY }) => live.set(panned(live.get(), changeX, changeY, limits)))
+      .onChange(({ changeX, changeY }) => {
+        movedAt.set(Date.now());
+        live.set(panned(live.get(), changeX, changeY, limits));
+      })
       .onFinalize(({ velocityX, velocityY }, dragged) => {
-        const speed = dragged && coasts && !pinched.get() ? Math.hypot(velocityX, velocityY) : 0;
+        const flung = dragged && !pinched.get() && Date.now() - movedAt.get() < STILL_AFTER;
+        const speed = flung && coasts ? Math.hypot(velocityX, velocityY) : 0;
         if (speed < SLOWEST_FLING) return scheduleOnRN(onRest, live.get());
         const seconds = COASTING_SECONDS * Math.min(1, FASTEST_FLING / speed);
         glide(live, panned(live.get(), velocityX * seconds, velocityY * seconds, limits), FLING_TIME, onRest);
@@ -77,7 +85,7 @@ export function usePlanGestures({ aim, limits, onRest, onTap }) {
       );
 
     return Gesture.Race(Gesture.Simultaneous(drag, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [live, touchedAt, pinched, coasts, limits, onRest, onTap]);
+  }, [live, touchedAt, movedAt, pinched, coasts, limits, onRest, onTap]);
 
   return { live, gesture };
 }
