@@ -2,11 +2,10 @@ import debounce from "lodash.debounce";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { isSearchable, search } from "../../core/search/search.js";
 import { searchIndex } from "../../core/search/searchIndex.js";
+import { TYPING_PAUSE } from "../constants/typing.js";
 import { useContent } from "./useContent.js";
 import { useNow } from "./useNow.js";
 import { usePainted } from "./usePainted.js";
-
-const PAUSE_MS = 120;
 
 /**
  * A search field's state. `text` follows every key, and `query` follows it at a pause, on `settle`, or at once on
@@ -19,7 +18,7 @@ export function useSearch(initial = "") {
   const [text, setText] = useState(initial);
   const [query, setQuery] = useState(initial);
 
-  const setQuerySoon = useMemo(() => debounce(setQuery, PAUSE_MS), []);
+  const setQuerySoon = useMemo(() => debounce(setQuery, TYPING_PAUSE), []);
   useEffect(() => setQuerySoon.cancel, [setQuerySoon]);
 
   // The index is built while the user reaches for the first key.
