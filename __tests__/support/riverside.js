@@ -1,4 +1,4 @@
-import { contentSchema } from "../../core/content/schema.js";
+import { parseContent } from "../../core/content/schema.js";
 import { flatGround } from "../../core/geometry/flatGround.js";
 
 // Riverside Hospital, a campus small enough to hold in the head. Positions are metres east and south of its corner.
@@ -202,7 +202,7 @@ const RIVERSIDE = {
  *
  * @example riverside({ version: 6, alerts: [] })
  */
-export const riverside = (changes = {}) => contentSchema.parse({ ...RIVERSIDE, ...changes });
+export const riverside = (changes = {}) => parseContent({ ...RIVERSIDE, ...changes });
 
 /**
  * The same content with one place's fields changed.

@@ -1,24 +1,23 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { BUNDLE_LIMITS } from "./limits.js";
 
 /** A path that cannot leave its folder: plain names, joined by slashes, none starting with a dot. */
-const insidePath = z
-  .string()
-  .max(200)
-  .regex(/^[\w-][\w.-]*(\/[\w-][\w.-]*){0,4}$/);
+const insidePath = v.pipe(v.string(), v.maxLength(200), v.regex(/^[\w-][\w.-]*(\/[\w-][\w.-]*){0,4}$/));
 
-const file = z.object({ path: insidePath, bytes: z.int().min(0), sha256: z.string().regex(/^[0-9a-f]{64}$/) });
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+const file = v.object({ path: insidePath, bytes: count, sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)) });
 
 /**
  * `manifest.json`. `files` lists the zip and every image, by paths relative to the manifest; the content names its
  * images by the same paths.
  *
- * @example manifestSchema.parse(JSON.parse(text)).bundleUrl // "bundles/content.9c1e4f2a.zip"
+ * @example v.parse(manifestSchema, JSON.parse(text)).bundleUrl // "bundles/content.9c1e4f2a.zip"
  */
-export const manifestSchema = z.object({
-  version: z.int().min(0),
-  publishedAt: z.iso.datetime({ offset: true }),
-  campusId: z.string().optional(),
+export const manifestSchema = v.object({
+  version: count,
+  publishedAt: v.pipe(v.string(), v.isoTimestamp()),
+  campusId: v.optional(v.string()),
   bundleUrl: insidePath,
-  files: z.array(file).max(BUNDLE_LIMITS.images + 1),
+  files: v.pipe(v.array(file), v.maxLength(BUNDLE_LIMITS.images + 1)),
 });

@@ -1,45 +1,53 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { isTimeZone } from "../time/campusClock.js";
 import { campusIdFrom } from "./campusId.js";
 
-const id = z.string().min(1);
-const name = z.string().min(1);
-const lat = z.number().min(-90).max(90);
-const lng = z.number().min(-180).max(180);
-const line = z.array(z.tuple([lat, lng]));
-const instant = z.iso.datetime({ offset: true });
+const between = (least, most) => v.pipe(v.number(), v.minValue(least), v.maxValue(most));
+const whole = (least, most = Number.MAX_SAFE_INTEGER) => v.pipe(between(least, most), v.integer());
+const exactly = (count, schema) => v.pipe(v.array(schema), v.length(count));
 
-const orElse = (schema, makeFallback) => schema.nullish().transform(value => value ?? makeFallback());
-const text = orElse(z.string(), () => "");
-const flag = orElse(z.boolean(), () => false);
-const maybe = schema => orElse(schema, () => null);
-const listOf = schema => orElse(z.array(schema), () => []);
-const maybeText = text.transform(value => value || null);
+const id = v.pipe(v.string(), v.nonEmpty());
+const name = id;
+const lat = between(-90, 90);
+const lng = between(-180, 180);
+const lineOf = fewestPoints => v.pipe(v.array(v.tuple([lat, lng])), v.minLength(fewestPoints));
+const instant = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(written => !Number.isNaN(Date.parse(written)))
+);
+
+const text = v.nullish(v.string(), "");
+const flag = v.nullish(v.boolean(), false);
+const maybe = schema => v.nullish(schema, null);
+const listOf = schema => v.nullish(v.array(schema), []);
+const turned = (schema, change) => v.pipe(schema, v.transform(change));
+const maybeText = turned(text, value => value || null);
 
 /** True or false where the map says so, and null where it does not: unknown is never taken as yes. */
-const wheelchair = maybe(z.boolean());
+const wheelchair = maybe(v.boolean());
 
 /** [opens, closes] in minutes from that day's midnight. A night ends past 1440: 20:00-08:00 is [1200, 1920]. */
-const spans = z.array(z.tuple([z.int().min(0).max(1439), z.int().min(1).max(2880)]));
+const spans = v.array(v.tuple([whole(0, 1439), whole(1, 2880)]));
 
 /** Hours that were fully understood. `week` starts on Monday; `holiday` is null when they say nothing of holidays. */
-const schedule = maybe(z.object({ week: z.array(spans).length(7), holiday: maybe(spans) }));
+const schedule = maybe(v.object({ week: exactly(7, spans), holiday: maybe(spans) }));
 
-const entrance = z.object({ id: text, name, lat, lng, address: text, notes: text });
+const entrance = v.object({ id: text, name, lat, lng, address: text, notes: text });
 
-const building = z.object({
+const building = v.object({
   id,
   number: text,
   name: text,
-  outline: line.min(3),
-  courtyards: listOf(line.min(3)),
+  outline: lineOf(3),
+  courtyards: listOf(lineOf(3)),
   photo: maybeText,
 });
 
-const place = z.object({
+const place = v.object({
   id,
   name,
-  category: z.string(),
+  category: v.string(),
   buildingId: maybeText,
   floor: text,
   description: text,
@@ -51,28 +59,28 @@ const place = z.object({
   phone: maybeText,
   email: maybeText,
   bookingUrl: maybeText,
-  keywords: listOf(z.string()),
-  formerNames: listOf(z.string()),
+  keywords: listOf(v.string()),
+  formerNames: listOf(v.string()),
   howToBeSeen: text,
   beforeYouCome: text,
   visitingHours: text,
   visitingRules: text,
-  access: listOf(z.string()),
+  access: listOf(v.string()),
   serves: text,
   staffOnly: flag,
   doorId: maybeText,
   nightDoorId: maybeText,
-  active: orElse(z.boolean(), () => true),
+  active: v.nullish(v.boolean(), true),
 });
 
 /** `kind` is footway, road, crossing, corridor or steps. Paths join where they share a point. */
-const path = z.object({ id, name: text, kind: z.string(), line: line.min(2), wheelchair });
+const path = v.object({ id, name: text, kind: v.string(), line: lineOf(2), wheelchair });
 
 /** `kind` is main, public, staff, fireExit or lift. Nobody is sent through a kind that this version does not know. */
-const door = z.object({
+const door = v.object({
   id,
   name: text,
-  kind: z.string(),
+  kind: v.string(),
   buildingId: id,
   floor: text,
   lat,
@@ -82,17 +90,17 @@ const door = z.object({
   schedule,
 });
 
-const video = z.object({
+const video = v.object({
   id,
   title: name,
   fromPlaceId: id,
   toPlaceId: id,
-  durationSec: z.int().min(0),
+  durationSec: whole(0),
   thumbnail: text,
   streamPath: name,
 });
 
-const alert = z.object({
+const alert = v.object({
   id,
   title: name,
   body: text,
@@ -102,7 +110,7 @@ const alert = z.object({
   closes: listOf(id),
 });
 
-const contact = z.object({
+const contact = v.object({
   id,
   name,
   department: text,
@@ -113,57 +121,60 @@ const contact = z.object({
   urgent: flag,
 });
 
-const stop = z.object({
+const stop = v.object({
   id,
-  mode: z.string(),
+  mode: v.string(),
   stopName: name,
-  routes: listOf(z.string()),
+  routes: listOf(v.string()),
   lat,
   lng,
-  walkMinutes: maybe(z.int().min(0)),
+  walkMinutes: maybe(whole(0)),
   notes: text,
 });
 
 /** The plan picture's size in pixels and, when it is tied to the ground, three of its pixels with their coordinates. */
-const sitePlan = z.object({
-  width: z.number().positive(),
-  height: z.number().positive(),
-  points: maybe(z.array(z.object({ x: z.number(), y: z.number(), lat, lng })).length(3)),
+const sitePlan = v.object({
+  width: between(1, 1e6),
+  height: between(1, 1e6),
+  points: maybe(exactly(3, v.object({ x: v.number(), y: v.number(), lat, lng }))),
 });
 
 const numberEntrances = entrances => entrances.map((each, index) => ({ ...each, id: each.id || String(index + 1) }));
 
+const contentSchema = v.object({
+  version: whole(0),
+  publishedAt: instant,
+  campusId: text,
+  campusName: name,
+  aboutText: text,
+  sample: flag,
+  credit: text,
+  timeZone: turned(maybeText, zone => (zone && isTimeZone(zone) ? zone : null)),
+  holidays: listOf(v.pipe(v.string(), v.isoDate())),
+  suggestionEmail: maybeText,
+  switchboard: maybeText,
+  emergencyNumber: maybeText,
+  emergencyNote: text,
+  gettingHere: v.object({ text, entrances: turned(listOf(entrance), numberEntrances) }),
+  sitePlanImage: text,
+  sitePlan: maybe(sitePlan),
+  buildings: listOf(building),
+  places: v.array(place),
+  paths: listOf(path),
+  doors: listOf(door),
+  videos: listOf(video),
+  alerts: listOf(alert),
+  contacts: listOf(contact),
+  transport: listOf(stop),
+});
+
 /**
  * `content.json`, for the publisher and the app alike. Parsing fills in every optional field and drops unknown ones,
- * so no other code asks whether a field exists.
+ * so no other code asks whether a field exists. Throws at the first fault, which is in the error's `issues`.
  *
- * @example contentSchema.parse(JSON.parse(text)).places[0].formerNames // []
+ * @example parseContent(JSON.parse(text)).places[0].formerNames // []
  */
-export const contentSchema = z
-  .object({
-    version: z.int().min(0),
-    publishedAt: instant,
-    campusId: text,
-    campusName: name,
-    aboutText: text,
-    sample: flag,
-    credit: text,
-    timeZone: maybeText.transform(zone => (zone && isTimeZone(zone) ? zone : null)),
-    holidays: listOf(z.iso.date()),
-    suggestionEmail: maybeText,
-    switchboard: maybeText,
-    emergencyNumber: maybeText,
-    emergencyNote: text,
-    gettingHere: z.object({ text, entrances: listOf(entrance).transform(numberEntrances) }),
-    sitePlanImage: text,
-    sitePlan: maybe(sitePlan),
-    buildings: listOf(building),
-    places: z.array(place),
-    paths: listOf(path),
-    doors: listOf(door),
-    videos: listOf(video),
-    alerts: listOf(alert),
-    contacts: listOf(contact),
-    transport: listOf(stop),
-  })
-  .transform(content => ({ ...content, campusId: content.campusId || campusIdFrom(content.campusName) }));
+export function parseContent(written) {
+  const content = v.parse(contentSchema, written, { abortEarly: true });
+  return { ...content, campusId: content.campusId || campusIdFrom(content.campusName) };
+}

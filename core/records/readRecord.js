@@ -1,35 +1,42 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { EMPTY_RECORDS } from "./kinds.js";
 
-const instant = z.iso.datetime();
-const text = z.string();
-const rememberedPlace = { placeId: text, name: text, buildingId: text.nullable(), building: text, floor: text };
+const text = v.string();
+const instant = v.pipe(text, v.isoTimestamp());
+const whole = v.pipe(v.number(), v.integer());
+const rememberedPlace = { placeId: text, name: text, buildingId: v.nullable(text), building: text, floor: text };
 
 /** The shape of each record or, for a list, of each of its entries. Fields from a later version are kept. */
 const SHAPES = {
-  favourites: z.looseObject({ ...rememberedPlace, order: z.int(), addedAt: instant }),
-  suggestions: z.looseObject({
+  favourites: v.looseObject({ ...rememberedPlace, order: whole, addedAt: instant }),
+  suggestions: v.looseObject({
     id: text,
-    type: z.enum(["change", "new"]),
-    placeId: text.nullable(),
+    type: v.picklist(["change", "new"]),
+    placeId: v.nullable(text),
     placeName: text,
     proposedName: text,
     category: text,
     building: text,
     floor: text,
     details: text,
-    replyEmail: text.nullable(),
+    replyEmail: v.nullable(text),
     createdAt: instant,
-    status: z.enum(["draft", "handedToMail", "cancelled"]),
+    status: v.picklist(["draft", "handedToMail", "cancelled"]),
   }),
-  visits: z.looseObject({ ...rememberedPlace, id: text, day: z.iso.date(), minutes: z.int(), arrival: text }),
-  alertReads: z.looseObject({ alertId: text, readAt: instant }),
-  recentResults: z.looseObject({ kind: text, id: text }),
-  parkedCar: z.looseObject({ ...rememberedPlace, parkedAt: instant }).nullable(),
-  avoidSteps: z.boolean(),
-  syncState: z
-    .looseObject({ contentVersion: z.int(), lastCheckedAt: instant, lastSuccessAt: instant.nullable() })
-    .nullable(),
+  visits: v.looseObject({
+    ...rememberedPlace,
+    id: text,
+    day: v.pipe(text, v.isoDate()),
+    minutes: whole,
+    arrival: text,
+  }),
+  alertReads: v.looseObject({ alertId: text, readAt: instant }),
+  recentResults: v.looseObject({ kind: text, id: text }),
+  parkedCar: v.nullable(v.looseObject({ ...rememberedPlace, parkedAt: instant })),
+  avoidSteps: v.boolean(),
+  syncState: v.nullable(
+    v.looseObject({ contentVersion: whole, lastCheckedAt: instant, lastSuccessAt: v.nullable(instant) })
+  ),
 };
 
 function parsed(json) {
@@ -48,7 +55,7 @@ function parsed(json) {
 export function readRecord(kind, json) {
   const stored = parsed(json);
   const empty = EMPTY_RECORDS[kind];
-  const fits = value => SHAPES[kind].safeParse(value).success;
+  const fits = value => v.is(SHAPES[kind], value);
 
   if (!Array.isArray(empty)) return fits(stored) ? { value: stored, whole: true } : { value: empty, whole: false };
   if (!Array.isArray(stored)) return { value: empty, whole: false };

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from "fflate";
 import { BUNDLE_LIMITS } from "../content/limits.js";
 import { imagePaths } from "../content/lookup.js";
-import { contentSchema } from "../content/schema.js";
+import { parseContent } from "../content/schema.js";
 import { orFault, UpdateFault } from "./UpdateFault.js";
 
 const MOST_ENTRIES = 100;
@@ -25,7 +25,7 @@ export function unpackBundle(zipBytes) {
 }
 
 /** @example readContent(bytes).campusName // "Riverside Hospital" */
-export const readContent = bytes => orFault("damaged", () => contentSchema.parse(JSON.parse(strFromU8(bytes))));
+export const readContent = bytes => orFault("damaged", () => parseContent(JSON.parse(strFromU8(bytes))));
 
 /**
  * The entry of `images` for each image that the content names. A version that lacks one is damaged.

@@ -1,4 +1,5 @@
 import { strFromU8 } from "fflate";
+import { parse } from "valibot";
 import { BUNDLE_LIMITS } from "../content/limits.js";
 import { manifestSchema } from "../content/manifest.js";
 import { orFault, UpdateFault } from "./UpdateFault.js";
@@ -10,7 +11,7 @@ import { orFault, UpdateFault } from "./UpdateFault.js";
  */
 export function readManifest(bytes) {
   const json = orFault("notTheHost", () => JSON.parse(strFromU8(bytes)));
-  const { version, campusId, bundleUrl, files } = orFault("damaged", () => manifestSchema.parse(json));
+  const { version, campusId, bundleUrl, files } = orFault("damaged", () => parse(manifestSchema, json));
 
   const zip = files.find(file => file.path === bundleUrl);
   if (!zip) throw new UpdateFault("damaged");

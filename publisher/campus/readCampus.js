@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { contentSchema } from "../../core/content/schema.js";
+import { parseContent } from "../../core/content/schema.js";
 import { Refusal } from "../refusal.js";
 import { TABLES } from "../tables/columns.js";
 import { findSheets } from "../tables/findSheets.js";
@@ -51,7 +51,7 @@ async function readParts(dir, problems) {
 
 function contentOf({ settings, map, buildings, lists, plan }, at) {
   const { entrances, ...items } = mapValues(lists, sound);
-  return contentSchema.parse({
+  return parseContent({
     ...settings.values,
     ...plan,
     ...items,

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
+import { getDotPath } from "valibot";
 import { BUNDLE_LIMITS } from "../../core/content/limits.js";
-import { contentSchema } from "../../core/content/schema.js";
+import { parseContent } from "../../core/content/schema.js";
 import { counted } from "../../core/words/phrases.js";
 import { Refusal } from "../refusal.js";
 import { isFolder, readJson } from "./files.js";
@@ -14,11 +15,12 @@ const readFolder = async dir => (await import("./readCampus.js")).readCampus(dir
 function readContentFile(file) {
   const origin = new Origin([], file);
   const written = origin.attempt(null, () => readJson(file, BUNDLE_LIMITS.contentBytes));
-  const { data, error } = origin.failed ? {} : contentSchema.safeParse(written);
-  for (const { path, message } of error?.issues ?? []) {
-    origin.error(path.join("."), `${message}. Use a content.json that campus-guide publish made.`);
+  try {
+    return { content: origin.failed ? null : parseContent(written), problems: origin.problems };
+  } catch ({ issues: [issue] }) {
+    origin.error(getDotPath(issue) ?? "", `${issue.message}. Use a content.json that campus-guide publish made.`);
+    return { content: null, problems: origin.problems };
   }
-  return { content: data, problems: origin.problems };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { z } from "zod";
+import * as v from "valibot";
 import { manifestSchema } from "../../core/content/manifest.js";
 import { Refusal } from "../refusal.js";
 import { filesIn } from "./folders.js";
@@ -10,25 +10,26 @@ import { MANIFEST, textFile } from "./hostFiles.js";
 
 const HISTORY = "history";
 
-const file = manifestSchema.shape.files.element;
+const file = manifestSchema.entries.files.item;
 
-const recordSchema = manifestSchema.extend({
-  files: z.array(file.extend({ madeFrom: z.string().optional(), sitePlan: z.unknown().optional() })),
-  videos: z.array(file).default([]),
+const recordSchema = v.object({
+  ...manifestSchema.entries,
+  files: v.array(v.object({ ...file.entries, madeFrom: v.optional(v.string()), sitePlan: v.optional(v.unknown()) })),
+  videos: v.optional(v.array(file), []),
 });
 
 export const recordPath = version => `${HISTORY}/version-${version}.json`;
 
-export const recordFile = record => textFile(recordPath(record.version), JSON.stringify(recordSchema.parse(record)));
+export const recordFile = record => textFile(recordPath(record.version), JSON.stringify(v.parse(recordSchema, record)));
 
-export const manifestFile = record => textFile(MANIFEST, JSON.stringify(manifestSchema.parse(record)));
+export const manifestFile = record => textFile(MANIFEST, JSON.stringify(v.parse(manifestSchema, record)));
 
 /** A record or a manifest, or null when it is missing or damaged. */
 export function readRecord(host, hostPath) {
   if (!existsSync(path.join(host, hostPath))) return null;
   const text = readFileSync(path.join(host, hostPath), "utf8");
   try {
-    return recordSchema.parse(JSON.parse(text));
+    return v.parse(recordSchema, JSON.parse(text));
   } catch {
     return null;
   }

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 import pMap from "p-map";
 import { imagePaths } from "../../core/content/lookup.js";
-import { contentSchema } from "../../core/content/schema.js";
+import { parseContent } from "../../core/content/schema.js";
 import { drawSitePlan } from "../plan/drawSitePlan.js";
 import { planFrame } from "../plan/planFrame.js";
 import { planSvg } from "../plan/planSvg.js";
@@ -67,7 +67,7 @@ async function drawnPlan(campus, { findMade }) {
 
 function withHostPaths(content, { plan, photos, videos }) {
   const withPhoto = item => ({ ...item, photo: photos.get(item.photo)?.path });
-  return contentSchema.parse({
+  return parseContent({
     ...content,
     sitePlanImage: plan.path,
     sitePlan: plan.sitePlan,
