@@ -35,6 +35,12 @@ export default function appConfig() {
     web: { favicon: "./mobile/assets/favicon.png", themeColor: brand.main },
     plugins: [
       [
+        "expo-splash-screen",
+        { image: "./mobile/assets/adaptive-icon.png", imageWidth: 200, backgroundColor: brand.main },
+      ],
+      // The app's words are English, and a mirrored map would be a wrong one.
+      ["expo-localization", { supportsRTL: false }],
+      [
         "expo-location",
         {
           locationWhenInUsePermission: "Shows where you are on the hospital map when you tap My position.",

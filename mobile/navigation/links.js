@@ -22,7 +22,7 @@ function screenAt(path) {
 }
 
 export const links = {
-  prefixes: [createURL("")],
+  prefixes: [createURL("/")],
 
   getStateFromPath(path) {
     const screen = screenAt(path);

@@ -86,7 +86,7 @@ test("a booking link that is not https is not offered, and a number that cannot 
 
 test("Share sends words that are of use without the app, or offers them to copy", async () => {
   const message =
-    "Eye Clinic\nBuilding 3, Outpatients · Floor 1\nRiverside Hospital\nPhone: 01632 960114\ncampusguide://place/eye";
+    "Eye Clinic\nBuilding 3, Outpatients · Floor 1\nRiverside Hospital\nPhone: 01632 960114\nexp://localhost:8081/--/place/eye";
   await openPlace("eye");
   await tap("Share");
   expect(shareSheet.messages).toEqual([message]);

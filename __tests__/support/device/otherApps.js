@@ -3,7 +3,8 @@ export const otherApps = {
   reset: () => Object.assign(otherApps, { opened: [], clipboard: null, refuses: false }),
 };
 
-export const createURL = path => `campusguide://${path}`;
+/** Links as Expo Go writes them, which is the harder form to read: only one with a path has the "/--/". */
+export const createURL = path => `exp://localhost:8081${path && `/--/${path.replace(/^\//, "")}`}`;
 
 export async function openURL(url) {
   if (otherApps.refuses) throw new Error(`Unable to open URL: ${url}`);

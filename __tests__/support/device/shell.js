@@ -1,4 +1,5 @@
 import { AccessibilityInfo, AppState, Dimensions, Linking } from "react-native";
+import { createURL } from "./otherApps.js";
 
 export const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET = { width: 1180, height: 820, scale: 2, fontScale: 1 };
@@ -19,14 +20,19 @@ const tellLink = events(Linking);
 export const shell = {
   reset() {
     shell.announced = [];
-    AccessibilityInfo.announceForAccessibility = text => shell.announced.push(text);
+    AccessibilityInfo.announceForAccessibilityWithOptions = text => shell.announced.push(text);
+    shell.focused = null;
+    AccessibilityInfo.sendAccessibilityEvent = ({ props }) =>
+      (shell.focused = props.accessibilityLabel ?? props.children);
+    shell.reducesMotion = false;
+    AccessibilityInfo.isReduceMotionEnabled = async () => shell.reducesMotion;
     AppState.currentState = "active";
   },
   setWindow: window => Dimensions.set({ window, screen: window }),
   launchWith(link) {
-    Linking.getInitialURL = async () => link && `campusguide:/${link}`;
+    Linking.getInitialURL = async () => link && createURL(link);
   },
-  followLink: link => tellLink({ url: `campusguide:/${link}` }),
+  followLink: link => tellLink({ url: createURL(link) }),
   setAppState(state) {
     AppState.currentState = state;
     tellAppState(state);
