@@ -32,9 +32,6 @@ const phone = platform => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/__tests__/support/fakeDevice.js"],
   moduleNameMapper: {
-    // Phones get the source, whose gesture callbacks Babel turns into worklets. The compiled copy's are left plain.
-    "^react-native-gesture-handler$": "react-native-gesture-handler/src",
-    "^react-native-gesture-handler/(ReanimatedSwipeable)$": "react-native-gesture-handler/src/components/$1",
     "/assets/campus/index\\.js$": "<rootDir>/__tests__/support/device/shipped.js",
   },
 });

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { regularsRecords } from "../bench/support/regular.js";
+import { readSource } from "../publisher/campus/readSource.js";
 import { openApp } from "./support/app.js";
 import { see, tap, watchHandOvers } from "./support/browser.js";
 import { dragBy } from "./support/drag.js";
@@ -20,8 +22,7 @@ async function withThreeFavourites(t) {
     await tap(page, "Add to favourites");
   }
   await tap(page, "Favourites", "tab");
-  // The list measures its rows before it lets them be dragged.
-  await page.waitForTimeout(1000);
+  await see(page, "Drag the dots");
   return page;
 }
 
@@ -68,4 +69,23 @@ test("Home to calling a favourite is two taps", async t => {
   await tap(page, "Favourites", "tab");
   await tap(page, "Call Pharmacy");
   assert.match(handedOver[0], /^tel:01632960\d{3}$/);
+});
+
+test("a row held at the foot of a long list scrolls it, and lands far down", async t => {
+  const page = await openApp(t, "/favourites");
+  const { favourites } = regularsRecords(await readSource("sample-campus"));
+  await page.evaluate(list => (localStorage["records/favourites"] = JSON.stringify(list)), favourites);
+  await page.reload();
+
+  await row(page, favourites[6].name).scrollIntoViewIfNeeded();
+  const { x, y } = await row(page, favourites[6].name).boundingBox();
+  await page.mouse.move(x - 24, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x - 24, 770, { steps: 10 });
+  await row(page, favourites[40].name).first().waitFor();
+  await page.mouse.up();
+  await page.waitForFunction(
+    id => JSON.parse(localStorage["records/favourites"]).findIndex(({ placeId }) => placeId === id) > 25,
+    favourites[6].placeId
+  );
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/src/jestUtils";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { colours } from "../../mobile/styles/theme.js";
 import { launchApp, onDevice, tap, timePasses } from "../support/app.js";
 import { location } from "../support/device/location.js";

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { byId } from "../../core/content/lookup.js";
 import { newFavourite, withFavourite } from "../../core/favourites/favourites.js";
 import { onDevice } from "./app.js";
@@ -17,13 +18,21 @@ const rows = () => screen.getAllByRole("button", { name: /^Directions to / });
 /** The listed places on the Favourites screen, from the top. */
 export const favouriteNames = () => rows().map(row => row.props.accessibilityLabel.replace("Directions to ", ""));
 
-// Jest lays nothing out, so a finger has nowhere to move. These report a gesture's end; the flows make real ones.
+const ROW_HEIGHT = 100;
 
-export function dragFavourite(fromIndex, toIndex) {
-  const keys = storage.record("favourites").map(({ placeId }) => placeId);
-  const [key] = keys.splice(fromIndex, 1);
-  const keyToIndex = Object.fromEntries(keys.toSpliced(toIndex, 0, key).map((each, index) => [each, index]));
-  return onDevice(() => fireEvent(rows()[fromIndex], "dragEnd", { key, fromIndex, toIndex, keyToIndex }));
+function pan(gesture, index, travel) {
+  const handler = getByGestureTestId(`${gesture} ${storage.record("favourites")[index].placeId}`);
+  const start = { translationX: 0, translationY: 0 };
+  return onDevice(() => fireGestureHandler(handler, [start, start, travel, travel]));
 }
 
-export const swipeFavourite = index => onDevice(() => fireEvent(rows()[index], "swipeableWillOpen", "left"));
+export function dragFavourite(from, to) {
+  // Jest lays nothing out, so each row is told its size.
+  rows().forEach((row, index) => {
+    const layout = { x: 0, y: index * ROW_HEIGHT, width: 358, height: ROW_HEIGHT };
+    fireEvent(row, "layout", { nativeEvent: { layout } });
+  });
+  return pan("drag", from, { translationY: (to - from) * ROW_HEIGHT });
+}
+
+export const swipeFavourite = (index, distance = 200) => pan("swipe", index, { translationX: -distance });

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { whatBecameOf } from "../../../core/content/remembered.js";
+import { edgeScroll, positionAfterDrag } from "../../../core/favourites/dragging.js";
 import { newFavourite, withFavourite, withFavouriteAt, withoutFavourite } from "../../../core/favourites/favourites.js";
 import { riverside, WEDNESDAY_MORNING, withPlace } from "../../support/riverside.js";
 
@@ -38,4 +39,15 @@ test.each([
 test("a favourite has not moved when its building is renamed", () => {
   const buildings = content.buildings.map(building => ({ ...building, name: "Nightingale Wing" }));
   expect(whatBecameOf({ ...content, buildings }, everyPlace[0]).moved).toBe(false);
+});
+
+test("a dragged row takes a neighbour's position past half of it, and stops at the ends", () => {
+  const distances = [-999, -161, -160, -61, -60, 0, 30, 31, 999];
+  expect(distances.map(distance => positionAfterDrag([80, 120, 80, 60], 2, distance))).toEqual([
+    0, 0, 1, 1, 2, 2, 2, 3, 3,
+  ]);
+});
+
+test("a list scrolls only while a row is held near one of its ends", () => {
+  expect([0, 136, 400, 790, 900].map(y => edgeScroll(y, { top: 100, bottom: 790 }))).toEqual([-18, -9, 0, 18, 18]);
 });

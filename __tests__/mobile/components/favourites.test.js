@@ -18,9 +18,10 @@ test("a row says where, whether open and any alert, and calls in two taps from H
   expect(otherApps.opened).toEqual(["tel:01632960114"]);
 });
 
-test("a swipe removes a favourite, and Undo puts it back where it was", async () => {
+test("a full swipe removes a favourite, and Undo puts it back where it was", async () => {
   keepFavourites("eye", "pharmacy", "cafe");
   await launchApp({ link });
+  await swipeFavourite(0, 40);
   await swipeFavourite(1);
   await screen.findByText("Pharmacy removed");
   expect(favouriteNames()).toEqual(["Eye Clinic", "Café"]);

@@ -1,54 +1,52 @@
-import { useCallback, useState } from "react";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
-import Sortable from "react-native-sortables";
+import { useCallback, useMemo } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useFavouriteChanges } from "../../../hooks/useFavourites.js";
-import { space } from "../../../styles/theme.js";
+import { useRowDrag } from "../../../hooks/useRowDrag.js";
 import { scrollingColumn } from "../../common/Page.js";
 import { Words } from "../../common/Words.js";
+import { Dragging, MovingCell } from "../elements/Dragging.js";
 import { FavouriteCard } from "../elements/FavouriteCard.js";
-
-/** A sortable list draws every row that it is given, so it is given them a few screens at a time. */
-const ROWS_AT_A_TIME = 16;
 
 const keyOf = favourite => favourite.placeId;
 
+const HOW = (
+  <Words tone="muted" centred>
+    Drag the dots to reorder. Swipe left to remove. Edit has buttons for both.
+  </Words>
+);
+
 export function FavouriteList({ favourites, editing }) {
   const { moveTo } = useFavouriteChanges();
-  const scroller = useAnimatedRef();
-  const [drawn, setDrawn] = useState(ROWS_AT_A_TIME);
-  const lastId = favourites.at(-1).placeId;
+  const ids = useMemo(() => favourites.map(keyOf), [favourites]);
+  const dragging = useRowDrag(ids, moveTo);
+  const lastId = ids.at(-1);
 
   const show = useCallback(
     ({ item }) => <FavouriteCard favourite={item} editing={editing} isLast={item.placeId === lastId} />,
     [editing, lastId]
   );
 
-  function drawMoreNearEnd({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const nearEnd = contentSize.height - contentOffset.y < layoutMeasurement.height * 2;
-    if (nearEnd && drawn < favourites.length) setDrawn(drawn + ROWS_AT_A_TIME);
-  }
-
   return (
-    <Animated.ScrollView ref={scroller} {...scrollingColumn} onScroll={drawMoreNearEnd}>
-      <Sortable.Grid
-        data={favourites.slice(0, drawn)}
-        keyExtractor={keyOf}
-        renderItem={show}
-        rowGap={space.s}
-        customHandle
-        dragActivationDelay={0}
-        dragActivationFailOffset={Infinity}
-        activeItemScale={1.02}
-        inactiveItemOpacity={1}
-        overDrag="vertical"
-        itemEntering={null}
-        itemExiting={null}
-        scrollableRef={scroller}
-        onDragEnd={({ key, toIndex }) => moveTo(key, toIndex)}
-      />
-      <Words tone="muted" centred>
-        Drag the dots to reorder. Swipe left to remove. Edit has buttons for both.
-      </Words>
-    </Animated.ScrollView>
+    <Dragging value={dragging}>
+      <View ref={dragging.frame} collapsable={false} style={styles.frame}>
+        <FlatList
+          {...dragging.scrolling}
+          contentContainerStyle={[scrollingColumn.contentContainerStyle, styles.column]}
+          data={favourites}
+          keyExtractor={keyOf}
+          renderItem={show}
+          CellRendererComponent={MovingCell}
+          ListFooterComponent={HOW}
+          initialNumToRender={6}
+          windowSize={3}
+          removeClippedSubviews={false}
+        />
+      </View>
+    </Dragging>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  column: { gap: 0 },
+});
