@@ -2,7 +2,7 @@ import { buildingOf } from "../content/lookup.js";
 import { pointSpot } from "../content/spots.js";
 import { buildingLabel } from "../content/whereabouts.js";
 import { flatGround, metresBetween } from "../geometry/flatGround.js";
-import { apart, nearestOn, segmentsOf } from "../routes/ground/plane.js";
+import { apart, nearestOn, segmentsOf } from "../geometry/plane.js";
 import { dotted } from "../words/phrases.js";
 
 /** How far from a path or a door, in points on the screen, a click still means it. */

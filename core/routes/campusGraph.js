@@ -1,7 +1,7 @@
 import { oncePer } from "../content/oncePer.js";
+import { TOUCH } from "../geometry/plane.js";
 import { corridorMouths, waysInto } from "./ends/waysIn.js";
 import { reachedFrom } from "./graph.js";
-import { TOUCH } from "./ground/plane.js";
 import { siteOf } from "./ground/site.js";
 import { linkBetween, networkOf } from "./network.js";
 import { overlayOn } from "./overlay.js";

@@ -1,3 +1,4 @@
+import { apart } from "../geometry/plane.js";
 import { campusGraphOf } from "./campusGraph.js";
 import { costUnder } from "./costs.js";
 import { courseBy } from "./course.js";
@@ -5,7 +6,6 @@ import { NO_FLOOR_CHANGE, floorChange, storeysAbove } from "./ends/floorChange.j
 import { guessAcross, indoorWalk } from "./ends/indoorWalk.js";
 import { openWays } from "./ends/walkEnd.js";
 import { cheapestLinks } from "./graph.js";
-import { apart } from "./ground/plane.js";
 import { siteOf } from "./ground/site.js";
 import { linkBetween } from "./network.js";
 import { overlayOn } from "./overlay.js";

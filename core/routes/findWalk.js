@@ -1,10 +1,10 @@
 import { activeAlerts } from "../alerts/activeAlerts.js";
+import { around } from "../geometry/nearby.js";
+import { pointsOf } from "../geometry/plane.js";
 import { accessOf } from "./access.js";
 import { doorsOn, partsOf, wholeMinutes } from "./course.js";
 import { walkEnd } from "./ends/walkEnd.js";
 import { findCourse } from "./findCourse.js";
-import { around } from "./ground/nearby.js";
-import { pointsOf } from "./ground/plane.js";
 import { siteOf } from "./ground/site.js";
 import { legsOf, runsOf } from "./legs.js";
 import { hasWalks } from "./network.js";

@@ -1,5 +1,5 @@
 import { aStar } from "ngraph.path";
-import { apart, leastBy, segmentsOf } from "./ground/plane.js";
+import { apart, leastBy, segmentsOf } from "../geometry/plane.js";
 
 // A graph is a function from a node, which is a point, to its links. A link is a segment between two nodes, and can be
 // walked either way.

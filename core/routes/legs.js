@@ -1,5 +1,5 @@
+import { segmentsOf } from "../geometry/plane.js";
 import { lineWithin } from "./ground/corners.js";
-import { segmentsOf } from "./ground/plane.js";
 
 const TOO_SHORT_TO_DRAW = 0.02;
 

@@ -1,10 +1,10 @@
 import { listedPlaces } from "../content/lookup.js";
 import { placeSpot } from "../content/spots.js";
+import { apart, lengthOf } from "../geometry/plane.js";
 import { METRES_A_SECOND, wholeMinutes } from "./course.js";
 import { storeysAbove } from "./ends/floorChange.js";
 import { walkEnd } from "./ends/walkEnd.js";
 import { findCourse } from "./findCourse.js";
-import { apart, lengthOf } from "./ground/plane.js";
 import { siteOf } from "./ground/site.js";
 import { hasWalks } from "./network.js";
 import { rulesAt } from "./rules.js";

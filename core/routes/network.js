@@ -1,8 +1,8 @@
 import { buildingOf } from "../content/lookup.js";
 import { oncePer } from "../content/oncePer.js";
+import { around, segmentIndex } from "../geometry/nearby.js";
+import { TOUCH, apart, nearestOn, partWay, segmentsOf, touches } from "../geometry/plane.js";
 import { largestPart } from "./graph.js";
-import { around, segmentIndex } from "./ground/nearby.js";
-import { TOUCH, apart, nearestOn, partWay, segmentsOf, touches } from "./ground/plane.js";
 import { siteOf } from "./ground/site.js";
 import { isPublicDoor } from "./rules.js";
 

@@ -1,4 +1,4 @@
-import { TOUCH, apart, lengthOf, segmentsOf, touches } from "./ground/plane.js";
+import { TOUCH, apart, lengthOf, segmentsOf, touches } from "../geometry/plane.js";
 import { linkBetween } from "./network.js";
 
 const SAME_POINT = 0.3;

@@ -1,7 +1,7 @@
 import { flatGround } from "../../core/geometry/flatGround.js";
+import { nearbyIndex } from "../../core/geometry/nearby.js";
 import { boundsOf, isInside } from "../../core/geometry/outlines.js";
-import { nearbyIndex } from "../../core/routes/ground/nearby.js";
-import { metresFrom } from "../../core/routes/ground/plane.js";
+import { metresFrom } from "../../core/geometry/plane.js";
 import { edgesOf, toPair } from "./shapes.js";
 
 function boxAround(pairs) {

@@ -1,7 +1,7 @@
 import { oncePer } from "../../core/content/oncePer.js";
 import { metresBetween } from "../../core/geometry/flatGround.js";
 import { heartOf, isInside } from "../../core/geometry/outlines.js";
-import { leastBy } from "../../core/routes/ground/plane.js";
+import { leastBy } from "../../core/geometry/plane.js";
 import { between, squareMetres, toPair, toPoint } from "../geometry/shapes.js";
 import { groupBy } from "./groupBy.js";
 

@@ -1,6 +1,6 @@
 import { floorLevel } from "../../content/floors.js";
 import { metresBetween } from "../../geometry/flatGround.js";
-import { leastBy } from "../ground/plane.js";
+import { leastBy } from "../../geometry/plane.js";
 import { doorsOf } from "../network.js";
 import { isUsable } from "../rules.js";
 

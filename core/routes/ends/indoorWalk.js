@@ -1,5 +1,5 @@
+import { TOUCH, apart, leastBy, metresFrom, nearestOn } from "../../geometry/plane.js";
 import { cheapestLinks } from "../graph.js";
-import { TOUCH, apart, leastBy, metresFrom, nearestOn } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { linkBetween, networkOf } from "../network.js";
 import { overlayOn } from "../overlay.js";

@@ -1,6 +1,6 @@
+import { around } from "../../geometry/nearby.js";
+import { TOUCH, apart, crossingShare, lengthOf, nearestOn, segmentsOf, touches } from "../../geometry/plane.js";
 import { lineRound, outerCorners } from "../ground/corners.js";
-import { around } from "../ground/nearby.js";
-import { TOUCH, apart, crossingShare, lengthOf, nearestOn, segmentsOf, touches } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { networkOf } from "../network.js";
 

@@ -1,8 +1,8 @@
 import { buildingOf } from "../../content/lookup.js";
 import { oncePer } from "../../content/oncePer.js";
+import { around } from "../../geometry/nearby.js";
+import { TOUCH, partWay } from "../../geometry/plane.js";
 import { connectedNodes } from "../campusGraph.js";
-import { around } from "../ground/nearby.js";
-import { TOUCH, partWay } from "../ground/plane.js";
 import { siteOf } from "../ground/site.js";
 import { doorsOf } from "../network.js";
 import { allowsDoor, isPublicDoor } from "../rules.js";

@@ -1,5 +1,5 @@
-import { around } from "../ground/nearby.js";
-import { TOUCH, apart, partWay, turnBetween } from "../ground/plane.js";
+import { around } from "../../geometry/nearby.js";
+import { TOUCH, apart, partWay, turnBetween } from "../../geometry/plane.js";
 import { siteOf } from "../ground/site.js";
 import { doorsOf, networkOf } from "../network.js";
 import { isPublicDoor } from "../rules.js";

@@ -1,5 +1,5 @@
 import { oncePer } from "../../content/oncePer.js";
-import { TOUCH, apart } from "../ground/plane.js";
+import { TOUCH, apart } from "../../geometry/plane.js";
 import { siteOf } from "../ground/site.js";
 import { doorsOf, networkOf } from "../network.js";
 import { isPublicDoor } from "../rules.js";

@@ -1,5 +1,5 @@
+import { apart, partWay, pointsOf } from "../../geometry/plane.js";
 import { cheapestLinks } from "../graph.js";
-import { apart, partWay, pointsOf } from "./plane.js";
 
 const ELBOW_ROOM = 1;
 

@@ -1,8 +1,8 @@
 import { oncePer } from "../../content/oncePer.js";
 import { flatGround } from "../../geometry/flatGround.js";
+import { around, nearbyIndex } from "../../geometry/nearby.js";
 import { boundsOf, isInside } from "../../geometry/outlines.js";
-import { around, nearbyIndex } from "./nearby.js";
-import { apart, crossingShare, leastBy, metresFrom, nearestOn, partWay } from "./plane.js";
+import { apart, crossingShare, leastBy, metresFrom, nearestOn, partWay } from "../../geometry/plane.js";
 
 /** A line that starts or ends on a wall may overlap it by this many metres, since coordinates are rounded. */
 const GRAZE = 0.1;

@@ -1,4 +1,4 @@
-import { turnBetween } from "../ground/plane.js";
+import { turnBetween } from "../../geometry/plane.js";
 import { runsOf } from "../legs.js";
 import { byDoor, corridorName, doorName, landmarkName } from "./names.js";
 import { splitAtTurns, turnName, turnWords } from "./turns.js";

@@ -1,7 +1,7 @@
 import { listedPlaces } from "../../content/lookup.js";
 import { oncePer } from "../../content/oncePer.js";
-import { around, nearbyIndex } from "../ground/nearby.js";
-import { TOUCH, apart, leastBy, lengthOf, partWay, segmentsOf, turnBetween } from "../ground/plane.js";
+import { around, nearbyIndex } from "../../geometry/nearby.js";
+import { TOUCH, apart, leastBy, lengthOf, partWay, segmentsOf, turnBetween } from "../../geometry/plane.js";
 import { siteOf } from "../ground/site.js";
 import { landmarkName } from "./names.js";
 

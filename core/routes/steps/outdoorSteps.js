@@ -1,4 +1,4 @@
-import { leastBy, lengthOf, turnBetween } from "../ground/plane.js";
+import { leastBy, lengthOf, turnBetween } from "../../geometry/plane.js";
 import { runsOf } from "../legs.js";
 import { buildingOver, landmarkAt, landmarkBeside } from "./landmarks.js";
 import { landmarkName, spoken, wayWord } from "./names.js";

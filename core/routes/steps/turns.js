@@ -1,5 +1,5 @@
 import simplify from "simplify-js";
-import { apart, lengthOf, pointsOf, segmentsOf, turnBetween } from "../ground/plane.js";
+import { apart, lengthOf, pointsOf, segmentsOf, turnBetween } from "../../geometry/plane.js";
 
 /** Wiggles narrower than these many metres are ironed out. The wider are tried while a walk has too many steps. */
 const WIGGLES = [5, 8, 12, 18];

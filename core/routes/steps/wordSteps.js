@@ -1,4 +1,4 @@
-import { apart, leastBy, lengthOf, metresFrom, nearestOn, partWay, turnBetween } from "../ground/plane.js";
+import { apart, leastBy, lengthOf, metresFrom, nearestOn, partWay, turnBetween } from "../../geometry/plane.js";
 import { siteOf } from "../ground/site.js";
 import { runsOf } from "../legs.js";
 import { corridorSteps } from "./corridorSteps.js";
