@@ -1,3 +1,5 @@
+import { liftsTo } from "../content/doors.js";
+
 /**
  * An alert is active from its start up to, but not at, its end.
  *
@@ -15,15 +17,34 @@ export const activeAlerts = (content, at) =>
   content.alerts.filter(alert => isActive(alert, at)).sort((a, b) => Date.parse(b.startsAt) - Date.parse(a.startsAt));
 
 /**
- * The active alerts that name a place, or close a door of its own.
+ * The active alerts that name a place, or close a door of its own or a lift to it.
  *
  * @example alertsFor(content, eyeClinic, now) // [{ title: "East door shut", … }]
  */
-export const alertsFor = (content, place, at) =>
-  activeAlerts(content, at).filter(
-    ({ placeIds, closes }) =>
-      placeIds.includes(place.id) || closes.includes(place.doorId) || closes.includes(place.nightDoorId)
+export function alertsFor(content, place, at) {
+  const needed = [place.doorId, place.nightDoorId, ...liftsTo(content, place).map(lift => lift.id)];
+  return activeAlerts(content, at).filter(
+    ({ placeIds, closes }) => placeIds.includes(place.id) || closes.some(id => needed.includes(id))
   );
+}
+
+/**
+ * The ids of the paths, doors and lifts that alerts close at an instant.
+ *
+ * @example closedIds(content, now).has("east-door") // true
+ */
+export const closedIds = (content, at) => new Set(activeAlerts(content, at).flatMap(alert => alert.closes));
+
+/**
+ * Whether alerts close every lift to a place that needs one.
+ *
+ * @example hasLostItsLifts(content, eyeClinic, now) // false
+ */
+export function hasLostItsLifts(content, place, at) {
+  const lifts = liftsTo(content, place);
+  const closed = closedIds(content, at);
+  return lifts.length > 0 && lifts.every(lift => closed.has(lift.id));
+}
 
 /**
  * The active alerts that the user has not opened.

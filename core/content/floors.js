@@ -35,3 +35,14 @@ export function floorLabel(floor) {
   if (/^(-?\d+|[a-z]{1,2}\d?)$/i.test(floor)) return `Floor ${floor}`;
   return /^((lower |upper )?ground|first|second|third|\d+(st|nd|rd|th))$/i.test(floor) ? `${floor} floor` : floor;
 }
+
+/**
+ * How many storeys a floor is above another, or null when their names do not say. No name is the ground floor.
+ *
+ * @example storeysAbove("2", "Ground") // 2
+ */
+export function storeysAbove(floor, other) {
+  if (floor.toLowerCase() === other.toLowerCase()) return 0;
+  const [level, otherLevel] = [floor, other].map(name => (name ? floorLevel(name) : 0));
+  return level === null || otherLevel === null ? null : level - otherLevel;
+}

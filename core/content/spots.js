@@ -1,4 +1,5 @@
 import { heartOf, isInside } from "../geometry/outlines.js";
+import { MODES } from "./categories.js";
 import { byId, listedPlace } from "./lookup.js";
 import { buildingLabel } from "./whereabouts.js";
 
@@ -36,6 +37,18 @@ export function buildingSpot(item) {
 export function pointSpot(content, { lat, lng }, name = "Point on the map") {
   const buildingId = content.buildings.find(building => isInside({ lat, lng }, building))?.id ?? null;
   return { ref: `${lat},${lng}`, kind: "point", name, category: "point", lat, lng, buildingId, floor: "", item: null };
+}
+
+/**
+ * A spot by a name that says what it is: a stop is often named only for its street.
+ *
+ * @example fullName(infirmaryRoad) // "Infirmary Road bus stop"
+ */
+export function fullName({ kind, name, category }) {
+  if (kind !== "stop" || /\b(stop|station|stand)\b/i.test(name)) return name;
+  if (category === "train") return `${name} station`;
+  const lacksMode = Object.hasOwn(MODES, category) && !name.toLowerCase().split(/\W/).includes(category);
+  return lacksMode ? `${name} ${category} stop` : `${name} stop`;
 }
 
 const PREFIXED = [

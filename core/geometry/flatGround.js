@@ -20,3 +20,14 @@ export function flatGround(origin) {
  * @example metresBetween({ lat: 52.2, lng: -1.5 }, { lat: 52.201, lng: -1.5 }) // 111.195
  */
 export const metresBetween = (from, to) => Math.hypot(...flatGround(from).toMetres(to.lat, to.lng));
+
+/**
+ * Some points in order of their straight distance from another.
+ *
+ * @example closestFirst(eyeClinic, carParks)[0].name // "Car Park A"
+ */
+export const closestFirst = (from, points) =>
+  points
+    .map(point => ({ point, metres: metresBetween(from, point) }))
+    .sort((one, other) => one.metres - other.metres)
+    .map(({ point }) => point);

@@ -2,7 +2,7 @@ import { MODES } from "../content/categories.js";
 import { listedPlaces } from "../content/lookup.js";
 import { oncePer } from "../content/oncePer.js";
 import { entranceSpot, placeSpot, stopSpot } from "../content/spots.js";
-import { metresBetween } from "../geometry/flatGround.js";
+import { closestFirst } from "../geometry/flatGround.js";
 import { isKnownShut } from "../hours/openState.js";
 import { nearestOf } from "../routes/nearest.js";
 
@@ -28,7 +28,6 @@ function wayServedBy({ name, category, buildingId, staffOnly }) {
   return /\b(blue badge|disabled|accessible)\b/i.test(name) ? "disabledBay" : "car";
 }
 
-/** The spots at which each way of arriving sets people down. */
 const arrivalSpots = oncePer(content => {
   const roadside = listedPlaces(content).filter(wayServedBy).map(placeSpot);
   const stops = content.transport.map(stopSpot);
@@ -48,21 +47,19 @@ const arrivalSpots = oncePer(content => {
 export const arrivalsOf = content =>
   Object.keys(ARRIVALS).filter(way => ["car", "foot"].includes(way) || arrivalSpots(content).get(way).length > 0);
 
-const openSpots = (content, way, at) =>
-  (arrivalSpots(content).get(way) ?? []).filter(({ item }) => !isKnownShut(content, item.schedule, at));
+/**
+ * The spots at which a way of arriving sets people down. `way` is one of ARRIVALS, or "anyStop".
+ *
+ * @example spotsToArriveBy(content, "car") // [carParkA, carParkB]
+ */
+export const spotsToArriveBy = (content, way) => arrivalSpots(content).get(way) ?? [];
 
 /**
- * Where to arrive for the shortest walk to a place, or null. `way` is one of ARRIVALS, or "anyStop".
+ * The open spot to arrive at with the shortest walk to a place or, when no walk is found, the closest. Null with none.
  *
- * @example bestArrival(content, eyeClinic, "car", { at: now, avoidSteps: false }) // { spot: carParkA, minutes: 5, … }
+ * @example bestArrival(content, eyeClinic, "car", { at: now, avoidSteps: false }).name // "Car Park A"
  */
-export const bestArrival = (content, place, way, options) =>
-  nearestOf(content, placeSpot(place), openSpots(content, way, options.at), options);
-
-/**
- * The closest spot to arrive at as the crow flies, for when no walk can be found. Null when the campus lists none.
- *
- * @example closestArrival(content, eyeClinic, "car", now).name // "Car Park A"
- */
-export const closestArrival = (content, place, way, at) =>
-  openSpots(content, way, at).sort((a, b) => metresBetween(place, a) - metresBetween(place, b))[0] ?? null;
+export function bestArrival(content, place, way, options) {
+  const open = spotsToArriveBy(content, way).filter(({ item }) => !isKnownShut(content, item.schedule, options.at));
+  return nearestOf(content, placeSpot(place), open, options)?.spot ?? closestFirst(place, open)[0] ?? null;
+}

@@ -1,5 +1,5 @@
+import { liftsOf } from "../content/doors.js";
 import { partsOf } from "./course.js";
-import { liftsOf } from "./ends/floorChange.js";
 import { isUsable, stopsWheels } from "./rules.js";
 
 /** A place whose floor is not given may be upstairs, so only a step-free lift settles it. */

@@ -1,8 +1,9 @@
+import { storeysAbove } from "../content/floors.js";
 import { apart } from "../geometry/plane.js";
 import { campusGraphOf } from "./campusGraph.js";
 import { costUnder } from "./costs.js";
 import { courseBy } from "./course.js";
-import { NO_FLOOR_CHANGE, floorChange, storeysAbove } from "./ends/floorChange.js";
+import { NO_FLOOR_CHANGE, floorChange } from "./ends/floorChange.js";
 import { guessAcross, indoorWalk } from "./ends/indoorWalk.js";
 import { openWays } from "./ends/walkEnd.js";
 import { cheapestLinks } from "./graph.js";

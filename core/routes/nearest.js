@@ -1,8 +1,6 @@
-import { listedPlaces } from "../content/lookup.js";
-import { placeSpot } from "../content/spots.js";
-import { apart, lengthOf } from "../geometry/plane.js";
+import { storeysAbove } from "../content/floors.js";
+import { apart } from "../geometry/plane.js";
 import { METRES_A_SECOND, wholeMinutes } from "./course.js";
-import { storeysAbove } from "./ends/floorChange.js";
 import { walkEnd } from "./ends/walkEnd.js";
 import { findCourse } from "./findCourse.js";
 import { siteOf } from "./ground/site.js";
@@ -17,7 +15,7 @@ const onSameFloor = (one, other) =>
 /**
  * The spot that takes the least time to walk to, or null when none can be reached.
  *
- * @example nearestOf(content, eyeClinic, stops, { at: now }) // { spot, minutes: 6, metres: 236, sameFloor: false }
+ * @example nearestOf(content, eyeClinic, stops, { at: now }) // { spot, minutes: 6, sameFloor: false }
  */
 export function nearestOf(content, fromSpot, spots, options) {
   if (!hasWalks(content) || !spots.length) return null;
@@ -38,18 +36,5 @@ export function nearestOf(content, fromSpot, spots, options) {
   if (!best) return null;
 
   const { spot } = best.to;
-  const metres = Math.round(lengthOf(best.links));
-  return { spot, minutes: wholeMinutes(best.seconds), metres, sameFloor: onSameFloor(fromSpot, spot) };
-}
-
-/**
- * The nearest other place of a category that visitors may use, or null.
- *
- * @example nearestInCategory(content, eyeClinic, "toilets", { at: now }).sameFloor // true
- */
-export function nearestInCategory(content, fromSpot, category, options) {
-  const places = listedPlaces(content).filter(
-    place => place.category === category && !place.staffOnly && place.id !== fromSpot.ref
-  );
-  return nearestOf(content, fromSpot, places.map(placeSpot), options);
+  return { spot, minutes: wholeMinutes(best.seconds), sameFloor: onSameFloor(fromSpot, spot) };
 }

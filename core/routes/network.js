@@ -1,10 +1,10 @@
+import { isPublicDoor } from "../content/doors.js";
 import { buildingOf } from "../content/lookup.js";
 import { oncePer } from "../content/oncePer.js";
 import { around, segmentIndex } from "../geometry/nearby.js";
 import { TOUCH, apart, nearestOn, partWay, segmentsOf, touches } from "../geometry/plane.js";
 import { largestPart } from "./graph.js";
 import { siteOf } from "./ground/site.js";
-import { isPublicDoor } from "./rules.js";
 
 const NONE = Object.freeze([]);
 
@@ -111,16 +111,3 @@ export const networkOf = oncePer(content => {
   const corridors = links.filter(link => link.indoors);
   return { corridors, linksNear, main: largestPart(publicGraph(links), nodes) };
 });
-
-const doorsByBuilding = oncePer(content => {
-  const groups = new Map(content.buildings.map(({ id }) => [id, []]));
-  for (const door of content.doors) groups.get(door.buildingId)?.push(door);
-  return groups;
-});
-
-/**
- * A building's doors and lifts.
- *
- * @example doorsOf(content, outpatients).map(door => door.kind) // ["main", "lift"]
- */
-export const doorsOf = (content, building) => doorsByBuilding(content).get(building.id);

@@ -1,4 +1,5 @@
-import { activeAlerts } from "../alerts/activeAlerts.js";
+import { closedIds } from "../alerts/activeAlerts.js";
+import { isPublicDoor } from "../content/doors.js";
 import { oncePer } from "../content/oncePer.js";
 import { openState } from "../hours/openState.js";
 
@@ -19,11 +20,8 @@ export function rulesAt(content, { at, avoidSteps = false }) {
     if (state) return state.open ? "open" : "shut";
     return door.hours ? "unsure" : "open";
   });
-  return { avoidSteps, closed: new Set(activeAlerts(content, at).flatMap(alert => alert.closes)), hoursOf };
+  return { avoidSteps, closed: closedIds(content, at), hoursOf };
 }
-
-/** @example isPublicDoor({ kind: "fireExit" }) // false */
-export const isPublicDoor = ({ kind }) => kind === "main" || kind === "public";
 
 /**
  * Whether a path, door or lift is known to stop a wheelchair.

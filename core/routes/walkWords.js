@@ -1,3 +1,4 @@
+import { byId } from "../content/lookup.js";
 import { openState } from "../hours/openState.js";
 import { MINUTE, clockAt } from "../time/campusClock.js";
 import { timeText } from "../words/measures.js";
@@ -33,6 +34,27 @@ export function noWalkWords({ reason, doors }) {
   const [title, text] = NO_WALK_WORDS[reason];
   return { title, text: [text, ...doors.map(door => `Hours of ${doorName(door)}: ${door.hours}.`)].join(" ") };
 }
+
+/**
+ * What a walk does about one of its `closures`, or "" when there is no walk.
+ *
+ * @example detourWords(content, walkToEyeClinic, liftsClosed) // "This walk takes the stairs instead."
+ */
+export function detourWords(content, { found, access, doors }, { closes }) {
+  if (!found) return "";
+  const isLift = door => door?.kind === "lift";
+  const hasNoStandIn = lift => !doors.some(door => isLift(door) && door.buildingId === lift.buildingId);
+  const closedLifts = closes.map(id => byId(content.doors, id)).filter(isLift);
+  const takesStairs = access === "hasSteps" && closedLifts.some(hasNoStandIn);
+  return takesStairs ? "This walk takes the stairs instead." : "This walk avoids it.";
+}
+
+/**
+ * A walk's time, which is never split across lines.
+ *
+ * @example walkText({ minutes: 5 }) // "5 min walk"
+ */
+export const walkText = ({ minutes }) => [minutes, "min", "walk"].join("\u00a0");
 
 /**
  * Explains minutes that are many more than the line accounts for, or is "".

@@ -1,7 +1,7 @@
 import { whereabouts } from "../content/whereabouts.js";
 import { MINUTE } from "../time/campusClock.js";
 import { dotted } from "../words/phrases.js";
-import { arrivalText, LETTER_REMINDER } from "./visitWords.js";
+import { arrivalText, LETTER_REMINDER, startNotes } from "./visitWords.js";
 
 const USUAL_LENGTH = 60 * MINUTE;
 
@@ -18,6 +18,8 @@ export function calendarEvent(content, plan, locale) {
     startsAt: at,
     endsAt: at + USUAL_LENGTH,
     location: dotted(content.campusName, whereabouts(content, place)),
-    notes: [arrivalText(plan, locale), place.beforeYouCome, LETTER_REMINDER].filter(Boolean).join("\n"),
+    notes: [arrivalText(plan, locale), startNotes(plan), place.beforeYouCome, LETTER_REMINDER]
+      .filter(Boolean)
+      .join("\n"),
   };
 }

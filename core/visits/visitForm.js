@@ -1,4 +1,5 @@
 import { isOver } from "./visits.js";
+import { visitInstant } from "./visitTime.js";
 
 const TYPED_TIME = /^(\d\d??)(?:[:.,h ]?(\d\d))? ?(?:([ap])\.?m?\.?)?$/;
 
@@ -49,4 +50,14 @@ export function visitErrors(content, { day, minutes }, at) {
     ...(!day && { day: "Choose the day of your visit" }),
     ...(minutes === null && { time: "Type the time, such as 10:30 or 1030" }),
   };
+}
+
+/**
+ * A caution about a time that has gone but can still be kept, or "".
+ *
+ * @example pastTimeCaution(content, visitAtTen, halfPastTen) // "That time has passed. Save it only if …"
+ */
+export function pastTimeCaution(content, visit, at) {
+  const hasGone = visit.day && visit.minutes !== null && visitInstant(content, visit) < at;
+  return hasGone && !isOver(content, visit, at) ? "That time has passed. Save it only if you are running late." : "";
 }

@@ -5,7 +5,7 @@ import { isKnownShut } from "../hours/openState.js";
 import { holidayCastsDoubt } from "../hours/openWords.js";
 import { readHours } from "../hours/readHours.js";
 import { DAY_MINUTES } from "../hours/spans.js";
-import { needsParking } from "../places/arrivals.js";
+import { needsParking, spotsToArriveBy } from "../places/arrivals.js";
 import { dotted } from "../words/phrases.js";
 import { visitInstant } from "./visitTime.js";
 
@@ -28,9 +28,12 @@ function hoursWarning(content, { place, at }) {
     : null;
 }
 
-function parkingWarning({ visit, start }) {
+function parkingWarning(content, { visit, start }) {
   if (!needsParking(visit.arrival) || start?.category === "parking") return null;
-  return { key: "parking", title: "No visitor parking is listed for then", text: "Ask the hospital where to park." };
+  const parking = visit.arrival === "car" ? "visitor parking" : "disabled parking";
+  const isListed = spotsToArriveBy(content, visit.arrival).length > 0;
+  const title = isListed ? `No ${parking} is open then` : `This guide lists no ${parking}`;
+  return { key: "parking", title, text: "Ask the hospital where to park." };
 }
 
 function wayWarning({ start, walk }) {
@@ -61,6 +64,11 @@ export function visitWarnings(content, plan) {
   if (!plan.place) {
     return [{ key: "gone", title: `${plan.visit.name} is no longer listed`, text: "Ask the hospital where to go." }];
   }
-  const warnings = [moveWarning(content, plan), hoursWarning(content, plan), parkingWarning(plan), wayWarning(plan)];
+  const warnings = [
+    moveWarning(content, plan),
+    hoursWarning(content, plan),
+    parkingWarning(content, plan),
+    wayWarning(plan),
+  ];
   return [...warnings.filter(Boolean), ...alertWarnings(content, plan)];
 }

@@ -1,36 +1,42 @@
-import { modeLabel } from "../content/categories.js";
+import { fullName } from "../content/spots.js";
+import { walkText } from "../routes/walkWords.js";
 import { timeText } from "../words/measures.js";
-import { dotted } from "../words/phrases.js";
+import { dotted, listed } from "../words/phrases.js";
 
 /** Many hospitals have several sites with a clinic of one name, and only the letter knows which is meant. */
 export const LETTER_REMINDER = "Check the hospital and building on your letter.";
 
-/**
- * A start by a name that says what it is: a stop is often named only for its street.
- *
- * @example startName(infirmaryRoad) // "Infirmary Road bus stop"
- */
-export function startName({ kind, name, category }) {
-  if (kind !== "stop" || /\b(stop|station|stand)\b/i.test(name)) return name;
-  return category === "train" ? `${name} station` : `${name} ${modeLabel(category).toLowerCase()} stop`;
-}
+export { fullName as startName, walkText };
 
 /**
- * A walk's time, which is never split across lines.
- *
- * @example walkText({ minutes: 5 }) // "5 min walk"
- */
-export const walkText = ({ minutes }) => [minutes, "min", "walk"].join("\u00a0");
-
-/**
- * Where and when to arrive, as far as the plan knows.
+ * Where and when to arrive, as far as the plan knows. A time that has gone is of no use to someone who is `late`.
  *
  * @example arrivalText(plan, locale) // "Be at Car Park A by 10:00 · 5 min walk"
  */
-export function arrivalText({ start, walk, arriveBy }, locale) {
-  if (!arriveBy) return start ? `Closest on the map: ${startName(start)}` : "";
-  return dotted(`Be at ${startName(start)} by ${timeText(arriveBy.minutes, locale)}`, walkText(walk));
+export function arrivalText({ start, walk, arriveBy, parked, late }, locale) {
+  if (!start) return "";
+  const name = fullName(start);
+  if (!arriveBy) return parked ? `You parked at ${name}` : `Closest on the map: ${name}`;
+  if (late) return `${walkText(walk)} from ${name}`;
+  return dotted(`${parked ? "Leave" : "Be at"} ${name} by ${timeText(arriveBy.minutes, locale)}`, walkText(walk));
 }
+
+/**
+ * What follows the start, to go beneath its name.
+ *
+ * @example onwardText(plan) // "Then 5 min to walk, or 8 min slowly"
+ */
+export function onwardText({ walk, allowed, parked }) {
+  if (allowed) return `Then ${walk.minutes} min to walk, or ${allowed.walk} min slowly`;
+  return parked ? "You parked here" : "Closest on the map";
+}
+
+/**
+ * What the team says of the stop or entrance at which a visit starts, or "".
+ *
+ * @example startNotes(planByShuttle) // "Every 15 minutes on weekdays."
+ */
+export const startNotes = ({ start }) => start?.item.notes ?? "";
 
 const ALLOWED_FOR = { parking: "to park", walk: "to walk slowly", lift: "for the lift", desk: "to find the desk" };
 
@@ -44,5 +50,5 @@ export function allowanceText({ allowed }) {
   const parts = Object.entries(allowed)
     .filter(([, minutes]) => minutes > 0)
     .map(([part, minutes]) => `${minutes} min ${ALLOWED_FOR[part]}`);
-  return `This allows ${parts.join(", ").replace(/, (?!.*,)/, " and ")}.`;
+  return `This allows ${listed(parts, "and")}.`;
 }

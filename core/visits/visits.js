@@ -1,5 +1,6 @@
+import { placesNamedBy } from "../content/lookup.js";
 import { MINUTE } from "../time/campusClock.js";
-import { visitInstant } from "./visitTime.js";
+import { visitClock, visitInstant } from "./visitTime.js";
 
 /** Someone who is late needs the way more than ever, so a visit is not over until this long after its time. */
 const LATE_ARRIVAL = 180 * MINUTE;
@@ -30,4 +31,14 @@ export function nextVisit(content, visits, at) {
   return visits
     .filter(visit => !isOver(content, visit, at))
     .reduce((nearest, visit) => (nearest && distance(nearest) <= distance(visit) ? nearest : visit), null);
+}
+
+/**
+ * The listed places of the day's visits, over or not: an appointment can last all day.
+ *
+ * @example placesVisitedToday(content, [visitAtTen, visitNextWeek], teatime) // [eyeClinic]
+ */
+export function placesVisitedToday(content, visits, at) {
+  const { day } = visitClock(content, at);
+  return placesNamedBy(content, { placeIds: visits.filter(visit => visit.day === day).map(visit => visit.placeId) });
 }

@@ -7,3 +7,6 @@ export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 
 /** @example counted(2, "new alert") // "2 new alerts" */
 export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** @example listed(["toilets", "food", "pharmacy"], "or") // "toilets, food or pharmacy" */
+export const listed = (parts, word) => [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(` ${word} `);

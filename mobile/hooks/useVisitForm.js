@@ -2,7 +2,7 @@ import { useState } from "react";
 import uuid from "react-native-uuid";
 import { rememberPlace } from "../../core/content/remembered.js";
 import { arrivalsOf } from "../../core/places/arrivals.js";
-import { readTypedTime, typedTimeOf, visitErrors } from "../../core/visits/visitForm.js";
+import { pastTimeCaution, readTypedTime, typedTimeOf, visitErrors } from "../../core/visits/visitForm.js";
 import { useContent } from "./useContent.js";
 import { useNow } from "./useNow.js";
 import { useVisits } from "./useVisits.js";
@@ -36,5 +36,6 @@ export function useVisitForm(place, id) {
   }
 
   const answer = changes => setAnswers(before => ({ ...before, ...changes }));
-  return { visit, typed, meanings, arrivals, errors: tried ? errors : {}, answer, submit };
+  const caution = pastTimeCaution(content, visit, now);
+  return { visit, typed, meanings, arrivals, caution, errors: tried ? errors : {}, answer, submit };
 }

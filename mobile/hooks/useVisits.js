@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { visitPlan } from "../../core/visits/visitPlan.js";
+import { mayBeLate, visitPlan } from "../../core/visits/visitPlan.js";
 import { nextVisit, withoutVisit, withVisit } from "../../core/visits/visits.js";
 import { visitClock } from "../../core/visits/visitTime.js";
 import { visitWarnings } from "../../core/visits/visitWarnings.js";
@@ -26,14 +26,17 @@ export function useVisits() {
   return { visits, next: nextVisit(useContent(), visits, useNow()), save, remove };
 }
 
-/** A visit's plan, with its `warnings`. Null until the screen is painted. */
+/** A visit's plan, with its `warnings` and whether the user may be `late`. Null until the screen is painted. */
 export function useVisitPlan(visit) {
   const content = useContent();
+  const now = useNow();
   const avoidSteps = useDeferredAvoidSteps();
+  const [car] = useRecord("parkedCar");
 
-  return useMemo(() => {
+  const planned = useMemo(() => {
     if (avoidSteps === null) return null;
-    const plan = visitPlan(content, visit, { avoidSteps });
+    const plan = visitPlan(content, visit, { avoidSteps, car });
     return { ...plan, warnings: visitWarnings(content, plan) };
-  }, [content, visit, avoidSteps]);
+  }, [content, visit, avoidSteps, car]);
+  return planned && { ...planned, late: mayBeLate(content, planned, now) };
 }

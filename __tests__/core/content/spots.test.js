@@ -1,5 +1,5 @@
 import { floorLabel, floorLevel } from "../../../core/content/floors.js";
-import { findSpot } from "../../../core/content/spots.js";
+import { findSpot, fullName } from "../../../core/content/spots.js";
 import { whereabouts } from "../../../core/content/whereabouts.js";
 import { pointAt, riverside } from "../../support/riverside.js";
 
@@ -30,4 +30,15 @@ test.each([
   ["", "", null],
 ])("floor %j reads %j", (floor, label, level) => {
   expect([floorLabel(floor), floorLevel(floor)]).toEqual([label, level]);
+});
+
+test.each([
+  ["Infirmary Road", "bus", "Infirmary Road bus stop"],
+  ["Business Park", "bus", "Business Park bus stop"],
+  ["Park and Ride Shuttle", "shuttle", "Park and Ride Shuttle stop"],
+  ["Infirmary Road, Stop A", "bus", "Infirmary Road, Stop A"],
+  ["Riverside", "train", "Riverside station"],
+  ["Town Quay", "ferry", "Town Quay stop"],
+])("the stop %s, by %s, is called %s", (name, category, called) => {
+  expect(fullName({ kind: "stop", name, category })).toBe(called);
 });

@@ -1,8 +1,11 @@
 import { listedPlace } from "../../../core/content/lookup.js";
+import { findSpot } from "../../../core/content/spots.js";
 import { readHours } from "../../../core/hours/readHours.js";
 import { arrivalsOf, bestArrival } from "../../../core/places/arrivals.js";
-import { surroundings } from "../../../core/places/surroundings.js";
+import { findingWarning, lackingText, surroundings } from "../../../core/places/surroundings.js";
+import { offeredEnds } from "../../../core/routes/offeredEnds.js";
 import { pointAt, riverside, WEDNESDAY_MORNING } from "../../support/riverside.js";
+import { closing } from "../../support/walks.js";
 
 const NOW = { at: WEDNESDAY_MORNING, avoidSteps: false };
 
@@ -14,7 +17,7 @@ const withParking = fields =>
       { id: "near", name: "Car Park B", category: "parking", ...pointAt(145, 75), ...fields },
     ],
   });
-const startFor = (content, way) => bestArrival(content, listedPlace(content, "eye"), way, NOW)?.spot.ref;
+const startFor = (content, way) => bestArrival(content, listedPlace(content, "eye"), way, NOW)?.ref;
 
 test("a driver is sent to the car park with the shortest walk", () => {
   expect(startFor(withParking({}), "car")).toBe("near");
@@ -42,9 +45,49 @@ test("a place is offered nothing of its own kind", () => {
   const content = riverside();
   function offeredTo(id) {
     const { arrivals, amenities } = surroundings(content, listedPlace(content, id), NOW);
-    return [...arrivals, ...amenities.map(each => each.nearest)].map(({ spot }) => spot.ref);
+    return [...arrivals, ...amenities].map(({ nearest }) => nearest.spot.ref);
   }
-  expect(offeredTo("eye")).toEqual(["entrance:main", "car-park-a", "stop:infirmary-road", "toilets", "cafe"]);
+  expect(offeredTo("eye")).toEqual([
+    "entrance:main",
+    "car-park-a",
+    "stop:infirmary-road",
+    "toilets",
+    "cafe",
+    "pharmacy",
+  ]);
   expect(offeredTo("cafe")).not.toContain("cafe");
-  expect(offeredTo("car-park-a")).toEqual(["entrance:main", "toilets", "cafe"]);
+  expect(offeredTo("car-park-a")).toEqual(["entrance:main", "toilets", "cafe", "pharmacy"]);
+});
+
+const aroundEye = (content, avoidSteps) => surroundings(content, listedPlace(content, "eye"), { ...NOW, avoidSteps });
+
+test("disabled parking is offered beside the car park to someone who avoids steps", () => {
+  const offered = avoidSteps =>
+    aroundEye(withParking({ name: "Blue Badge Parking" }), avoidSteps).arrivals.map(({ what }) => what);
+  expect(offered(true)).toEqual(["entrance", "disabled parking", "car park", "stop"]);
+  expect(offered(false)).toEqual(["entrance", "car park", "stop"]);
+});
+
+test.each([
+  [["b3-lift"], true, "No way without steps"],
+  [["outpatients-path", "link"], false, "The way is closed"],
+])("a place cut off by closing %j keeps its starts, and says why", (closes, avoidSteps, why) => {
+  const { arrivals, amenities } = aroundEye(riverside({ alerts: [closing(...closes)] }), avoidSteps);
+  expect(arrivals.map(findingWarning)).toEqual([why, why, why]);
+  expect(amenities.map(findingWarning)).toEqual(["", why, why]);
+});
+
+test("what the guide lacks is named", () => {
+  const { amenities } = aroundEye(riverside({ places: [listedPlace(riverside(), "eye")] }));
+  expect(lackingText(amenities)).toBe("This guide lists no toilets, food or pharmacy within reach.");
+});
+
+test("the starts on offer come closest first to the other end", () => {
+  const content = withParking({});
+  const carParksFor = ref =>
+    offeredEnds(content, { visited: [], favourites: [], other: findSpot(content, ref) })
+      .find(({ title }) => title === "Car parks")
+      .spots.map(spot => spot.ref);
+  expect(carParksFor("eye")).toEqual(["near", "car-park-a"]);
+  expect(carParksFor("entrance:main")).toEqual(["car-park-a", "near"]);
 });

@@ -1,3 +1,4 @@
+import { detourWords } from "../../../core/routes/walkWords.js";
 import { box, lineThrough, riverside } from "../../support/riverside.js";
 import {
   A_BLOCK,
@@ -53,6 +54,16 @@ describe("floors", () => {
     expect(walk.closures).toHaveLength(1);
   });
 
+  test("say when the way round a closure is the stairs", () => {
+    function wordsOn(id, ...moreDoors) {
+      const content = riverside({ alerts: [closing(id)], doors: [...riverside().doors, ...moreDoors] });
+      return detourWords(content, walkOn(content, "car-park-a", "eye"), content.alerts[0]);
+    }
+    expect(wordsOn("b3-lift")).toBe("This walk takes the stairs instead.");
+    expect(wordsOn("b3-lift", doorOf("b3", "lift-b", [120, 45], { kind: "lift" }))).toBe("This walk avoids it.");
+    expect(wordsOn("garden-path")).toBe("This walk avoids it.");
+  });
+
   test("are reached by the stairs while the only lift is closed, but never when steps are avoided", () => {
     const alerts = [closing("Lift A")];
     const byStairs = upstairs([lift("Lift A")], { alerts, avoidSteps: false });
@@ -90,6 +101,14 @@ describe("within one building", () => {
       doors: [frontDoor],
     });
     expect(textsOf(walkOn(content, "gate", "Garden")).at(-1)).toMatch(/Enter A Block and follow the signs to Garden$/);
+  });
+
+  test.each([
+    ["by a far wall", [155, 10.9]],
+    ["on the doormat", [140, 59.2]],
+    ["in the middle", [130, 30]],
+  ])("a position %s is not sent outdoors", (_, position) => {
+    expect(textsOf(walkOn(riverside(), position, "eye"))).toEqual([expect.stringMatching(/^Stay in Building 3/)]);
   });
 
   test("a position inside is led out by a door", () => {

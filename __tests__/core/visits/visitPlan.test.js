@@ -1,16 +1,17 @@
 import { listedPlace } from "../../../core/content/lookup.js";
 import { rememberPlace } from "../../../core/content/remembered.js";
-import { visitPlan } from "../../../core/visits/visitPlan.js";
+import { readHours } from "../../../core/hours/readHours.js";
+import { mayBeLate, visitPlan } from "../../../core/visits/visitPlan.js";
 import { visitWarnings } from "../../../core/visits/visitWarnings.js";
 import { allowanceText, arrivalText } from "../../../core/visits/visitWords.js";
 import { PLAIN_LOCALE } from "../../../core/words/measures.js";
-import { riverside, withPlace } from "../../support/riverside.js";
+import { pointAt, riverside, withPlace } from "../../support/riverside.js";
 
 /** Plans, by `content`, a visit that was saved on Riverside as it first was. */
-function planOn(content, { to = "eye", avoidSteps = false, ...changes } = {}) {
+function planOn(content, { to = "eye", avoidSteps = false, car, ...changes } = {}) {
   const remembered = rememberPlace(riverside(), listedPlace(riverside(), to));
   const visit = { ...remembered, id: "v1", day: "2027-01-14", minutes: 630, arrival: "car", ...changes };
-  return visitPlan(content, visit, { avoidSteps });
+  return visitPlan(content, visit, { avoidSteps, car });
 }
 const warningsOn = (content, changes) => visitWarnings(content, planOn(content, changes));
 const titlesOn = (content, changes) => warningsOn(content, changes).map(warning => warning.title);
@@ -28,6 +29,22 @@ describe("the time to arrive", () => {
     const plan = planOn(riverside(), { to: "pharmacy", arrival: "bus" });
     expect(plan.allowed).toMatchObject({ parking: 0, lift: 0 });
     expect(arrivalText(plan, PLAIN_LOCALE)).toMatch(/^Be at Infirmary Road bus stop by 10:20/);
+  });
+
+  test("is for leaving the car park that a driver has used that day", () => {
+    const carParkB = { id: "car-park-b", name: "Car Park B", category: "parking", ...pointAt(40, 170) };
+    const content = riverside({ places: [...riverside().places, carParkB] });
+    const told = (parkedAt, arrival = "car") =>
+      arrivalText(planOn(content, { arrival, car: { placeId: "car-park-b", parkedAt } }), PLAIN_LOCALE);
+    expect(told("2027-01-14T09:50:00Z")).toMatch(/^Leave Car Park B by 10:10/);
+    expect(told("2027-01-13T09:50:00Z")).toMatch(/^Be at Car Park A by 10:00/);
+    expect(told("2027-01-14T09:50:00Z", "bus")).toMatch(/^Be at Infirmary Road/);
+  });
+
+  test("makes the user late once it has gone, or with no paths once the visit's own time has", () => {
+    const lateAt = content => time => mayBeLate(content, planOn(content), Date.parse(`2027-01-14T${time}Z`));
+    expect(["10:00:59", "10:01"].map(lateAt(riverside()))).toEqual([false, true]);
+    expect(["10:30", "10:31"].map(lateAt(riverside({ paths: [] })))).toEqual([false, true]);
   });
 
   test("can fall on the evening before", () => {
@@ -55,7 +72,10 @@ describe("a visit warns", () => {
 
   test("a driver who has nowhere to park, and starts the walk at an entrance", () => {
     const content = withPlace(riverside(), "car-park-a", { staffOnly: true });
-    expect(titlesOn(content)).toEqual(["No visitor parking is listed for then"]);
+    expect(titlesOn(content)).toEqual(["This guide lists no visitor parking"]);
+    expect(titlesOn(withPlace(riverside(), "car-park-a", { schedule: readHours("Weekends 9-5") }))).toEqual([
+      "No visitor parking is open then",
+    ]);
     expect(planOn(content).start.name).toBe("Main Gate");
   });
 

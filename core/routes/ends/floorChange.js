@@ -1,7 +1,7 @@
-import { floorLevel } from "../../content/floors.js";
+import { liftsOf } from "../../content/doors.js";
+import { storeysAbove } from "../../content/floors.js";
 import { metresBetween } from "../../geometry/flatGround.js";
 import { leastBy } from "../../geometry/plane.js";
-import { doorsOf } from "../network.js";
 import { isUsable } from "../rules.js";
 
 const SECONDS_A_CHANGE = 60;
@@ -9,20 +9,6 @@ const SECONDS_A_FURTHER_STOREY = 10;
 
 /** What an end outdoors, or on the floor of its door, needs. */
 export const NO_FLOOR_CHANGE = { by: null, lift: null, storeys: 0, seconds: 0 };
-
-/**
- * How many storeys a floor is above another, or null when their names do not say. No name is the ground floor.
- *
- * @example storeysAbove("2", "Ground") // 2
- */
-export function storeysAbove(floor, other) {
-  if (floor.toLowerCase() === other.toLowerCase()) return 0;
-  const [level, otherLevel] = [floor, other].map(name => (name ? floorLevel(name) : 0));
-  return level === null || otherLevel === null ? null : level - otherLevel;
-}
-
-/** @example liftsOf(content, outpatients).length // 1 */
-export const liftsOf = (content, building) => doorsOf(content, building).filter(door => door.kind === "lift");
 
 /**
  * How to get between an end's floor and another of its building: `by` "lift", by "stairs" when every lift is out of

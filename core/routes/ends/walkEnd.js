@@ -1,24 +1,28 @@
+import { doorsOf, isPublicDoor } from "../../content/doors.js";
 import { buildingOf } from "../../content/lookup.js";
 import { oncePer } from "../../content/oncePer.js";
 import { around } from "../../geometry/nearby.js";
 import { TOUCH, partWay } from "../../geometry/plane.js";
 import { connectedNodes } from "../campusGraph.js";
 import { siteOf } from "../ground/site.js";
-import { doorsOf } from "../network.js";
-import { allowsDoor, isPublicDoor } from "../rules.js";
+import { allowsDoor } from "../rules.js";
 import { floorChange } from "./floorChange.js";
 import { indoorWalk } from "./indoorWalk.js";
 import { footholds, isOnMain, joinsOf, mainJoin } from "./joins.js";
 import { wallJoins } from "./wallJoins.js";
 import { waysInto } from "./waysIn.js";
 
-/** A spot that is only a position is judged by where it stands, since a path may run under a building. */
+/** A spot is in the building that the map puts it in, unless it is a position on a path that runs under that. */
 function standing(content, spot) {
   const site = siteOf(content);
   const point = site.pointOf(spot);
-  const named = spot.kind !== "point" && buildingOf(content, spot);
-  if (named) return { point, building: named };
-  if (footholds(content, point, TOUCH).some(({ link }) => isOnMain(content, link))) return { point, building: null };
+  const named = buildingOf(content, spot);
+  if (named && spot.kind !== "point") return { point, building: named };
+
+  const underfoot = footholds(content, point, TOUCH).filter(({ link }) => isOnMain(content, link));
+  const runsUnder = ({ foot }) => site.metresFromWall(named, foot) > TOUCH;
+  if (named && !underfoot.some(runsUnder)) return { point, building: named };
+  if (underfoot.length) return { point, building: null };
 
   const building = site.buildingAt(point);
   if (building && site.metresFromWall(building, point) > TOUCH) return { point, building };

@@ -1,8 +1,8 @@
+import { doorsOf, isPublicDoor } from "../../content/doors.js";
 import { around } from "../../geometry/nearby.js";
 import { TOUCH, apart, partWay, turnBetween } from "../../geometry/plane.js";
 import { siteOf } from "../ground/site.js";
-import { doorsOf, networkOf } from "../network.js";
-import { isPublicDoor } from "../rules.js";
+import { networkOf } from "../network.js";
 import { REACH, footholds, isOnMain, joinAlong, joinsOf } from "./joins.js";
 
 /** A line that ended closer than this to a fire exit or a staff door would seem to point at it. */

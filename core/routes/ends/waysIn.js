@@ -1,8 +1,8 @@
+import { doorsOf, isPublicDoor } from "../../content/doors.js";
 import { oncePer } from "../../content/oncePer.js";
 import { TOUCH, apart } from "../../geometry/plane.js";
 import { siteOf } from "../ground/site.js";
-import { doorsOf, networkOf } from "../network.js";
-import { isPublicDoor } from "../rules.js";
+import { networkOf } from "../network.js";
 import { footholds, joinsOf } from "./joins.js";
 
 // A way in is { kind, point, doors }, with either the `node` of the paths at which it lies or its `join` to them.

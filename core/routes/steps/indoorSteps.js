@@ -1,6 +1,6 @@
+import { liftsOf } from "../../content/doors.js";
 import { buildingLabel } from "../../content/whereabouts.js";
 import { drawnInside } from "../course.js";
-import { liftsOf } from "../ends/floorChange.js";
 import { byDoor, corridorName, doorName, endName, spokenFloor } from "./names.js";
 
 /** A corridor that is followed for fewer metres than this is only crossed. */
@@ -38,17 +38,21 @@ export function leavingStep(content, course) {
   return { text: capitalised(`${climb(content, from.building, floors)} ${where} and ${out}`), turn: "leave" };
 }
 
-function onceInside(content, { spot, building, wing }, floors) {
+/** Nobody is told to look for the Eye Hospital in the Eye Hospital. */
+const isWholeWing = ({ spot, wing }) =>
+  spot.kind !== "place" || spot.category === "building" || [wing.name, endName({ spot, wing })].includes(spot.name);
+
+function onceInside(content, end, floors) {
+  const { spot, building } = end;
   if (floors.by) return `${climb(content, building, floors)} to ${spokenFloor(spot.floor)}`;
   if (spot.floor) return `stay on ${spokenFloor(spot.floor)}`;
-  const isWholeWing =
-    spot.kind !== "place" || spot.category === "building" || [wing.name, endName({ spot, wing })].includes(spot.name);
-  return isWholeWing ? "" : `follow the signs to ${spot.name}`;
+  return isWholeWing(end) ? "" : `follow the signs to ${spot.name}`;
 }
 
-function lookFor({ spot }, label) {
-  if (spot.kind !== "place" || spot.category === "building") return `You have reached ${label}`;
-  return `Look for ${spot.name} in ${label}${spot.floor && `, on ${spokenFloor(spot.floor)}`}`;
+function lookFor(end, label) {
+  const { name, floor } = end.spot;
+  const lead = isWholeWing(end) ? "You have reached" : `Look for ${name} in`;
+  return `${lead} ${label}${floor && `, on ${spokenFloor(floor)}`}`;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { floorLabel } from "../../content/floors.js";
+import { fullName } from "../../content/spots.js";
 import { buildingShortLabel } from "../../content/whereabouts.js";
-import { startName } from "../../visits/visitWords.js";
 
 const TAKES_THE = /^(?!the\b).*\b(entrance|doors?|exit|corridor|link|bridge|walkway|lifts?|steps|ramp|path)$/i;
 const LONG_NAME = 28;
@@ -53,7 +53,7 @@ export const corridorName = ({ path, building }) => spoken(path.name || (buildin
  */
 export function endName({ spot, wing }) {
   if (wing) return landmarkName(wing) || (spot.kind === "place" ? spot.name : "");
-  return spot.kind === "point" ? "" : startName(spot);
+  return spot.kind === "point" ? "" : fullName(spot);
 }
 
 /** @example wayWord(serviceRoad) // "road" */
