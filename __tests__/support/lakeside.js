@@ -1,3 +1,4 @@
+import { foundIds } from "../../core/search/foundIds.js";
 import { search } from "../../core/search/search.js";
 import { pointAt, riverside, WEDNESDAY_MORNING } from "./riverside.js";
 
@@ -44,3 +45,9 @@ export const lakeside = directoryOf([
 ]);
 
 export const ask = (query, content = lakeside) => search(content, query, WEDNESDAY_MORNING);
+
+/** A way to ask a hospital of just these places, each a name or some details, for the ids of those found. */
+export function hospitalOf(...places) {
+  const content = directoryOf(places.map(place => (typeof place === "string" ? { name: place } : place)));
+  return query => foundIds(ask(query, content)).places;
+}

@@ -1,5 +1,4 @@
 import { knowledge } from "./knowledge.js";
-import { serviceMatches } from "./matches.js";
 import { isNumber } from "./wordKey.js";
 
 /** How far apart the words of a phrase may lie, as in "pain in the middle of my chest". */
@@ -22,60 +21,50 @@ function sayings(phrases, words, find) {
   return words.flatMap(startingAt).filter(said => said.every(Boolean) && !isFarFetched(said));
 }
 
-function withoutHarmless(words) {
-  const next = (choices, at, nth) => isAmong(choices, words[at + nth + 1]) && words[at + nth + 1];
-  const harmless = sayings(knowledge().notEmergencies, words, next).flat();
-  return words.filter(word => !harmless.includes(word));
-}
+const inARow = (phrases, words) =>
+  sayings(phrases, words, (choices, at, nth) => isAmong(choices, words[at + nth + 1]) && words[at + nth + 1]);
 
-function standsByPlaceWord(words, said) {
+const inAnyOrder = (phrases, words) =>
+  sayings(phrases, words, (choices, first) =>
+    words.find((word, at) => at !== first && Math.abs(at - first) <= REACH && isAmong(choices, word))
+  );
+
+const namesPlace = ({ keys, entries }, said) =>
+  entries[0].kind === "place" && said.every(({ key }) => keys.includes(key));
+
+function standsByPlaceWord(index, words, said) {
+  const { calm, lexicon } = knowledge();
+  // The "beech" of "stroke beech", where there is a Beech Stroke Ward.
+  const isInSameName = key =>
+    !lexicon.keys.has(key) && index.byKey.get(key)?.some(({ label }) => namesPlace(label, said));
   const positions = said.map(word => words.indexOf(word));
   const before = words.slice(0, Math.min(...positions)).findLast(({ key }) => !isNumber(key));
-  return [before, ...positions.map(position => words[position + 1])].some(word => knowledge().calm.has(word?.key));
+  const neighbours = [before, ...positions.map(position => words[position + 1])].filter(Boolean);
+  return neighbours.some(({ key }) => calm.has(key) || isInSameName(key));
 }
 
 const namesService = (words, said) => said.includes(words.at(-2)) && knowledge().serviceEndings.has(words.at(-1).key);
 
 /**
- * The vocabulary's emergency phrases that a query holds.
+ * How pressing a query sounds: its `urgent` phrases, or else any `ailment` with its words and where it is seen, and
+ * whether the patient is a child.
  *
- * @example urgentPhrases(queryWords("pain in my chest", index)).length // 1
- * @example urgentPhrases(queryWords("chest pain clinic", index)).length // 0
+ * @example urgencyOf(index, queryWords("pain in my chest", index)).urgent.length // 1
+ * @example urgencyOf(index, queryWords("chest pain clinic", index)).urgent.length // 0
  */
-export function urgentPhrases(words) {
-  const { emergencies, emergenciesOrPlaces } = knowledge();
-  const telling = withoutHarmless(words);
-  const nearby = (choices, first) =>
-    telling.find((word, at) => at !== first && Math.abs(at - first) <= REACH && isAmong(choices, word));
-  const doubtful = sayings(emergenciesOrPlaces, telling, nearby).filter(said => !standsByPlaceWord(words, said));
-  const sure = sayings(emergencies, telling, nearby).filter(said => !namesService(words, said));
-  return [...sure.map(() => ({ mayBePlace: false })), ...doubtful.map(() => ({ mayBePlace: true }))];
-}
-
-/** More than words can score, so that "not breathing" never puts the chest clinic first. */
-const BEFORE_ALL_OTHERS = 50;
-
-const mayBePlace = phrase => phrase.mayBePlace;
-
-/**
- * Where to go when a question sounds urgent and does not itself ask for that, each with its least score. A query that
- * names just one service, such as "stroke" or "in labour", has that service first and these after it.
- *
- * @example emergencyPlaces(index, questionOf(index, "chest pain"))[0].entry.name // "Emergency Department"
- */
-export function emergencyPlaces(index, { urgent, services, needed }) {
-  const { emergencyService: service } = knowledge();
-  const namesIt = term => term.senses.some(sense => sense.isName && sense.service === service);
-  if (urgent.length === 0 || (urgent.every(mayBePlace) && needed.some(namesIt))) return [];
-
-  const named = [...serviceMatches(index, [{ service }])].filter(([entry]) => entry.kind === "place");
-  const filed = named.filter(([entry]) => entry.item.category === "emergency");
-  const namesOneService = urgent.every(mayBePlace) && needed.length === 1;
-  const head = namesOneService ? 0 : BEFORE_ALL_OTHERS;
-
-  return (filed.length > 0 ? filed : named.filter(([, match]) => match.label.field.own)).map(([entry, match]) => {
-    const audience = index.facts.get(entry).audience?.audience;
-    const suitability = audience ? (services.has(audience) ? 2 : 0.5) : 1;
-    return { entry, score: head + suitability * match.quality };
-  });
+export function urgencyOf(index, words) {
+  const { emergencies, emergenciesOrPlaces, notEmergencies, ailments, childPhrases, unborn } = knowledge();
+  const harmless = inARow(notEmergencies, words).flat();
+  const telling = words.filter(word => !harmless.includes(word));
+  const saidOf = phrases => inAnyOrder(phrases, telling).filter(said => !namesService(words, said));
+  const doubtful = saidOf(emergenciesOrPlaces).filter(said => !standsByPlaceWord(index, words, said));
+  const urgent = [
+    ...saidOf(emergencies).map(() => ({ mayBePlace: false })),
+    ...doubtful.map(() => ({ mayBePlace: true })),
+  ];
+  const ailment = (urgent.length > 0 ? [] : ailments)
+    .map(({ phrases, seenAt }) => ({ words: saidOf(phrases).flat(), seenAt }))
+    .find(each => each.words.length > 0);
+  const isForChild = inARow(childPhrases, words).length > 0 && !words.some(({ key }) => unborn.has(key));
+  return { urgent, ailment, isForChild };
 }

@@ -8,12 +8,18 @@ import { APP_SCREENS } from "./appScreens.js";
 
 const labelOfBuilding = oncePer(buildingLabel);
 
+/** A place may bear its building's name with a note to tell it apart, as "Hostel (east)" does. */
+function isWholeBuilding({ name }, building) {
+  if (!building) return false;
+  const isCalled = title => name === title || name.startsWith(`${title} (`);
+  return isCalled(building.name) || isCalled(labelOfBuilding(building));
+}
+
 /** A building that is listed as a place is found as that place. */
 function findableBuildings(content) {
-  const isWholeBuilding = place => buildingOf(content, place)?.name === place.name;
   const listed = new Set(
     listedPlaces(content)
-      .filter(isWholeBuilding)
+      .filter(place => isWholeBuilding(place, buildingOf(content, place)))
       .map(place => place.buildingId)
   );
   return content.buildings.filter(building => labelOfBuilding(building) && !listed.has(building.id));
@@ -27,6 +33,8 @@ function describePlace(place, add, content) {
   add("building", building && labelOfBuilding(building));
   add("floor", place.floor);
   add("serves", place.serves);
+  // A clinic's accessible toilet is for its own patients.
+  if (place.category === "toilets" || place.category === "parking") place.access.forEach(note => add("access", note));
 }
 
 function describeStop(stop, add) {

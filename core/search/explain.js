@@ -7,11 +7,14 @@ function reasonOfLabel({ field, text }) {
   return field === FIELDS.keyword ? { lead: "Also called", words: text } : null;
 }
 
-function reasonOfMatch({ label, sense, step }) {
+function reasonOfMatch({ label, sense, step, inNameOnly }) {
   if (label.field === FIELDS.building) return { lead: "In", words: label.text.replace(/^Building [^,]+, /, "") };
-  if (!sense || sense.service.section === "audience") return reasonOfLabel(label);
+  if (label.field === FIELDS.access) return { lead: "Access:", words: label.text };
+  if (!sense || inNameOnly || sense.service.section === "audience") return reasonOfLabel(label);
+  // An everyday word may be any part of speech, as "hungry" and "pay for parking" are, so it is quoted.
+  if (!sense.isName) return { lead: step > 0 ? "May help with" : "For", words: `“${sense.text}”` };
   if (step > 0) return { lead: "Try here for", words: sense.text };
-  return { lead: sense.isName && label.field.own ? "Also called" : "For", words: sense.text };
+  return { lead: label.field.own ? "Also called" : "For", words: sense.text };
 }
 
 /** The plain rule finds letters in the middle of a word too, where no term looks. */
@@ -31,7 +34,8 @@ function reasonInsideWords({ name, item }, query) {
 export function reasonFor({ query, terms }, entry) {
   if (entry.kind !== "place") return null;
   const matches = terms.filter(term => term.needed && !term.isAddress).flatMap(term => term.matches.get(entry) ?? []);
-  return matches.map(reasonOfMatch).find(Boolean) ?? reasonInsideWords(entry, query);
+  const saysMore = reason => reason && reason.words !== entry.name;
+  return matches.map(reasonOfMatch).find(saysMore) ?? reasonInsideWords(entry, query);
 }
 
 /** Where some folded letters lie in a text, as [start, end]. Folding can change a text's length. */

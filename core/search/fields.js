@@ -9,6 +9,7 @@ export const FIELDS = {
   formerName: { quality: 0.9, own: true },
   keyword: { quality: 0.9, own: true },
   department: { quality: 0.8, own: true },
+  access: { quality: 0.8, own: false },
   serves: { quality: 0.6, own: false },
   category: { quality: 0.55, own: false },
   building: { quality: 0.4, own: false },

@@ -32,7 +32,6 @@ function fileAsEverydayWord(index, label, { senses, silent }) {
 export function fileServices(index, label) {
   const known = knowledge();
   const { keys } = label;
-  let namesService = false;
   let specialityEnd = -1;
   for (let from = 0; from < keys.length; from++) {
     if (known.silent.has(keys[from])) continue;
@@ -42,12 +41,14 @@ export function fileServices(index, label) {
     const bits = (1 << name.to) - (1 << from);
     if (name.to - from > 1) label.idioms |= bits;
     for (const sense of known.names.get(name.phrase)) {
+      // Toilets that list "Baby changing" offer it, but those that list "Lift" are not the lift.
+      if (label.field === FIELDS.access && sense.service.section !== "amenity") continue;
+      label.services.push(sense.service);
       file(index, sense.service, { label, bits, sense });
       sense.service.partOf.forEach(wider => file(index, wider, { label, bits: 0, sense }));
       if (sense.service.isClinical) specialityEnd = name.to;
     }
-    namesService = true;
     from = name.to - 1;
   }
-  if (!namesService && label.field === FIELDS.name) fileAsEverydayWord(index, label, known);
+  if (label.services.length === 0 && label.field === FIELDS.name) fileAsEverydayWord(index, label, known);
 }

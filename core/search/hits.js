@@ -14,6 +14,8 @@ const ROUNDABOUT = 0.65;
 const OTHER_AUDIENCE = -0.7;
 /** The same for a place that merely stands in such a building. */
 const OTHER_AUDIENCES_BUILDING = -0.1;
+/** "Paediatrics" asks for the children's clinic or ward before their emergency department. */
+const EMERGENCY_UNASKED = -0.5;
 /** A building or a gate is seldom where the walk should end. */
 const NOT_A_PLACE = -0.2;
 /** Other things being equal, people want the clinic and not the ward or the pharmacy of the same name. */
@@ -27,15 +29,31 @@ function count(bits) {
   return ones;
 }
 
-const AMENITIES = ["food", "toilets", "parking"];
+/** Whether one match is reason enough to show its entry. */
+function isEnough(term, { way, sense, label, isMeant, inNameOnly }) {
+  if (way === WAYS.guess) return term.code.length > 0;
+  // Not everything in the Heart Centre is cardiology.
+  if (inNameOnly || (sense !== null && label.field === FIELDS.building)) return false;
+  // The "car" of "my car" is a word, and not the start of Cardiology.
+  return way !== WAYS.start || isMeant || term.senses.length === 0 || term.unfinished;
+}
 
-/** Not everything in the Heart Centre is cardiology, and the Emergency Car Park is not A&E. */
-const isOnlyNextDoor = ({ item }, { sense, label }) =>
-  sense !== null &&
-  (label.field === FIELDS.building || (sense.service.section === "care" && AMENITIES.includes(item.category)));
+const isAudience = term => term.senses.some(({ service }) => service.section === "audience");
+
+/**
+ * Whether an entry that has a service in name only is asked for as what it really is, or by the words of its name. The
+ * Emergency Car Park answers "A&E parking", but not "children's A&E".
+ */
+function isAskedFor(entry, name, needed) {
+  const borrowed = needed.filter(({ matches }) => matches.get(entry)?.inNameOnly && matches.get(entry).label.field.own);
+  const others = needed.filter(term => !borrowed.includes(term) && !isAudience(term));
+  if (borrowed.length === 0 || others.some(({ matches }) => matches.get(entry)?.isMeant)) return true;
+  const isQuoted = borrowed.every(({ matches }) => matches.get(entry).sense === null);
+  return isQuoted && others.some(({ words }) => words[0].key === name.keys[0]);
+}
 
 function tally(entry, terms) {
-  const sum = { score: 0, bits: 0, corrected: false, byTeam: false, direct: false, sure: false };
+  const sum = { score: 0, bits: 0, corrected: false, byTeam: false, direct: false, sure: false, inNameOnly: false };
   terms.forEach(term => {
     const match = term.matches.get(entry);
     if (!match) return;
@@ -43,11 +61,11 @@ function tally(entry, terms) {
     if (!term.isLandmark) sum.bits |= match.bits;
     if (!term.needed) return;
     const { field } = match.label;
-    const guessed = match.way === WAYS.guess;
-    sum.corrected ||= guessed || term.slips > 0;
+    sum.corrected ||= match.way === WAYS.guess || term.slips > 0;
     sum.byTeam ||= field === FIELDS.keyword || field === FIELDS.formerName;
     sum.direct ||= match.way.direct && match.step === 0;
-    sum.sure ||= guessed ? term.code.length > 0 : !isOnlyNextDoor(entry, match);
+    sum.sure ||= isEnough(term, match);
+    sum.inNameOnly ||= match.inNameOnly;
   });
   return sum;
 }
@@ -58,20 +76,23 @@ function tally(entry, terms) {
  *
  * @example hitOf(index, question, eyeClinic) // { entry: eyeClinic, score: 2.1, rank: 0, sure: true, whole: true, … }
  */
-export function hitOf(index, { terms, services }, entry) {
+export function hitOf(index, { terms, needed, services }, entry) {
   const { position, name, audience } = index.facts.get(entry);
   const sum = tally(entry, terms);
   const words = name.telling || name.minor;
   const share = words && count(words & sum.bits) / count(words);
   const forOthers = audience !== null && !services.has(audience.audience);
+  const isUnasked = entry.item.category === "emergency" && needed.every(isAudience);
 
   let score = sum.score + Math.max(WHOLE_NAME * share, sum.byTeam ? TEAMS_WORD : 0) * (sum.direct ? 1 : ROUNDABOUT);
   score += SPARE_SMALL_WORD * count(name.minor & ~sum.bits);
   if (forOthers) score += audience.field === FIELDS.building ? OTHER_AUDIENCES_BUILDING : OTHER_AUDIENCE;
   if (entry.kind !== "place") score += NOT_A_PLACE;
   if (entry.item.category !== "clinic") score += NOT_A_CLINIC;
+  if (isUnasked) score += EMERGENCY_UNASKED;
   if (sum.corrected) score += CORRECTED;
-  return { entry, position, score, rank: 0, sure: sum.sure, whole: share === 1 && !forOthers, bits: sum.bits };
+  const sure = sum.sure && (!sum.inNameOnly || share === 1 || isAskedFor(entry, name, needed));
+  return { entry, position, score, rank: 0, sure, whole: share === 1 && !forOthers && !isUnasked, bits: sum.bits };
 }
 
 /**
@@ -88,6 +109,10 @@ export function completeHits(index, question) {
     .filter(hit => hit.sure);
 }
 
+/** Most short words are one slip from another, so such a correction needs the rest of the query to bear it out. */
+const isLongShot = ({ words, code, slips }) =>
+  slips >= 1 && words.length + code.length === 1 && words[0].spelling.length < 6;
+
 function leadsTo(entry, { leads, matches }) {
   const match = leads && matches.get(entry);
   if (!match || match.way === WAYS.guess || match.way === WAYS.start) return false;
@@ -100,9 +125,10 @@ function leadsTo(entry, { leads, matches }) {
  * @example partialHits(index, dermatologyStMarys).map(hit => hit.entry.name) // ["Dermatology"]
  */
 export function partialHits(index, question) {
-  // A broad word gives way to a leading one: "drop off a sample" is not the drop-off point.
-  const hasLead = question.needed.some(term => term.leads && !term.isLandmark && term.matches.size > 0);
-  const needed = question.needed.filter(term => !term.isSort && (term.telling || !hasLead));
+  // A broad word gives way to a leading one: "drop off a sample" is not the drop-off point, nor "burnt hand" a clinic.
+  const hasLead =
+    question.ailment || question.needed.some(term => term.leads && !term.isLandmark && term.matches.size > 0);
+  const needed = question.needed.filter(term => !term.isSort && !isLongShot(term) && (term.telling || !hasLead));
   function mayBeAnswer({ entry, whole, bits }) {
     const hasOtherCode = (index.facts.get(entry).name.codes & ~bits) !== 0;
     // "Oak 9" is not Oak 3.

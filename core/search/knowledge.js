@@ -34,7 +34,7 @@ function readServices(sections, keyOfPhrase) {
     service.partOf = service.partOf.map(serviceNamed);
     service.otherwise = service.otherwise.map(serviceNamed);
   });
-  return { senses, names, emergencyService: serviceNamed("emergency department") };
+  return { senses, names, serviceNamed };
 }
 
 /** Each phrase is filed under every choice for its first word, as the choices for its other words. */
@@ -55,10 +55,21 @@ const readVocabulary = oncePer(lists => {
     lexicon.learn(text).reduce((phrase, key) => (silent.has(key) ? phrase : phrase + key), "");
   const { AUDIENCES: audience, CARE: care, TESTS: test, AMENITIES: amenity, SUPPORT: support } = lists;
   keysIn(lists.OTHER_REAL_WORDS, lists.NUMBERS, ...Object.values(lists.SAME_WORDS));
+  const { senses, names, serviceNamed } = readServices({ audience, care, test, amenity, support }, keyOfPhrase);
 
   return {
     lexicon,
-    ...readServices({ audience, care, test, amenity, support }, keyOfPhrase),
+    senses,
+    names,
+    emergencyService: serviceNamed("emergency department"),
+    children: serviceNamed("children's"),
+    carParkServices: listed(lists.CAR_PARK_SERVICES).map(serviceNamed),
+    ailments: lists.AILMENTS.map(({ phrases, seenAt }) => ({
+      phrases: readPhrases(phrases, lexicon),
+      seenAt: listed(seenAt).map(serviceNamed),
+    })),
+    childPhrases: readPhrases(lists.CHILD_PHRASES, lexicon),
+    unborn: keysIn(lists.UNBORN_WORDS),
     emergencies: readPhrases(Object.values(lists.EMERGENCY_PHRASES).join(), lexicon),
     emergenciesOrPlaces: readPhrases(lists.EMERGENCY_OR_PLACE, lexicon),
     notEmergencies: readPhrases(lists.NOT_EMERGENCIES, lexicon),
@@ -72,6 +83,8 @@ const readVocabulary = oncePer(lists => {
     numbered: keysIn(lists.NUMBERED),
     dates: keysIn(lists.DATE_WORDS),
     titles: keysIn(lists.TITLES),
+    hospitalNames: keysIn(lists.HOSPITAL_NAME_WORDS),
+    sites: keysIn(lists.SITE_WORDS),
     tens: keysIn(lists.TENS),
     calm: keysIn(lists.CALM_WORDS, lists.SERVICE_ENDINGS, lists.PLACE_KINDS, lists.NUMBERED),
     serviceEndings: keysIn(lists.SERVICE_ENDINGS),

@@ -1,10 +1,12 @@
 import { isAddressWord } from "./codes.js";
 import { FIELDS } from "./fields.js";
 import { knowledge } from "./knowledge.js";
+import { mayOffer } from "./offers.js";
 
-// A term's matches are a map from each entry to { quality, bits, label, way, sense, step, isMeant }: how good the best
-// match is, which words of the entry's name the term accounts for, where and how the best match was made, and whether
-// the entry offers a service that the term means.
+// A term's matches are a map from each entry to { quality, bits, label, way, sense, signed, step, isMeant }: how good
+// the best match is, which words of the entry's name the term accounts for, where and how the best match was made, the
+// sense asked for and the one on the sign, and whether the entry offers a service that the term means. A match that is
+// `inNameOnly` has the service's name and may not be offered as it.
 
 /** The ways in which a term can match, and how good each is. */
 export const WAYS = {
@@ -29,6 +31,7 @@ const matchAt = ({ label, bits, sense: signed }, way, sense = null, step = 0) =>
   label,
   way,
   sense,
+  signed,
   step,
   isMeant: signed !== undefined,
 });
@@ -73,6 +76,18 @@ function both(some, others) {
   return matches;
 }
 
+/** Any place to eat stands in for a café, but not every office in the Information category for the front desk. */
+function fallBacks(index, service) {
+  const postings = index.byService.get(service);
+  return service.section === "support" ? postings?.filter(isOwn) : postings;
+}
+
+function servesEveryone(index, { label, sense }) {
+  const isForEveryone = entry =>
+    entry.kind === "place" && !index.facts.get(entry).audience?.field.own && mayOffer(index, entry, sense.service);
+  return (label.field.own || label.field === FIELDS.access) && label.entries.some(isForEveryone);
+}
+
 /**
  * The entries that offer the service of any of these senses, and then its fall-backs until one is a place for everyone.
  *
@@ -80,16 +95,18 @@ function both(some, others) {
  */
 export function serviceMatches(index, senses, unfinished = false) {
   const matches = new Map();
-  const isForEveryone = entry => entry.kind === "place" && !index.facts.get(entry).audience?.field.own;
   for (const sense of senses) {
     const way = unfinished ? WAYS.start : sense.isName ? WAYS.otherName : WAYS.everydayWord;
     const matchOf = (posting, step) =>
       posting.sense === sense && !unfinished ? matchAt(posting, WAYS.word) : matchAt(posting, way, sense, step);
-    const choices = [sense.service, ...sense.service.otherwise].map(service => index.byService.get(service));
+    const choices = [
+      index.byService.get(sense.service),
+      ...sense.service.otherwise.map(other => fallBacks(index, other)),
+    ];
     if (sense.isName) choices.push(index.byEverydayWord.get(sense.service));
     choices.some((postings = [], step) => {
       postings.forEach(posting => add(matches, matchOf(posting, step)));
-      return postings.some(({ label }) => label.field.own && label.entries.some(isForEveryone));
+      return postings.some(posting => servesEveryone(index, posting));
     });
   }
   return matches;
@@ -105,6 +122,17 @@ function addMeanings(matches, meanings) {
     const best = worded ? better(worded, meant) : meant;
     const agree = worded?.way === WAYS.word && worded.label === meant.label && meant.step === 0;
     matches.set(entry, agree ? { ...best, quality: best.quality + MEANT_TOO } : best);
+  });
+}
+
+function markInNameOnly(index, matches, { senses, unfinished }) {
+  const names = unfinished ? [] : senses.filter(sense => sense.isName);
+  matches.forEach((match, entry) => {
+    const isOffered = ({ service }) => mayOffer(index, entry, service);
+    const isTrue = match.sense
+      ? isOffered(match.sense) && isOffered(match.signed)
+      : names.length === 0 || names.some(isOffered);
+    if (!isTrue) matches.set(entry, { ...match, isMeant: false, inNameOnly: true });
   });
 }
 
@@ -132,5 +160,6 @@ export function matchesOf(index, term) {
     .reduce(both, wordMatches(index, first, isWanted));
   if (term.senses.length > 0) addMeanings(matches, serviceMatches(index, term.senses, term.unfinished));
   if (others.length === 0) first.initials.forEach(posting => add(matches, matchAt(posting, WAYS.initials)));
+  if (term.senses.length > 0) markInNameOnly(index, matches, term);
   return codeMatches(index, term).reduce(both, matches);
 }

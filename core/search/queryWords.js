@@ -3,7 +3,7 @@ import { namesWithInitials } from "./initials.js";
 import { knowledge } from "./knowledge.js";
 import { startingWith } from "./lexicon.js";
 import { isKnown, parted, rejoined } from "./respace.js";
-import { corrections, unfinishedCorrections } from "./slips.js";
+import { corrections, farCorrections, unfinishedCorrections } from "./slips.js";
 import { isNumber, wordKey } from "./wordKey.js";
 import { placedWordsOf, spellingsOf } from "./words.js";
 
@@ -66,7 +66,7 @@ function readUnknown(word, campus, isLast) {
   if (parts) return parts.map(part => asTyped(part));
 
   const candidates = near.length === 0 && isLast ? unfinishedCorrections(campus, spelling) : near;
-  return candidates.length > 0 ? corrected(word, candidates) : withGuesses(word, campus);
+  return candidates.length > 0 ? corrected(word, candidates) : { ...withGuesses(word, campus), isStrange: true };
 }
 
 function readWord(word, index, isLast) {
@@ -92,14 +92,20 @@ function readWord(word, index, isLast) {
     : readUnknown(word, campus, isLast);
 }
 
-/** Of the words that a slip may be, takes those that make a phrase with a neighbour: "intensive cair" is no car. */
+/**
+ * Of the words that a slip may be, takes one that makes a phrase with a neighbour: "intensive cair" is no car. Such a
+ * phrase also bears out a bolder correction, as in "nucular medicine".
+ */
 function settledByNeighbours(word, position, words) {
-  const { senses } = knowledge();
+  if (words.length === 1 || (word.slips === 0 && !word.isStrange)) return word;
+  const { senses, lexicon } = knowledge();
   const makesPhrase = key =>
     words[position - 1]?.keys.some(before => senses.has(before + key)) ||
     words[position + 1]?.keys.some(after => senses.has(key + after));
   const key = word.slips > 0 && [...word.keys, ...word.guesses].find(makesPhrase);
-  return key ? { ...word, key, keys: [key] } : word;
+  if (key) return { ...word, key, keys: [key] };
+  const bolder = word.isStrange ? farCorrections(lexicon, word.spelling).filter(far => makesPhrase(far.key)) : [];
+  return bolder.length > 0 ? corrected(word, bolder) : word;
 }
 
 /**
@@ -109,6 +115,7 @@ function settledByNeighbours(word, position, words) {
  * - `guesses`: other words that it is near, which count only where the rest of the query agrees.
  * - `initials`: the postings of the names that it is the initials of.
  * - `mayBeFiller`: whether it could be the start of a small word, as "depar" could.
+ * - `isStrange`: whether it is no known word, nor near one.
  * - `inCode`: whether it touches its neighbour, as the X and the 5 of "X5" do.
  *
  * @example queryWords("blood tset", index).map(word => word.key) // ["blood", "test"]

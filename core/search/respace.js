@@ -14,6 +14,7 @@ function joinedKey(first, second, campus) {
   if (isNumber(first.key) || isNumber(second.key)) return null;
 
   const spelling = first.spelling + second.spelling;
+  if (second.spelling === "t" && wordKey(spelling) === "not") return "not";
   const bothKnown = isKnown(first.key, campus) && isKnown(second.key, campus);
   if (bothKnown) return second.spelling.length > 2 ? campus.keyBySpelling.get(spelling) : null;
   return campus.keyBySpelling.get(spelling) ?? lexicon.keyBySpelling.get(spelling);

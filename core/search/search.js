@@ -1,10 +1,11 @@
-import { emergencyPlaces } from "./emergency.js";
 import { isCurrent } from "./entries.js";
 import { completeHits, hitOf, partialHits } from "./hits.js";
+import { ignoredNames } from "./ignoredNames.js";
 import { inOrder, rankByMeaning, soleTerm } from "./order.js";
 import { plainRanks } from "./plainRule.js";
-import { ignoredWords, questionOf } from "./question.js";
+import { questionOf } from "./question.js";
 import { searchIndex } from "./searchIndex.js";
+import { emergencyPlaces, hasNowhereToGo, isPlea, walkInPlaces } from "./urgentPlaces.js";
 
 /** The groups of results and their headings, in the order in which they are shown. */
 export const GROUPS = {
@@ -22,23 +23,33 @@ export const LONGEST_QUERY = 500;
 /** @example isSearchable("p ") // false: a query needs two characters */
 export const isSearchable = query => query.trim().length >= 2;
 
+const isPlace = hit => hit.entry.kind === "place";
+const byEntry = hits => new Map(hits.map(hit => [hit.entry, hit]));
+
+/** Gives an entry's hit among `hits`, adding it if need be, with no less than this score. */
+function keep(index, question, hits, { entry, score }) {
+  const hit = hits.get(entry) ?? hitOf(index, question, entry);
+  hit.score = Math.max(hit.score, score);
+  hits.set(entry, hit);
+  return hit;
+}
+
 /** The hits that answer all of a query: by its terms, by the plain rule, or as where to go in an emergency. */
 function answersTo(index, question) {
-  const hits = new Map();
-  const urgently = emergencyPlaces(index, question);
   // Taken one by one, the words of "chest pain" would find the Pain Clinic in the Chest Centre.
-  const isPlea = urgently.length > 0 && question.needed.length > 1;
-  if (!isPlea) completeHits(index, question).forEach(hit => hits.set(hit.entry, hit));
-
-  function keep(entry, leastScore) {
-    const hit = hits.get(entry) ?? hitOf(index, question, entry);
-    hit.score = Math.max(hit.score, leastScore);
-    hits.set(entry, hit);
-    return hit;
-  }
-  plainRanks(index, question.query).forEach((rank, entry) => (keep(entry, 0).rank = rank));
-  urgently.forEach(({ entry, score }) => keep(entry, score));
+  const hits = byEntry(isPlea(question) && question.needed.length > 1 ? [] : completeHits(index, question));
+  plainRanks(index, question.query).forEach((rank, entry) => {
+    keep(index, question, hits, { entry, score: 0 }).rank = rank;
+  });
+  emergencyPlaces(index, question).forEach(place => keep(index, question, hits, place));
   return hits;
+}
+
+function withWalkIns(index, question, found, isAnswered) {
+  if (!question.ailment) return found;
+  const hits = byEntry(found);
+  walkInPlaces(index, question, isAnswered).forEach(place => keep(index, question, hits, place));
+  return [...hits.values()];
 }
 
 function grouped(hits) {
@@ -50,8 +61,8 @@ function grouped(hits) {
 /**
  * What a query finds at an instant.
  * - `groups` holds a list of entries, best first, for each of the GROUPS.
- * - `emergency` says that the words may mean one.
- * - `ignored` lists the telling words that had to be left out to find anything.
+ * - `emergency` says that the words may mean one, or ask for urgent care that the campus does not have.
+ * - `ignored` lists the words that had to be left out to find anything, if they could name another place.
  * - `query` and `terms` are for explaining an entry.
  *
  * @example search(content, "blood tset", now).groups.places[0].name // "Phlebotomy"
@@ -67,13 +78,14 @@ export function search(content, typed, at) {
 
   const answers = answersTo(index, question);
   const whole = current([...answers.values()]);
-  const hasPlace = whole.some(hit => hit.entry.kind === "place");
-  const emergency = urgent.length > 0;
+  const hasPlace = whole.some(isPlace);
   const partial =
-    hasPlace || emergency ? [] : current(partialHits(index, question).filter(hit => !answers.has(hit.entry)));
-  const ignored = whole.length === 0 && partial.length > 0 ? ignoredWords(question, partial) : [];
+    hasPlace || urgent.length > 0 ? [] : current(partialHits(index, question).filter(hit => !answers.has(hit.entry)));
+  const emergency = urgent.length > 0 || hasNowhereToGo(index, question, hasPlace || partial.some(isPlace));
+  const ignored = whole.length === 0 && partial.length > 0 ? ignoredNames(question, partial) : [];
 
   const sole = soleTerm(terms);
   if (sole) whole.forEach(hit => (hit.rank = rankByMeaning(hit, sole)));
-  return { query, terms, emergency, ignored, groups: grouped([...whole, ...partial]) };
+  const hits = withWalkIns(index, question, [...whole, ...partial], hasPlace);
+  return { query, terms, emergency, ignored, groups: grouped(hits) };
 }

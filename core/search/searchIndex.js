@@ -9,7 +9,7 @@ import { fold } from "./words.js";
 
 // A label is one text in one field, read once however many entries bear it. A posting is a label with the words in it
 // that matter, one bit for each. A label's words are `telling`, as Eye is, or `minor`, as Clinic and its `codes` are.
-// Its `idioms` are those that name a service only together.
+// Its `idioms` are those that name a service only together, and its `services` are all that it names.
 
 function fileWords(index, label, { general, joining }) {
   label.keys.forEach((key, position) => {
@@ -35,9 +35,10 @@ function newLabel(index, field, text) {
     minor: 0,
     codes: 0,
     idioms: 0,
+    services: [],
     audience: null,
   };
-  fileWords(index, label, knowledge());
+  if (field !== FIELDS.access) fileWords(index, label, knowledge());
   fileServices(index, label);
   if (field === FIELDS.name && keys.length > 1) addTo(index.namesByLetter, keys[0][0], label);
   if (field.own) index.ownLabels.push(label);

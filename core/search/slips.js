@@ -10,6 +10,10 @@ const WRONG_VOWELS = 1.5;
 /** The most that a word may cost, by its length. */
 const ALLOWED = [0, 0, 0, 1, 1, 1, 1, 1.5, 2, 2.5];
 const SHORTEST_UNFINISHED = 6;
+const SHORTEST_MANGLED = 5;
+
+/** An ending that half the language shares does not make a word any easier to recognise. */
+const allowedFor = spelling => ALLOWED[spelling.replace(/(?<=.{4})(ing|tion|ed)s?$/, "-").length] ?? ALLOWED.at(-1);
 
 /** How many letters must be added, dropped, changed or swapped, or Infinity when that is more than `most`. */
 function slipsBetween(a, b, most, i = 0, j = 0) {
@@ -57,9 +61,7 @@ function costOf(typed, word, allowed) {
  *
  * @example corrections(campus, "flebotomy") // [{ spelling: "phlebotomy", key: "phlebotomy", cost: 0.5 }]
  */
-export function corrections(lexicon, spelling) {
-  // An ending that half the language shares does not make a word any easier to recognise.
-  const allowed = ALLOWED[spelling.replace(/(?<=.{4})(ing|tion|ed)s?$/, "-").length] ?? ALLOWED.at(-1);
+export function corrections(lexicon, spelling, allowed = allowedFor(spelling)) {
   if (!allowed) return [];
   const typed = { spelling, heard: byEar(spelling) };
   const shelves = shelvesOf(lexicon);
@@ -69,6 +71,16 @@ export function corrections(lexicon, spelling) {
     .flatMap(shelf => shelves.get(shelf)?.filter(isNear) ?? [])
     .map(word => ({ spelling: word.spelling, key: word.key, cost: costOf(typed, word, allowed) }))
     .filter(({ cost }) => cost <= allowed);
+}
+
+/**
+ * The words that start as this one does and are too far from it to be taken without other evidence.
+ *
+ * @example farCorrections(lexicon, "nucular")[0].key // "nuclear"
+ */
+export function farCorrections(lexicon, spelling) {
+  if (spelling.length < SHORTEST_MANGLED) return [];
+  return corrections(lexicon, spelling, ALLOWED.at(-1)).filter(word => word.spelling.startsWith(spelling.slice(0, 3)));
 }
 
 /**

@@ -6,7 +6,8 @@ import { isNumber } from "./wordKey.js";
 
 /**
  * How much a term counts. A result must match every term that is `needed`. When nothing does, a term that `leads` is
- * enough by itself, and the user is told of any `telling` one that was left out.
+ * enough by itself, and the user may be told of a `telling` one that was left out. One that `decides` says where to
+ * go whatever else is said.
  */
 const ROLES = {
   filler: { weight: 0.1, needed: false, telling: false, leads: false },
@@ -15,7 +16,7 @@ const ROLES = {
   narrowing: { weight: 0.5, needed: true, telling: true, leads: false },
   plain: { weight: 1, needed: true, telling: true, leads: false },
   leading: { weight: 1, needed: true, telling: true, leads: true },
-  decisive: { weight: 1.25, needed: true, telling: true, leads: true },
+  decisive: { weight: 1.25, needed: true, telling: true, leads: true, decides: true },
 };
 
 /** People name what they want first and what it is near afterwards. */

@@ -70,17 +70,17 @@ export const EMERGENCY_PHRASES = {
     want/wanted/wanna/going/gonna/ready/about die, wish/better/rather dead, want be dead, end/ending/take/taking life,
     end/ending it all, want/going/gonna end it, not want/wanna live/alive/living/exist, not want/wanna here anymore,
     no/nothing/not reason/point/worth live/living, nothing live, tired/sick living/alive,
-    not go/carry on like this, not go/cope/take anymore,
+    not go/carry on, not go/cope/take anymore,
     cut/cutting/slit/slashed wrist, commit/attempt/attempted/thinking/thoughts/considering suicide,
     jump/jumping/jumped roof/bridge, voices telling, mental crisis`,
   collapse: `
     unconscious, unresponsive, lifeless, not responding/responsive/respond/waking/wake/conscious/rouse,
     lost/losing/loss consciousness, collapsed/collapse/collapsing, passed/passing/blacked/blacking/knocked out,
     going/about/gonna pass out, fainted, slumped, keeled, diabetic coma, having hypo, ketoacidosis,
-    very/dangerously low/high sugar, he/he's/she/she's/someone/man/woman not moving`,
+    very/dangerously low/high sugar, not moving`,
   seizures: `
     convulsion/convulsing/convulsed, seizing, having fit/seizure, shaking/jerking uncontrollably,
-    foaming/frothing mouth, had/lasting/another fit,
+    foaming/frothing mouth, had/lasting/another fit, baby/newborn/infant/child/kid/toddler/son/daughter fit,
     is/he's/she's/started/keeps/still/stop/baby/child/toddler/son/daughter fitting`,
   falls: `
     fell/fallen/fall not up/stand, had/bad fall, lying/laying floor/ground,
@@ -134,12 +134,47 @@ export const SERVICE_ENDINGS = `
 export const NOT_EMERGENCIES = `
   phone/battery/mobile/laptop dying, phone/battery/mobile/laptop is dying, dying for, the dying, end of life,
   blue badge/zone/lift/car/route/line/wing/parking/garage/lot/elevator/entrance/area,
-  aid/limb/lens/wig/bra/coil/brace/seat/shoe/wheelchair/mask/splint fitting, fit note/test, flu/covid/booster shot,
+  aid/limb/lens/wig/bra/coil/brace/seat/shoe/wheelchair/mask/splint fitting,
+  fit note/test, fit for/to surgery/work/school/fly/drive, flu/covid/booster shot,
   blood test/pressure/taken/work/sample/draw/results/donation, hearing/hair/weight loss, breath/breathing test,
   falls/fracture clinic/team/service/prevention, stroke rehab/rehabilitation/review/therapy/assessment,
   fresh air, the/a lift, chest clinic/x/xray/physio, by myself, move my/the car/appointment, cast/plaster cut,
-  parking lot, child life, dropped off, appointment/clinic ran/run over, car not move, accident and,
-  after/since a/my/his/her stroke, after/since stroke, rehab/rehabilitation after heart attack`;
+  parking lot, child life, dropped off, appointment/clinic ran/run over, accident and,
+  car/lift/elevator/queue/traffic not move/moving, car/lift/elevator/queue/traffic is not moving, where to go,
+  on the/a/that/time/arrival/Monday/Tuesday/Wednesday/Thursday/Friday/Saturday/Sunday, on my own,
+  hay/yellow fever, sick note/pay/leave, after/since a/my/his/her stroke, after/since stroke,
+  rehab/rehabilitation after heart attack`;
+
+/**
+ * Fresh injuries and sudden illnesses, written as the emergency phrases are. They raise no card, but add to the results
+ * each service that they are `seenAt`, best first, each by its first name.
+ */
+export const AILMENTS = [
+  {
+    phrases: `burn/burnt/burned/scald, sprain/sprained/twisted/dislocated, gash/gashed/graze/grazed/bruised/splinter,
+      injured/bitten/stung, dog/cat/insect/spider/tick/animal bite/bit, bee/wasp sting, burn/burnt/burned foot/skin/eye/chest,
+      broken/cut/hurt/injury/swollen/banged/jammed arm/wrist/hand/finger/thumb/elbow/shoulder/collarbone/rib,
+      broken/cut/hurt/injury/swollen/banged/rolled leg/hip/knee/ankle/foot/toe, broken/cut bone/nose/jaw/lip/chin/head,
+      stuck nose/ear`,
+    seenAt: `minor injuries, urgent care, emergency department`,
+  },
+  {
+    phrases: `sick/unwell/poorly, is/am/i'm/he's/she's/feel/feeling/very/taken ill, baby/child/kid/toddler ill,
+      vomit/vomiting/vomited/puking, throwing/threw up, fever/feverish/temperature, dehydrated, croup,
+      tummy/stomach/belly ache/pain/hurts/bug/upset, earache, feel/feeling faint/dizzy,
+      baby/child/kid/toddler/son/daughter rash/diarrhoea/cough/coughing/wheezing/hot, baby not feeding`,
+    seenAt: `urgent care, out of hours, emergency department`,
+  },
+];
+
+/** Besides the words for children below, these put a children's emergency department first. Their order matters. */
+export const CHILD_PHRASES = `
+  baby/newborn/bub/child, day/week/month old, 1/2/3/4/5/6/7/8/9/10/11/12/13/14/15 year/yr old`;
+
+/** With one of these the baby may be unborn, and the patient its mother. */
+export const UNBORN_WORDS = `
+  pregnant, pregnancy, labour, birth, waters, contractions, coming, crowning, push, cord, kicks, kicked, kicking, moved,
+  moving, movements, feel, felt`;
 
 // ---------------------------------------------------------------------------------------------------------------------
 // Whom a place is for. Such a place comes after the general one, unless the query asks for it.
@@ -173,7 +208,7 @@ export const CARE = [
   {
     names: `urgent care, urgent treatment centre, UTC, UCC, walk-in centre, immediate care, express care, priority care,
       walk-in care, convenient care, fast track, rapid care`,
-    words: `urgent, no appointment, without an appointment, fever, high temperature`,
+    words: `urgent, no appointment, without an appointment, fever, high temperature, doctor`,
     otherwise: `minor injuries, emergency department`,
   },
   {
@@ -183,11 +218,15 @@ export const CARE = [
       minor burn, sutures`,
     otherwise: `urgent care, emergency department`,
   },
-  { names: `out of hours, after hours, OOH, out of hours GP`, otherwise: `urgent care` },
+  {
+    names: `out of hours, after hours, OOH, out of hours GP, GP out of hours, after hours GP`,
+    words: `doctor`,
+    otherwise: `urgent care`,
+  },
   {
     names: `general practice, GP, GP surgery, general practitioner, primary care, family medicine, family practice,
       family doctor, PCP`,
-    words: `family physician, annual physical, sick note, fit note`,
+    words: `doctor, family physician, annual physical, sick note, fit note`,
   },
   { names: `same day emergency care, SDEC, ambulatory care, ambulatory emergency care, AEC, AECU, ACU, same day care` },
   {
@@ -714,7 +753,7 @@ export const CARE = [
   {
     names: `neonatal, NICU, SCBU, NNU, neonatology, special care baby unit, neonatal intensive care,
       special care nursery, newborn intensive care, newborn care, SCN, neonatal ICU, newborn ICU,
-      intensive care nursery, sick babies, premature babies`,
+      intensive care nursery, premature babies`,
     words: `newborn, premature, premature baby, preemie, prem baby, incubator, special care, baby intensive care`,
   },
   {
@@ -980,9 +1019,17 @@ export const AMENITIES = [
     otherwise: `accessible toilet`,
   },
   {
-    names: `accessible toilet, disabled toilet, accessible restroom, accessible WC, Changing Places`,
-    words: `wheelchair toilet, disabled loo, handicap restroom, handicapped bathroom, hoist, adult changing`,
+    names: `accessible toilet, disabled toilet, accessible restroom, accessible WC, accessible bathroom, disabled WC,
+      wheelchair accessible toilet`,
+    words: `wheelchair toilet, disabled loo, accessible loo, disabled restroom, disabled bathroom, handicap restroom,
+      handicapped bathroom`,
     otherwise: `toilets`,
+  },
+  {
+    names: `Changing Places`,
+    words: `hoist, adult changing`,
+    partOf: `accessible toilet`,
+    otherwise: `accessible toilet, toilets`,
   },
   {
     names: `baby changing, baby change, nappy changing, diaper changing, parents' room, parenting room`,
@@ -1037,8 +1084,9 @@ export const AMENITIES = [
   {
     names: `car park, parking, parking lot, parking garage, car parking, garage, multi-storey, multi-storey car park,
       parking deck, parking structure, MSCP, parking ramp, parkade, carpark, multi-deck`,
-    words: `park, parked, car, valet`,
+    words: `park, parked, car`,
   },
+  { names: `valet parking, valet`, partOf: `car park` },
   {
     names: `accessible parking, disabled parking, blue badge, blue badge parking, handicap parking, handicapped parking,
       disability parking, disabled car park, accessible car park, blue badge car park`,
@@ -1074,6 +1122,11 @@ export const AMENITIES = [
     otherwise: `information desk`,
   },
 ];
+
+/** All that a car park is offered as, each by its first name. Any other service in its name is only what it is near. */
+export const CAR_PARK_SERVICES = `
+  car park, valet parking, accessible parking, parking office, electric vehicle charging, drop-off, bike parking,
+  taxi rank, shuttle`;
 
 // ---------------------------------------------------------------------------------------------------------------------
 // Desks, offices and the rest of a campus
@@ -1188,7 +1241,7 @@ export const SUPPORT = [
   },
   { names: `volunteers, voluntary services, volunteering, League of Friends, auxiliary` },
   { names: `charity, fundraising, charity office`, words: `donate, donation` },
-  { names: `occupational health, occ health, employee health, staff health` },
+  { names: `occupational health, occ health, occy health, employee health, staff health` },
   { names: `human resources, HR, personnel, recruitment`, words: `jobs, job interview, payroll` },
   {
     names: `education centre, postgraduate centre, training centre, learning centre, medical education, PGMC`,
@@ -1257,7 +1310,7 @@ export const SAME_WORDS = {
   service: `svc, svcs`,
   ward: `wd, wrd`,
   suite: `ste`,
-  building: `bldg, bld, blg, bldng, gebäude`,
+  building: `bldg, bld, blg, bldng, gebäude, geb`,
   block: `blk`,
   pavilion: `pav`,
   house: `hse`,
@@ -1280,6 +1333,7 @@ export const SAME_WORDS = {
   storey: `story`,
   women: `woman`,
   broken: `broke, fractured`,
+  prostate: `prostrate`,
   counselling: `counseling`,
   counsellor: `counselor`,
   not: `cant, cannot, couldnt, wont, isnt, arent, wasnt, aint, hasnt, havent, dont, doesnt, didnt, unable`,
@@ -1315,6 +1369,13 @@ export const GENERAL_WORDS = `
 
 /** The word after one of these is somebody's name, which a place need not match. */
 export const TITLES = `Dr, Mr, Mrs, Miss, Prof, Professor`;
+
+/** Ordinary words that hospitals are named with. When search leaves one out, it says so, as it does for any name. */
+export const HOSPITAL_NAME_WORDS = `
+  St, royal, king, queen, prince, princess, university, college, memorial, county, district, mount, mercy, infirmary`;
+
+/** Whatever comes just before one of these may be a name too: "city hospital". */
+export const SITE_WORDS = `hospital, general, campus, site, building, house, wing`;
 
 /** These narrow a search, but are too broad to be its answer when the rest was not found: "nephrology ward". */
 export const BROAD_WORDS = `
@@ -1362,5 +1423,5 @@ export const OTHER_REAL_WORDS = `
   sociology, toxicology, zoology, chiropractor, homeopathy, hypnotherapy, hypnosis, osteopath, photography, aquarium,
   bakery, banking, bingo, blond, bloom, bowling, brewery, bride, burger, butcher, camping, canal, cart, casino,
   circus, dancer, denial, dessert, ferry, gym, hostel, kitten, laundry, lever, lottery, lunge, mall, motel, plumber,
-  prostrate, rental, salon, sauna, scam, ski, skiing, snake, spa, spice, stadium, steak, stripe, sushi, tattoo, yoga,
+  rental, salon, sauna, scam, ski, skiing, snake, spa, spice, stadium, steak, stripe, sushi, tattoo, yoga,
   zoo, launderette, laundrette, laundromat, blurring, overran, overrun, scabbed, stubbed, swabbed, swabbing`;

@@ -1,5 +1,7 @@
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’‘`´]\p{L}+)*|\p{N}+(?:[.:]\d+)*(?:(?:st|nd|rd|th)\b)?/gu;
 const UMLAUT = /(?<=[aou])\u0308/gi;
+/** "OD'd" is "OD", and not "odd". */
+const CLIPPED_ENDING = /(?<![aeiouy])['’‘`´](e?d|ing)$/i;
 const PLAIN_LETTERS = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ı: "i", ς: "σ" };
 
 /**
@@ -39,5 +41,5 @@ export const placedWordsOf = text =>
 export function spellingsOf(written) {
   if (/^\w+$/.test(written)) return [written.toLowerCase()];
   const forms = [written, written.normalize("NFD").replace(UMLAUT, "e")];
-  return [...new Set(forms.map(form => fold(form.replace(/['’‘`´]/g, ""))))];
+  return [...new Set(forms.map(form => fold(form.replace(CLIPPED_ENDING, "").replace(/['’‘`´]/g, ""))))];
 }

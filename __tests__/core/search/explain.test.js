@@ -1,7 +1,7 @@
 import { ignoredText, markedParts, reasonFor } from "../../../core/search/explain.js";
 import { whereExactly } from "../../../core/search/namesakes.js";
 import { ask, directoryOf } from "../../support/lakeside.js";
-import { pointAt } from "../../support/riverside.js";
+import { pointAt, riverside } from "../../support/riverside.js";
 
 test.each([
   ["pha", "[Pha]rmacy"],
@@ -23,7 +23,8 @@ test.each([
   ["sleep study", { lead: "Also called", words: "sleep study" }],
   ["juniper", { lead: "Formerly", words: "Juniper Ward" }],
   ["nipe", { lead: "Formerly", words: "Juniper Ward" }],
-  ["eczema", { lead: "For", words: "eczema" }],
+  ["eczema", { lead: "For", words: "“eczema”" }],
+  ["change nappy", { lead: "May help with", words: "“change nappy”" }],
   ["mri", { lead: "Try here for", words: "MRI" }],
   ["toilets outpatients", { lead: "In", words: "Outpatients" }],
   ["dermatology", null],
@@ -31,6 +32,17 @@ test.each([
 ])("%j is explained by %j", (query, reason) => {
   const results = ask(query);
   expect(reasonFor(results, results.groups.places[0])).toEqual(reason);
+});
+
+test("a place found by its building's number is not said to be in itself", () => {
+  const buildings = riverside().buildings.map(each => (each.id === "b3" ? { ...each, number: "18.12" } : each));
+  const results = ask("18.12", { ...directoryOf([{ name: "Outpatients", buildingId: "b3" }]), buildings });
+  expect(
+    reasonFor(
+      results,
+      results.groups.places.find(({ kind }) => kind === "place")
+    )
+  ).toBeNull();
 });
 
 test("the words left out of a pasted page are cut short", () => {

@@ -1,12 +1,6 @@
-import { foundIds } from "../../../core/search/foundIds.js";
-import { ask, directoryOf } from "../../support/lakeside.js";
+import { hospitalOf } from "../../support/lakeside.js";
 
 // Each small hospital here has a place that looks like the answer and is not.
-
-function hospitalOf(...places) {
-  const content = directoryOf(places.map(place => (typeof place === "string" ? { name: place } : place)));
-  return query => foundIds(ask(query, content)).places;
-}
 
 describe("numbers", () => {
   const placesFor = hospitalOf("D2 Visitor Deck", "Dermatology", "Larch 3", "Ward 16", "Suite 240", "6 North");
@@ -50,6 +44,69 @@ describe("initials", () => {
 
 test("the other words choose between corrections", () => {
   expect(hospitalOf({ name: "Car Park", category: "parking" }, "Hospice")("palliative cair")).toEqual(["Hospice"]);
+});
+
+describe("a badly mangled word", () => {
+  const placesFor = hospitalOf("Pharmacy", "Nuclear Medicine", "Visitor Parking", "Valet Parking", "Urology");
+
+  test.each([
+    ["nucular medicine", "Nuclear Medicine"],
+    ["valay parking", "Valet Parking"],
+    ["prostrate clinic", "Urology"],
+  ])("is understood in %j", (query, name) => expect(placesFor(query)[0]).toBe(name));
+
+  test("is not guessed at alone", () => expect(placesFor("valay")).toEqual([]));
+});
+
+test("a short word is not corrected when the rest of the query disagrees", () => {
+  expect(["footy oval", "podiatery oval"].map(hospitalOf("Podiatry"))).toEqual([[], ["Podiatry"]]);
+});
+
+test("a whole word in a sentence is not the start of another", () => {
+  const placesFor = hospitalOf("Cardiology", "Intensive Care", { name: "Car Park", category: "parking" });
+  expect(["my car", "my cardi"].map(placesFor)).toEqual([["Car Park"], ["Cardiology"]]);
+});
+
+test("the word for children asks for their clinic before their emergency department", () => {
+  const placesFor = hospitalOf({ name: "Children's A&E", category: "emergency" }, "Children's Outpatients");
+  expect(placesFor("paediatrics")).toEqual(["Children's Outpatients", "Children's A&E"]);
+});
+
+test("an office does not stand in for the front desk by its category", () => {
+  const offices = ["Benefits Office", "Help Desk"].map(name => ({ name, category: "information" }));
+  expect(hospitalOf(...offices)("front door")).toEqual(["Help Desk"]);
+});
+
+describe("what toilets and car parks list under access", () => {
+  const placesFor = hospitalOf(
+    { name: "Changing Places", category: "toilets" },
+    { name: "East Toilets", category: "toilets", access: ["Accessible toilet", "Lift"] },
+    { name: "West Toilets", category: "toilets", access: ["Baby changing"] },
+    { name: "Car Park A", category: "parking" },
+    { name: "Car Park B", category: "parking", access: ["6 Blue Badge spaces"] },
+    { name: "Urology", access: ["Accessible toilet"] }
+  );
+
+  test.each([
+    ["disabled toilet", ["Changing Places", "East Toilets"]],
+    ["accessible toilet", ["Changing Places", "East Toilets"]],
+    ["changing places", ["Changing Places"]],
+    ["nappy", ["West Toilets"]],
+    ["disabled parking", ["Car Park B"]],
+    ["lift", []],
+  ])("%j finds %j", (query, names) => expect(placesFor(query).sort()).toEqual(names));
+});
+
+describe("a car park named after its neighbour", () => {
+  const carParks = ["Car park by Pharmacy", "MRI Car Park", "Car park by Children's Physio"];
+  const placesFor = hospitalOf("Radiology", ...carParks.map(name => ({ name, category: "parking" })));
+
+  test.each(["chemist", "pharmacy department", "kids physiotherapy"])("is not offered for %j", query => {
+    expect(placesFor(query)).toEqual([]);
+  });
+
+  test("does not hide a fall-back", () => expect(placesFor("magnetic resonance")).toEqual(["Radiology"]));
+  test("is found as a car park", () => expect(placesFor("parking for the chemist")).toEqual([carParks[0]]));
 });
 
 test("a name that holds the word comes before a place that the word only leads to", () => {

@@ -113,7 +113,13 @@ test("a car park is not the service that it is named after", () => {
 test.each([
   ["Dermatology, St Mary's", ["St Mary's"]],
   ["Dermatology, Level 5", ["Level 5"]],
-  ["children's dermatology", ["children's"]],
+  ["dermatology thornbury", ["thornbury"]],
+  ["dermatology at the royal", ["royal"]],
+  ["dermatology city hospital", ["city"]],
+  ["Dermatology, Green Valley", ["Green Valley"]],
+  ["children's dermatology", []],
+  ["dermatology results", []],
+  ["mum was moved to dermatology", []],
   ["Dermatology Department, Lakeside Infirmary", []],
   ["Dr Okafor, dermatology, 9am on 3 May", []],
   ["dermatology depar", []],
@@ -144,6 +150,13 @@ describe("beyond places", () => {
 
   test("the ids of places leave buildings out", () => {
     expect(placesFor("building 3", content).sort()).toEqual(["bloods", "eye", "toilets"]);
+  });
+
+  test.each(["Building 7.21", "Building 7.21 (east)"])("a building listed as the place %j is found once", name => {
+    const campus = directoryOf([{ name, category: "building" }]);
+    const buildings = campus.buildings.map(each => (each.id === "b1" ? { ...each, number: "7.21", name: "" } : each));
+    const namesFor = query => ask(query, { ...campus, buildings }).groups.places.map(entry => entry.name);
+    expect(["7.21", "Geb. 7.21"].map(namesFor)).toEqual([[name], [name]]);
   });
 
   test("an alert is found only between its dates", () => {
