@@ -152,7 +152,7 @@ export const NOT_EMERGENCIES = `
 export const AILMENTS = [
   {
     phrases: `burn/burnt/burned/scald, sprain/sprained/twisted/dislocated, gash/gashed/graze/grazed/bruised/splinter,
-      injured/bitten/stung, dog/cat/insect/spider/tick/animal bite/bit, bee/wasp sting, burn/burnt/burned foot/skin/eye/chest,
+/** These, word by word in order, put a children's emergency department first. So do the words for children below. */
       broken/cut/hurt/injury/swollen/banged/jammed arm/wrist/hand/finger/thumb/elbow/shoulder/collarbone/rib,
       broken/cut/hurt/injury/swollen/banged/rolled leg/hip/knee/ankle/foot/toe, broken/cut bone/nose/jaw/lip/chin/head,
       stuck nose/ear`,
