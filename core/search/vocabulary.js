@@ -152,7 +152,8 @@ export const NOT_EMERGENCIES = `
 export const AILMENTS = [
   {
     phrases: `burn/burnt/burned/scald, sprain/sprained/twisted/dislocated, gash/gashed/graze/grazed/bruised/splinter,
-/** These, word by word in order, put a children's emergency department first. So do the words for children below. */
+      injured/bitten/stung, dog/cat/insect/spider/tick/animal bite/bit, bee/wasp sting,
+      burn/burnt/burned foot/skin/eye/chest,
       broken/cut/hurt/injury/swollen/banged/jammed arm/wrist/hand/finger/thumb/elbow/shoulder/collarbone/rib,
       broken/cut/hurt/injury/swollen/banged/rolled leg/hip/knee/ankle/foot/toe, broken/cut bone/nose/jaw/lip/chin/head,
       stuck nose/ear`,
@@ -167,7 +168,7 @@ export const AILMENTS = [
   },
 ];
 
-/** Besides the words for children below, these put a children's emergency department first. Their order matters. */
+/** These, word by word in order, put a children's emergency department first. So do the words for children below. */
 export const CHILD_PHRASES = `
   baby/newborn/bub/child, day/week/month old, 1/2/3/4/5/6/7/8/9/10/11/12/13/14/15 year/yr old`;
 
