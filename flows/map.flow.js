@@ -136,6 +136,12 @@ for (const size of ["phone", "small", "landscape", "tablet"]) {
   });
 }
 
+test("a map that jumps makes the same room for a card as one that glides", async t => {
+  const pinWith = async reducedMotion =>
+    middleOf(mark(await openMap(t, { reducedMotion }, "/map?show=eye-clinic"), "Eye Clinic"));
+  assert.deepEqual(await pinWith("reduce"), await pinWith("no-preference"));
+});
+
 test("in preview, a click gives coordinates and ids to copy, and still opens the building", async t => {
   const permissions = ["clipboard-read", "clipboard-write", "geolocation"];
   const page = await openMap(t, { campus: inPackage("sample-campus"), size: "tablet", permissions });

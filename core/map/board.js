@@ -27,6 +27,14 @@ export const nudges = (...distances) => [[0, 0], ...distances.flatMap(ring)];
 /** @example isButton(buildingNumberMark) // true */
 export const isButton = mark => Boolean(mark.label && mark.opens);
 
+/**
+ * A text that is the same for marks that look the same, wherever they are.
+ *
+ * @example faceOf(cafePin) === faceOf({ ...cafePin, x: 0 }) // true
+ */
+export const faceOf = ({ key, width, height, category, lines, fontSize, starred, forStaff }) =>
+  [key, width, height, category, lines, fontSize, starred, forStaff].join();
+
 const typesetFor = oncePer(() => new Map());
 
 /**

@@ -16,6 +16,9 @@ export function boxOf(points) {
   return { minX, minY, maxX, maxY };
 }
 
+/** @example cornersOf({ minX: 0, minY: 0, maxX: 4, maxY: 2 }) // [[0, 0], [0, 2], [4, 0], [4, 2]] */
+export const cornersOf = box => [box.minX, box.maxX].flatMap(x => [box.minY, box.maxY].map(y => [x, y]));
+
 /** @example middleOfBox({ minX: 0, minY: 0, maxX: 4, maxY: 2 }) // { x: 2, y: 1 } */
 export const middleOfBox = box => ({ x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 });
 

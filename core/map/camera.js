@@ -62,6 +62,17 @@ export function pointUnder(camera, { x, y }) {
 }
 
 /**
+ * Where a sheet's point is on the screen, to the nearest whole pixel, so that text laid out from there is sharp.
+ *
+ * @example pixelOf({ x: 10.2, y: 0.4, scale: 2 }, [10, 4], 2) // { x: 30, y: 8.5 }
+ */
+export function pixelOf({ x, y, scale }, point, density) {
+  "worklet";
+  const rounded = points => Math.round(points * density) / density;
+  return { x: rounded(x + point[0] * scale), y: rounded(y + point[1] * scale) };
+}
+
+/**
  * The camera that puts a sheet's point at a point of the screen.
  *
  * @example lookingAt([10, 4], { x: 30, y: 8 }, 2) // { x: 10, y: 0, scale: 2 }

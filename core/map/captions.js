@@ -32,5 +32,6 @@ export function putCaption(board, mark, text, fontSize) {
   const sides = [...overAndUnder(0), [across, 0], [-across, 0], ...overAndUnder(slide), ...overAndUnder(-slide)];
 
   const caption = { key: `caption ${key}`, kind: "words", x, y, category, forStaff, opens, ...words };
-  return board.put(caption, sides, staysOnScreen(board, mark, words.width));
+  const placed = board.put(caption, sides, staysOnScreen(board, mark, words.width));
+  return placed ?? (mark.chosen ? board.put(caption, sides) : null);
 }

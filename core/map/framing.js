@@ -5,10 +5,14 @@ import { lookingAt } from "./camera.js";
 
 // A view here also has the `insets` that cards cover, and the size of the `buttons` in its lower right corner.
 
-/** Room for a pin and a few words at the edge of what is framed. */
-export const MARGIN = 30;
+/** Room for a pin at the edge of what is framed, and for one with a short name beside the buttons. */
+export const MARGIN = 20;
+const BUTTONS_MARGIN = 36;
 const CLOSEST_FRAMING = 4;
 const SMALLEST_ROOM = 48;
+
+/** How much of the buttons' width, or of their height, a frame may give up. Few campuses fill the corner they are in. */
+const SHARES = [0, 1, 2, 3, 4, 5, 6, 7, 8].map(eighths => eighths / 8);
 
 /**
  * The box of the screen that no card covers.
@@ -28,6 +32,7 @@ export function buttonsBox(view) {
   return { minX: maxX - view.buttons.width, minY: maxY - view.buttons.height, maxX, maxY };
 }
 
+/** The closest camera that has a box in the middle of some room. */
 function fitting(box, room) {
   const fit = (least, most) =>
     Math.max(room[most] - room[least] - 2 * MARGIN, SMALLEST_ROOM) / (box[most] - box[least]);
@@ -42,7 +47,7 @@ function fitting(box, room) {
  * @example showsAny(camera, sheet.campus, clearBox(view)) // true
  */
 export const showsAny = (camera, points, box) =>
-  points.some(([x, y]) => holds(box, x * camera.scale + camera.x, y * camera.scale + camera.y));
+  points.some(point => holds(box, point[0] * camera.scale + camera.x, point[1] * camera.scale + camera.y));
 
 /**
  * The closest camera that shows all these points of a sheet, clear of the cards and the buttons.
@@ -50,12 +55,15 @@ export const showsAny = (camera, points, box) =>
  * @example framing(sheet.campus, view) // { x: 30, y: 280, scale: 1.5 }
  */
 export function framing(points, view) {
-  const [box, clear, buttons] = [boxOf(points), clearBox(view), buttonsBox(view)];
-  const whole = fitting(box, clear);
-  if (!showsAny(whole, points, grown(buttons, MARGIN / 2))) return whole;
+  const [box, clear, buttons] = [boxOf(points), clearBox(view), grown(buttonsBox(view), BUTTONS_MARGIN)];
 
-  const beside = fitting(box, { ...clear, maxX: buttons.minX });
-  const above = fitting(box, { ...clear, maxY: buttons.minY });
+  function givingWay(edge, buttonsEdge) {
+    const most = clear[edge] - buttonsEdge - MARGIN;
+    const cameras = SHARES.map(share => fitting(box, { ...clear, [edge]: clear[edge] - share * most }));
+    return cameras.find(camera => !showsAny(camera, points, buttons)) ?? cameras.at(-1);
+  }
+
+  const [beside, above] = [givingWay("maxX", buttons.minX), givingWay("maxY", buttons.minY)];
   return beside.scale > above.scale ? beside : above;
 }
 

@@ -38,13 +38,13 @@ export function buildingUnder(content, point) {
 }
 
 /**
- * The marks on the screen, and those that one drag could bring onto it.
+ * The marks on the screen, and those that a short drag would bring onto it.
  *
  * @example marksNear(scene, camera, view).length // 40
  */
 export function marksNear({ marks }, camera, { width, height }) {
   const screen = { minX: -camera.x, minY: -camera.y, maxX: width - camera.x, maxY: height - camera.y };
-  const near = grown(screen, Math.min(width, height));
+  const near = grown(screen, Math.min(width, height) / 2);
   return marks.filter(mark => overlap(near, boxAround(mark)));
 }
 

@@ -76,6 +76,24 @@ function putDetails(board, { closures }) {
   putRoadNames(board);
 }
 
+function startedBoard(sheet, scale, shown = {}) {
+  const { chosen = [], closures = [], favourites = new Set(), position, textScale = 1 } = shown;
+  const standingIn = position && pointSpot(sheet.content, position);
+  const lit = new Set([chosen.at(-1)?.buildingId, standingIn?.buildingId].filter(Boolean));
+  const asked = { ...shown, chosen, closures, favourites, lit };
+
+  const board = emptyBoard(sheet, scale, textScale);
+  putAskedFor(board, asked);
+  return { board, asked };
+}
+
+/**
+ * Just those marks of a scene that the user asked for, which is much less work than all of it.
+ *
+ * @example askedMarks(sheet, 2, { chosen: [eyeClinicSpot] }).map(mark => mark.kind) // ["pin", "number", "plate"]
+ */
+export const askedMarks = (sheet, scale, shown) => startedBoard(sheet, scale, shown).board.marks;
+
 /**
  * All that a map shows at one scale, for either surface: `outlines`, the ids of the `lit` buildings, `lines`, the
  * `accuracy` circle, and `marks` that never cover each other. Where the camera points plays no part, so a pan moves no
@@ -87,17 +105,12 @@ function putDetails(board, { closures }) {
  *
  * @example sceneOf(planSheet(content), 2, { chosen: [eyeClinicSpot] }).lit // Set { "b3" }
  */
-export function sceneOf(sheet, scale, shown = {}) {
-  const { chosen = [], closures = [], favourites = new Set(), position, textScale = 1 } = shown;
-  const standingIn = position && pointSpot(sheet.content, position);
-  const lit = new Set([chosen.at(-1)?.buildingId, standingIn?.buildingId].filter(Boolean));
-  const asked = { ...shown, chosen, closures, favourites, lit };
-
-  const board = emptyBoard(sheet, scale, textScale);
-  putAskedFor(board, asked);
+export function sceneOf(sheet, scale, shown) {
+  const { board, asked } = startedBoard(sheet, scale, shown);
   putCampus(board, asked);
   putDetails(board, asked);
 
+  const { position, lit } = asked;
   const accuracy = position && { middle: sheet.toSheet(position.lat, position.lng), radius: position.accuracy };
   return { scale, outlines: outlinesOn(sheet), lit, lines: linesOf(board, asked), accuracy, marks: board.marks };
 }

@@ -5,14 +5,13 @@ const spread = ([[ax, ay], [bx, by], [cx, cy]]) => (bx - ax) * (cy - ay) - (cx -
 
 /** The turn, stretch and shift that take one triangle's corners to another's. */
 function carrying(from, to) {
-  const [a, b, c] = from;
-  const whole = spread(from);
-  return point => {
-    const towardsB = spread([a, point, c]) / whole;
-    const towardsC = spread([a, b, point]) / whole;
-    const along = axis => to[0][axis] + towardsB * (to[1][axis] - to[0][axis]) + towardsC * (to[2][axis] - to[0][axis]);
-    return [along(0), along(1)];
-  };
+  const [across, down] = [0, 1].map(axis => {
+    const perX = spread(from.map(([, y], corner) => [to[corner][axis], y])) / spread(from);
+    const perY = spread(from.map(([x], corner) => [x, to[corner][axis]])) / spread(from);
+    const shift = to[0][axis] - perX * from[0][0] - perY * from[0][1];
+    return point => perX * point[0] + perY * point[1] + shift;
+  });
+  return point => [across(point), down(point)];
 }
 
 /**

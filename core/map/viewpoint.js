@@ -1,6 +1,6 @@
 import { lookingAt, looksAlike, middleOf, pointUnder } from "./camera.js";
 import { clearBox, frameAround, framing, showsAny } from "./framing.js";
-import { traced } from "./shapes.js";
+import { labelledFraming } from "./labelledFraming.js";
 
 // A viewpoint is what a map is looking at, and why:
 // - `camera` is where the map last came to rest, and `aim` where it was last sent. `heading` is the later of the two.
@@ -9,7 +9,7 @@ import { traced } from "./shapes.js";
 // - `sheet`, `view` and `frame` are what all that was worked out for.
 
 function framed({ sheet, view, subject }) {
-  return framing(subject === "campus" || !sheet.toSheet ? sheet.campus : traced(sheet, subject), view);
+  return subject === "campus" || !sheet.toSheet ? framing(sheet.campus, view) : labelledFraming(sheet, subject, view);
 }
 
 const restingAt = (viewpoint, camera) => ({ ...viewpoint, camera, aim: camera, heading: camera });
@@ -38,7 +38,7 @@ export function sentTo(viewpoint, { subject = null, aim = framed({ ...viewpoint,
 export function revealing(viewpoint, spots) {
   const { sheet, view, heading } = viewpoint;
   const points = spots.map(({ lat, lng }) => sheet.toSheet(lat, lng));
-  if (points.length === 0 || showsAny(heading, points, clearBox(view))) return viewpoint;
+  if (showsAny(heading, points, clearBox(view))) return viewpoint;
   return sentTo(viewpoint, { subject: spots.flatMap(spot => frameAround(sheet.content, spot)) });
 }
 
@@ -71,6 +71,7 @@ function carriedOver(before, { sheet, view }) {
  */
 export function adjustedTo(before, given) {
   const { sheet, view, frame } = given;
+  if (sheet === before.sheet && view === before.view && frame === before.frame) return before;
   const next = { ...before, ...given, subject: frame === before.frame ? before.subject : subjectOf(frame) };
 
   if (sheet !== before.sheet) {

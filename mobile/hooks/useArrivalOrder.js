@@ -7,12 +7,9 @@ function withArrivals(last, items) {
   return { items, queue: queue.sort((a, b) => a.turn - b.turn), nextTurn };
 }
 
-/**
- * Keyed items as { item, turn }, in the order in which they first appeared, so that a new one is always last. While
- * `paused`, the last answer stands.
- */
-export function useArrivalOrder(items, paused) {
+/** Keyed items as { item, turn }, in the order in which they first appeared, so that a new one is always last. */
+export function useArrivalOrder(items) {
   const [last, setLast] = useState(() => withArrivals({ queue: [], nextTurn: 1 }, items));
-  if (!paused && last.items !== items) setLast(withArrivals(last, items));
+  if (last.items !== items) setLast(withArrivals(last, items));
   return last.queue;
 }

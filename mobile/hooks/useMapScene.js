@@ -15,13 +15,22 @@ export function useStarredIds() {
   return useMemo(() => new Set(places.map(place => place.id)), [places]);
 }
 
-/** What to draw on a sheet at a scale, with today's closures and the user's favourites. An untied picture has none. */
-export function useMapScene(sheet, scale, { ends, only, walk, stretch, position, pointed }) {
-  const chosen = useSteady([ends?.from?.ref !== ends?.to?.ref && ends.from, ends?.to].filter(Boolean));
-  const closures = useSteady(closingAlerts(sheet.content, useNow()));
-  const favourites = useStarredIds();
-  const textScale = Math.min(useTextScale(), LARGEST_TEXT);
+/** What every map shows: the `chosen` ends, today's `closures` and the user's `favourites`, at their `textScale`. */
+export function useAlwaysShown(content, { from, to } = {}) {
+  return {
+    chosen: useSteady([from?.ref !== to?.ref && from, to].filter(Boolean)),
+    closures: useSteady(closingAlerts(content, useNow())),
+    favourites: useStarredIds(),
+    textScale: Math.min(useTextScale(), LARGEST_TEXT),
+  };
+}
 
+/** What to draw on a sheet at a scale. An untied picture has nothing. */
+export function useMapScene(
+  sheet,
+  scale,
+  { chosen, closures, favourites, textScale, only, walk, stretch, position, pointed }
+) {
   return useMemo(() => {
     const shown = { chosen, closures, favourites, textScale, only, walk, stretch, position, pointed };
     return sheet.toSheet ? sceneOf(sheet, scale, shown) : null;

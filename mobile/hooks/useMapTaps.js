@@ -5,8 +5,8 @@ import { doorAt } from "../../core/map/thingsAt.js";
 import { useOpen } from "./useOpen.js";
 
 /**
- * What taps on a map do: `onOpen` takes a mark, and `onTap` a point of the sheet. Both keep their identity, so marks
- * and gestures need not be made again. `count` is the count whose places are being listed.
+ * What taps on a map do: `onOpen` takes a mark's key, and `onTap` a point of the sheet. Both keep their identity, so
+ * marks and gestures need not be made again. `count` is the count whose places are being listed.
  */
 export function useMapTaps(sheet, scene, steering, { onOpenSpot, onPoint }) {
   const open = useOpen();
@@ -20,7 +20,9 @@ export function useMapTaps(sheet, scene, steering, { onOpenSpot, onPoint }) {
     return point;
   }
 
-  const onOpen = useLatestCallback(mark => {
+  const onOpen = useLatestCallback(key => {
+    const mark = scene.marks.find(each => each.key === key);
+    if (!mark?.opens) return;
     const { alert, spots } = mark.opens;
     if (alert) return open("Alert", { id: alert.id });
     if (spots.length > 1) return setCount(mark);

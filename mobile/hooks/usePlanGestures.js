@@ -35,7 +35,7 @@ export function usePlanGestures({ aim, limits, onRest, onTap }) {
   const coasts = !useReducedMotion();
 
   useEffect(() => {
-    if (glideTime.current > 0) return glide(live, aim, glideTime.current, onRest);
+    if (glideTime.current > 0 && !looksAlike(live.get(), aim)) return glide(live, aim, glideTime.current, onRest);
     live.set(aim);
     onRest(aim);
   }, [aim, live, glideTime, onRest]);

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { middleOfBox } from "../../core/map/boxes.js";
 import { panned, zoomed } from "../../core/map/camera.js";
 import { clearBox, limitsOf } from "../../core/map/framing.js";
@@ -7,13 +7,19 @@ import { useSteady } from "./useSteady.js";
 
 /** Where a map is looking. A surface moves to each new `aim`, and tells `steering.rest` whenever it stops moving. */
 export function useViewpoint(sheet, view, frame, only = []) {
-  const [kept, change] = useState(() => firstViewpoint({ sheet, view, frame }));
-  const isCurrent = kept.sheet === sheet && kept.view === view && kept.frame === frame;
-  const viewpoint = isCurrent ? kept : adjustedTo(kept, { sheet, view, frame });
-  if (!isCurrent) change(viewpoint);
+  const given = useMemo(() => ({ sheet, view, frame }), [sheet, view, frame]);
+  const [kept, change] = useState(() => firstViewpoint(given));
+  const viewpoint = useMemo(() => adjustedTo(kept, given), [kept, given]);
+
+  // State that is set in the course of a deferred render can be lost, so this waits for the commit.
+  useLayoutEffect(() => {
+    if (viewpoint !== kept) change(now => (now === kept ? viewpoint : adjustedTo(now, given)));
+  }, [viewpoint, kept, given]);
 
   const filtered = useSteady(only);
-  useEffect(() => change(now => revealing(now, filtered)), [filtered]);
+  useEffect(() => {
+    if (filtered.length > 0) change(now => revealing(now, filtered));
+  }, [filtered]);
 
   const steering = useMemo(() => {
     const steer = move =>
@@ -30,5 +36,7 @@ export function useViewpoint(sheet, view, frame, only = []) {
   }, []);
 
   const limits = useMemo(() => limitsOf(sheet, view), [sheet, view]);
-  return { camera: viewpoint.camera, aim: viewpoint.aim, limits, steering };
+  // The redraw after one gesture gives way to the next.
+  const { camera, aim, heading } = useDeferredValue(viewpoint);
+  return { camera, aim, heading, limits, steering };
 }

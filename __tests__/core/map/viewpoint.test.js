@@ -1,8 +1,12 @@
 import fc from "fast-check";
-import { grown, holds } from "../../../core/map/boxes.js";
+import { findSpot } from "../../../core/content/spots.js";
+import { boxAround, cornersOf, grown, holds } from "../../../core/map/boxes.js";
 import { GREATEST_SCALE, middleOf, panned, pointUnder, zoomed } from "../../../core/map/camera.js";
 import { buttonsBox, clearBox, framing, limitsOf, showsAny } from "../../../core/map/framing.js";
+import { labelledFraming } from "../../../core/map/labelledFraming.js";
+import { mapSpots } from "../../../core/map/mapSpots.js";
 import { cameraOf, regionOf } from "../../../core/map/region.js";
+import { sceneOf } from "../../../core/map/scene.js";
 import { groundSheet, looseSheet, planSheet } from "../../../core/map/sheet.js";
 import { adjustedTo, cameToRest, firstViewpoint, revealing } from "../../../core/map/viewpoint.js";
 import { lineThrough, pointAt, riverside } from "../../support/riverside.js";
@@ -69,6 +73,26 @@ test("whatever is framed is clear of the cards and the buttons", () =>
     const camera = framing(points, covered);
     expect(points.filter(point => !showsAny(camera, [point], clearBox(covered)))).toEqual([]);
     expect(showsAny(camera, points, buttonsBox(covered))).toBe(false);
+  }));
+
+test("a campus gives up only as much width as the buttons need", () => {
+  const tall = [...cornersOf({ minX: 0, minY: 0, maxX: 300, maxY: 200 }), [0, 450], [240, 450]];
+  expect(300 * framing(tall, view).scale).toBeGreaterThan(0.85 * view.width);
+});
+
+test("the names at both ends of a walk are clear of the cards", () =>
+  check(fc.constantFrom(...mapSpots(content)), between(200, 360), (to, card) => {
+    const from = { ...findSpot(content, "52.1983,-1.4999"), name: "Visitors' Car Park by the South Gate" };
+    const covered = { ...viewWith(card), shown: { chosen: [from, to] } };
+    const camera = labelledFraming(
+      sheet,
+      [from, to].map(({ lat, lng }) => [lat, lng]),
+      covered
+    );
+
+    const plates = sceneOf(sheet, camera.scale, covered.shown).marks.filter(mark => mark.kind === "plate");
+    const corners = plates.flatMap(plate => cornersOf(boxAround(plate)));
+    expect(corners.filter(([x, y]) => holds(clearBox(covered), x + camera.x, y + camera.y))).toHaveLength(8);
   }));
 
 test("a campus with nothing in it still has a camera", () => {

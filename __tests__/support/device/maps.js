@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import Constants from "expo-constants";
 import { Children, useEffect, useImperativeHandle, useRef } from "react";
 import { AccessibilityInfo, Dimensions, Platform, View } from "react-native";
@@ -6,10 +7,13 @@ import useLatestCallback from "use-latest-callback";
 // Jest lays nothing out, so whatever asks is as large as the window.
 View.prototype.measureInWindow = tell => tell(0, 0, Dimensions.get("window").width, Dimensions.get("window").height);
 
-/** The street map's native half, and what the build gives it. `region` is where it is looking. */
+/**
+ * The street map's native half, and what the build gives it. `region` is where it is looking, `bubble` the title that
+ * it is showing, and `shapes` holds the kind of each shape as Apple's map stacks them, lowest first.
+ */
 export const maps = {
   reset() {
-    maps.region = null;
+    Object.assign(maps, { region: null, bubble: null, shapes: new Set() });
     maps.setBuild({ googleKey: false });
     // With motion reduced, a map arrives at once, and no test has to wait for it.
     AccessibilityInfo.isReduceMotionEnabled = async () => true;
@@ -34,10 +38,18 @@ function useStrictChildList(children) {
   });
 }
 
+/** Android takes a covered screen out of the window, after which a map may have no children and take no commands. */
+function useWasDetached() {
+  const detached = useRef(false);
+  if (!useIsFocused() && Platform.OS === "android") detached.current = true;
+  return detached.current;
+}
+
 export default function MapView({ ref, children, initialRegion, onMapReady, onRegionChangeComplete, ...rest }) {
   const hasKey = Constants.expoConfig.extra.hasGoogleMapsKey[Platform.OS];
   if (!hasKey && (Platform.OS === "android" || rest.provider)) throw new Error("API key not found");
   useStrictChildList(children);
+  const detached = useWasDetached();
 
   const arriveAt = useLatestCallback(region => {
     maps.region = region;
@@ -47,17 +59,47 @@ export default function MapView({ ref, children, initialRegion, onMapReady, onRe
     maps.region = initialRegion;
     onMapReady();
   });
-  useImperativeHandle(ref, () => ({ animateToRegion: arriveAt }));
+  function animateToRegion(region) {
+    if (detached) return;
+    // Apple's map need not say that it has arrived.
+    if (rest.provider) arriveAt(region);
+    else maps.region = region;
+  }
+  useImperativeHandle(ref, () => ({ animateToRegion }));
   useEffect(load, [load]);
 
   return (
     <View {...rest} onRegionChangeComplete={arriveAt}>
-      {children}
+      {!detached && children}
     </View>
   );
 }
 
-export const Marker = props => <View testID="marker" {...props} />;
-export const Polygon = props => <View testID="polygon" {...props} />;
-export const Polyline = props => <View testID="polyline" {...props} />;
-export const Circle = props => <View testID="circle" {...props} />;
+/** On Android a marker is a bitmap. It is read out by its title, which a tap shows in a bubble. */
+function BitmapMarker({ ref, title, onPress }) {
+  useImperativeHandle(ref, () => ({ hideCallout: () => (maps.bubble = null) }));
+  function press() {
+    maps.bubble = title ?? null;
+    onPress();
+  }
+  return <View testID="marker" accessible={Boolean(title)} role="button" aria-label={title} onPress={press} />;
+}
+
+export const Marker = Platform.OS === "android" ? BitmapMarker : props => <View testID="marker" {...props} />;
+
+/** Apple's map ignores zIndex, and puts a shape on top whenever its colour changes. */
+function Shape({ kind, ...props }) {
+  useEffect(() => {
+    const shape = { kind };
+    maps.shapes.add(shape);
+    return () => void maps.shapes.delete(shape);
+  }, [kind, props.fillColor, props.strokeColor]);
+  return <View testID={kind} {...props} />;
+}
+
+export function Polygon(props) {
+  if (Constants.executionEnvironment === "storeClient") throw new Error("Expo Go has no RNMapsPolygon");
+  return <Shape kind="polygon" {...props} />;
+}
+export const Polyline = props => <Shape kind="polyline" {...props} />;
+export const Circle = props => <Shape kind="circle" {...props} />;

@@ -1,10 +1,15 @@
-import { useMemo } from "react";
+import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsCovered } from "../../hooks/useCovered.js";
+import { useAlwaysShown } from "../../hooks/useMapScene.js";
 import { useMapSurface } from "../../hooks/useMapSurface.js";
 import { useMeasured } from "../../hooks/useMeasured.js";
 import { mapColours } from "../../styles/theme.js";
 import { buttonsSize } from "./elements/MapButtons.js";
 import { MapWindow } from "./sections/MapWindow.js";
+
+/** Stays as it was for as long as it is `covered`. */
+const RestingWindow = memo(MapWindow, (_, { covered }) => covered);
 
 /**
  * The campus, filling its parent on whichever surface applies. It shows closures and favourites by itself.
@@ -14,10 +19,15 @@ import { MapWindow } from "./sections/MapWindow.js";
  * - `walk` is drawn, with a `stretch` of it stressed. `position` is the user's, and `pointed` gets a cross.
  * - `extraButton` joins the zoom buttons, and `foot` lies beside them where there is room.
  * - `browsing` lets an untied picture stand in for the map.
+ *
+ * It is drawn a paint behind its props, in a render that gives way to touches, so no tap waits for the map.
  */
-export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 0 } = {}, browsing, ...rest }) {
+export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 0 } = {}, browsing, ends, ...rest }) {
   const { surface, sheet, maker } = useMapSurface(browsing);
   const [size, measuring] = useMeasured();
+  const covered = useIsCovered();
+  const always = useAlwaysShown(sheet.content, ends);
+  const { chosen, textScale } = always;
   const hasExtra = Boolean(rest.extraButton);
 
   const view = useMemo(
@@ -26,13 +36,17 @@ export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 
         ...size,
         insets: { top, bottom, left, right },
         buttons: buttonsSize(size.height - top - bottom, hasExtra),
+        shown: { chosen, textScale, walk: rest.walk },
       },
-    [size, top, bottom, left, right, hasExtra]
+    [size, top, bottom, left, right, hasExtra, chosen, textScale, rest.walk]
   );
 
+  const drawn = useDeferredValue(
+    view && <RestingWindow {...{ surface, sheet, maker, view, covered }} {...always} {...rest} />
+  );
   return (
     <View style={[StyleSheet.absoluteFill, styles.paper]} {...measuring}>
-      {view && <MapWindow surface={surface} sheet={sheet} maker={maker} view={view} {...rest} />}
+      {drawn}
     </View>
   );
 }

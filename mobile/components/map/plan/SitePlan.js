@@ -1,11 +1,12 @@
-import { PixelRatio, Platform, StyleSheet, View } from "react-native";
+import { memo } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { isInSight, marksNear } from "../../../../core/map/inView.js";
 import { surroundsOf } from "../../../../core/map/sheet.js";
 import { useMouseAndKeys } from "../../../hooks/useMouseAndKeys";
 import { usePlanGestures } from "../../../hooks/usePlanGestures.js";
 import { Picture } from "../../common/Picture.js";
+import { MovingGround } from "./MovingGround";
 import { PlanMark } from "./PlanMark.js";
 import { PlanShapes } from "./PlanShapes.js";
 
@@ -20,20 +21,11 @@ const PICTURE_PRECISION = 8;
  * and React never have to agree on a frame, and nothing jumps. Both layers span the sheet's surrounds, since a phone
  * may not pass a tap to a view that lies outside its parent.
  */
-export function SitePlan({ sheet, scene, view, camera, aim, limits, steering, onOpen, onTap }) {
+export const SitePlan = memo(function SitePlan({ sheet, scene, view, camera, aim, limits, steering, onOpen, onTap }) {
   const { live, gesture } = usePlanGestures({ aim, limits, onRest: steering.rest, onTap });
   const mouseAndKeys = useMouseAndKeys(live, limits, steering);
 
   const { minX, minY, maxX, maxY } = surroundsOf(sheet);
-  const density = PixelRatio.get();
-  const following = useAnimatedStyle(() => {
-    const { x, y, scale } = live.get();
-    const onPixel = points => Math.round(points * density) / density;
-    return {
-      transform: [{ translateX: onPixel(x + minX * scale) }, { translateY: onPixel(y + minY * scale) }, { scale }],
-    };
-  });
-
   const shrunk = ({ width, height }, times) => ({
     width: width * times,
     height: height * times,
@@ -46,7 +38,7 @@ export function SitePlan({ sheet, scene, view, camera, aim, limits, steering, on
   return (
     <GestureDetector gesture={gesture}>
       <View role="group" aria-label="Campus map" collapsable={false} style={styles.window} {...mouseAndKeys}>
-        <Animated.View style={[styles.layer, ground, following]}>
+        <MovingGround live={live} corner={[minX, minY]} style={[styles.layer, ground]}>
           {sheet.picture && (
             <View
               style={[
@@ -79,11 +71,11 @@ export function SitePlan({ sheet, scene, view, camera, aim, limits, steering, on
               ))}
             </View>
           )}
-        </Animated.View>
+        </MovingGround>
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // A browser would scroll a "hidden" overflow to show whatever takes the focus.

@@ -1,11 +1,10 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import MapView, { PROVIDER_GOOGLE } from "react-native-maps";
 import { marksNear } from "../../../../core/map/inView.js";
 import { cameraOf, regionOf } from "../../../../core/map/region.js";
 import { useArrivalOrder } from "../../../hooks/useArrivalOrder.js";
+import { useTimesUncovered } from "../../../hooks/useCovered.js";
 import { useGlideTime } from "../../../hooks/useGlideTime.js";
-import { useTablet } from "../../../hooks/useTablet.js";
 import { radius } from "../../../styles/theme.js";
 import { markFeatures, shapeFeatures } from "./streetFeatures.js";
 
@@ -26,32 +25,38 @@ const QUIET = {
   })),
 };
 
-/** On a tablet, a map that has opened a page stays in sight beside it. */
-function useIsCovered() {
-  const [focused, tablet, tab] = [useIsFocused(), useTablet(), useNavigation().getParent()];
-  return !focused && !(tablet && tab.isFocused());
-}
-
 /**
- * The street map, with a scene drawn over it.
- *
- * react-native-maps can corrupt its list of children when one is put into the middle of it, or when it changes off
- * screen. Pins change with every zoom, too often to mount the map afresh. So children only ever join at the end, with a
- * zIndex that says the same, since React Native sorts by that; and nothing changes while another screen covers the map.
+ * react-native-maps can corrupt its list of children when one is put into the middle of it. Pins change with every
+ * zoom, too often to mount the map afresh. So children only ever join at the end, with a zIndex that says the same,
+ * since React Native sorts by that.
  */
-export function StreetMap({ maker, sheet, scene, view, camera, aim, steering, onOpen, onTap }) {
+const MountedMap = memo(function MountedMap({
+  maker,
+  sheet,
+  scene,
+  view,
+  camera,
+  aim,
+  heading,
+  steering,
+  onOpen,
+  onTap,
+}) {
   const map = useRef(null);
   const glideTime = useGlideTime();
   const [ready, setReady] = useState(false);
 
   // The map ends just under any card at its foot, so that its maker's name stays in sight.
   const size = { width: view.width, height: view.height - Math.max(0, view.insets.bottom - radius.card / 2) };
-  const [initialRegion] = useState(() => regionOf(sheet, aim, size));
+  const [start] = useState(() => ({ camera: heading, region: regionOf(sheet, heading, size) }));
 
-  const reached = useRef(aim);
+  // Apple's map does not always say that it has arrived, so the scene goes ahead. What the map does say corrects it.
+  useEffect(() => steering.rest(start.camera), [steering, start]);
+  const followed = useRef(aim);
   useEffect(() => {
-    if (!ready || reached.current === aim) return;
-    reached.current = aim;
+    if (!ready || followed.current === aim) return;
+    followed.current = aim;
+    steering.rest(aim);
     map.current.animateToRegion(regionOf(sheet, aim, size), glideTime.current);
   });
 
@@ -60,7 +65,7 @@ export function StreetMap({ maker, sheet, scene, view, camera, aim, steering, on
     () => [...shapes, ...markFeatures(sheet, marksNear(scene, camera, view), scene.scale, onOpen)],
     [shapes, sheet, scene, camera, view, onOpen]
   );
-  const queue = useArrivalOrder(features, useIsCovered());
+  const queue = useArrivalOrder(features);
 
   return (
     <MapView
@@ -69,7 +74,7 @@ export function StreetMap({ maker, sheet, scene, view, camera, aim, steering, on
       accessibilityLabel={`Street map of ${sheet.content.campusName}`}
       provider={maker === "google" ? PROVIDER_GOOGLE : undefined}
       style={size}
-      initialRegion={initialRegion}
+      initialRegion={start.region}
       onMapReady={() => setReady(true)}
       onRegionChangeComplete={region =>
         region.longitudeDelta > 0 && steering.rest(cameraOf(sheet, region, size, [aim.scale, camera.scale]))
@@ -81,4 +86,7 @@ export function StreetMap({ maker, sheet, scene, view, camera, aim, steering, on
       ))}
     </MapView>
   );
-}
+});
+
+/** The street map, with a scene drawn over it. One that Android has covered can come back empty, so it is replaced. */
+export const StreetMap = props => <MountedMap key={useTimesUncovered()} {...props} />;

@@ -1,5 +1,5 @@
-import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 import { targetOf } from "../../../../core/map/inView.js";
 import { MarkFace } from "../elements/MarkFace.js";
@@ -15,18 +15,28 @@ export function StreetMark({ mark, coordinate, zIndex, onOpen }) {
     return () => clearTimeout(timer);
   }, []);
 
+  // On Android a mark is a bitmap, and a screen reader has only its title. A tap would show that in a bubble.
+  const marker = useRef(null);
+  const title = Platform.OS === "android" ? mark.label : undefined;
+  function open() {
+    if (title) marker.current.hideCallout();
+    onOpen(mark.key);
+  }
+
   const { minX, minY, maxX, maxY } = targetOf(mark);
   const named = mark.label
     ? { accessible: true, role: mark.opens ? "button" : "img", "aria-label": mark.label }
     : { "aria-hidden": true };
   return (
     <Marker
+      ref={marker}
+      title={title}
       coordinate={coordinate}
       anchor={BY_ITS_MIDDLE}
       zIndex={zIndex}
       tracksViewChanges={!drawn}
       stopPropagation
-      onPress={() => mark.opens && onOpen(mark)}
+      onPress={open}
     >
       <View collapsable={false} style={[styles.target, { width: maxX - minX, height: maxY - minY }]} {...named}>
         <MarkFace mark={mark} />

@@ -1,6 +1,7 @@
 import { PixelRatio, Platform } from "react-native";
 import { Circle, Polygon, Polyline } from "react-native-maps";
 import { oncePer } from "../../../../core/content/oncePer.js";
+import { faceOf } from "../../../../core/map/board.js";
 import { ACCURACY_INK, BUILDING_INK, LINE_STROKES, LIT_INK } from "../inks.js";
 import { StreetMark } from "./StreetMark.js";
 
@@ -21,13 +22,16 @@ function dashUnit(maker, scale) {
   return Platform.OS === "android" ? PixelRatio.get() : 1 / scale;
 }
 
-/** The latest line is the highest, so when the lines that lie on each other change, all of them are drawn afresh. */
-function lineFeatures(sheet, { lines, scale }, maker) {
+/**
+ * On Apple's map the latest shape is the highest, and an outline that changes colour counts as new. So when one does, or
+ * the lines that lie on each other change, all the lines are drawn afresh.
+ */
+function lineFeatures(sheet, { lines, lit, scale }, maker) {
   const { closed, stressed, walked, approximate } = lines;
   const edition = [closed, stressed, walked, approximate].flat(3).reduce((sum, metres) => sum + metres, 0);
   return LINE_STROKES.flatMap((ink, layer) =>
     lines[ink.of].map((line, index) => ({
-      key: `line ${edition} ${layer} ${index}`,
+      key: `line ${edition} ${[...lit]} ${layer} ${index}`,
       Drawn: Polyline,
       props: {
         ...pen(ink),
@@ -59,7 +63,7 @@ export const markFeatures = (sheet, marks, scale, onOpen) =>
   marks
     .filter(mark => mark.kind !== "road")
     .map(mark => ({
-      key: [mark.key, mark.category, mark.lines, mark.width, mark.starred].join(),
+      key: faceOf(mark),
       Drawn: StreetMark,
       props: { mark, coordinate: coordinateOf(sheet, [mark.x / scale, mark.y / scale]), onOpen },
     }));

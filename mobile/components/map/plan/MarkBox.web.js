@@ -1,0 +1,15 @@
+const BOX = {
+  position: "absolute",
+  display: "flex",
+  flexDirection: "column",
+  alignItems: "center",
+  justifyContent: "center",
+};
+
+const dim = event => event.currentTarget.animate({ opacity: [0.5, 1] }, 400);
+
+/** A bare element, since there are hundreds: a View runs a dozen hooks, and a Pressable renders at every hover. */
+export function MarkBox({ box, onPress, ...rest }) {
+  const style = { ...BOX, ...box, ...(onPress ? { cursor: "pointer" } : { pointerEvents: "none" }) };
+  return <div onClick={onPress} onPointerDown={dim} style={style} {...rest} />;
+}
