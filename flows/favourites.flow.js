@@ -89,3 +89,15 @@ test("a row held at the foot of a long list scrolls it, and lands far down", asy
     favourites[6].placeId
   );
 });
+
+test("stars made in two windows are both kept", async t => {
+  const page = await openApp(t, "/place/eye-clinic");
+  const other = await page.context().newPage();
+  await other.goto(new URL("/place/pharmacy", page.url()).href);
+  await tap(other, "Add to favourites");
+  await tap(other, "Favourites", "tab");
+
+  await tap(page, "Add to favourites");
+  await row(other, "Eye Clinic").waitFor();
+  assert.deepEqual(await namesFromTop(other), ["Pharmacy", "Eye Clinic"]);
+});

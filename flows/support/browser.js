@@ -33,6 +33,8 @@ export async function visit(browser, url, { size = "phone", hostingPage, at, ...
   const page = await context.newPage();
   page.faults = [];
   page.on("pageerror", error => page.faults.push(error.message));
+  // A screen's crash is caught by the app, and React then logs the error with its stack.
+  page.on("console", message => /^\w*Error.*\n\s+at /.test(message.text()) && page.faults.push(message.text()));
   if (hostingPage) await page.addInitScript(given => (window.campusGuide = given), hostingPage);
   if (at) await page.clock.setSystemTime(new Date(at));
   await page.goto(url, { timeout: 120000 });

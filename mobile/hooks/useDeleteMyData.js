@@ -7,9 +7,7 @@ export function useDeleteMyData(onDeleted) {
   const { ask, tell } = useMessages();
 
   async function erase() {
-    try {
-      await records.eraseAll();
-    } catch {
+    if (!(await records.eraseAll())) {
       return tell("Some of your data could not be deleted.", { label: "Try again", onPress: erase });
     }
     onDeleted();

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from "react";
 import { whatBecameOf } from "../../core/content/remembered.js";
 import {
   isFavourite,
+  MOST_FAVOURITES,
   newFavourite,
   withFavourite,
   withFavouriteAt,
@@ -31,24 +32,18 @@ export function useFavouriteChanges() {
   return useMemo(() => {
     const change = makeChange => records.change("favourites", makeChange);
 
-    /** Adds the favourite if it is absent, and otherwise does `ifPresent`. Only the saved list can tell which. */
-    async function addOr(favourite, ifPresent) {
-      let full = false;
-      await change(list => {
-        if (isFavourite(list, favourite.placeId)) return ifPresent(list);
-        const longer = withFavourite(list, favourite);
-        full = longer === list;
-        return longer;
-      });
-      if (full) tell("Favourites full");
+    async function add(favourite) {
+      await change(list => withFavourite(list, favourite));
+      const { favourites } = records.store.getState().values;
+      if (favourites.length >= MOST_FAVOURITES && !isFavourite(favourites, favourite.placeId)) tell("Favourites full");
     }
 
     return {
-      toggle: favourite => addOr(favourite, list => withoutFavourite(list, favourite.placeId)),
+      add,
       moveTo: (placeId, index) => change(list => withFavouriteAt(list, placeId, index)),
       remove(favourite) {
         change(list => withoutFavourite(list, favourite.placeId));
-        tell(`${favourite.name} removed`, { label: "Undo", onPress: () => addOr(favourite, list => list) });
+        tell(`${favourite.name} removed`, { label: "Undo", onPress: () => add(favourite) });
       },
     };
   }, [records, tell]);
@@ -58,11 +53,15 @@ export function useFavouriteChanges() {
 export function useStar(place) {
   const content = useContent();
   const [favourites, change] = useRecord("favourites");
-  const { toggle } = useFavouriteChanges();
+  const { add } = useFavouriteChanges();
 
   useEffect(() => {
     change(list => withFavouriteSeen(list, content, place));
   }, [change, content, place]);
 
-  return { starred: isFavourite(favourites, place.id), toggle: () => toggle(newFavourite(content, place, Date.now())) };
+  // A tap means the opposite of what the user sees, which is not what is stored while the list cannot be read.
+  const starred = isFavourite(favourites, place.id);
+  const star = () => add(newFavourite(content, place, Date.now()));
+  const unstar = () => change(list => withoutFavourite(list, place.id));
+  return { starred, toggle: starred ? unstar : star };
 }

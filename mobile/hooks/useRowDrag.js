@@ -51,6 +51,7 @@ export function useRowDrag(ids, onDrop) {
       scrolling: { ref: list, onScroll, scrollEventThrottle: 16 },
       measure: (id, height) => heights.set(id, height),
       lift(id) {
+        if (held) return;
         const from = latestIds().indexOf(id);
         const lifted = { id, from, to: from, travel: 0, scrolledAtLift: scrolled };
         held = lifted;

@@ -58,7 +58,12 @@ export function useSuggestion(asked) {
     await keep(suggestion);
     const status = mailtoUrl(address) ? await composeMail(address, message()) : null;
     composing.current = false;
-    update({ status: status ?? "draft" }, status === "draft" ? "noAccount" : (status ?? "noAddress"));
+    // Giving up on a second sending does not take back the first.
+    const wasHandedOver = suggestion.status === "handedToMail";
+    update(
+      wasHandedOver ? {} : { status: status ?? "draft" },
+      status === "draft" ? "noAccount" : (status ?? "noAddress")
+    );
     return [];
   }
 

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { EMPTY_RECORDS } from "../../core/records/kinds.js";
+import { watchOtherWindows } from "./otherWindows";
 import { storedRecord } from "./storedRecord.js";
 
 /**
@@ -21,16 +22,19 @@ export async function openRecords(keyPrefix) {
       onSetAside: () => store.setState({ setAside: true }),
     });
   const byKind = Object.fromEntries(Object.keys(EMPTY_RECORDS).map(kind => [kind, open(kind)]));
-  const withEach = act => Promise.all(Object.values(byKind).map(act));
-  const saveAll = async () => (await withEach(record => record.save())).every(Boolean);
+  const withAll = async act => (await Promise.all(Object.values(byKind).map(act))).every(Boolean);
+  const saveAll = () => withAll(record => record.save());
+
+  /** Resolves to whether everything went. */
+  async function eraseAll() {
+    const erased = await withAll(record => record.erase());
+    store.setState({ troubles: {}, setAside: false });
+    return erased;
+  }
 
   // A read that fails once should not trouble the user at all.
   if (!(await saveAll())) await saveAll();
+  watchOtherWindows(() => withAll(record => record.reread()));
 
-  return {
-    store,
-    saveAll,
-    change: (kind, makeChange) => byKind[kind].change(makeChange),
-    eraseAll: () => withEach(record => record.erase()),
-  };
+  return { store, saveAll, eraseAll, change: (kind, makeChange) => byKind[kind].change(makeChange) };
 }

@@ -65,15 +65,26 @@ export function storedRecord({ key, kind, show, onSetAside }) {
     return save();
   }
 
-  async function erase() {
-    await saving;
-    const keys = await AsyncStorage.getAllKeys();
-    const own = keys.filter(each => each === key || each.startsWith(`${key}/`));
-    if (own.length > 0) await AsyncStorage.multiRemove(own);
-    stored = EMPTY_RECORDS[kind];
-    waiting = [];
-    show({ value: stored, trouble: null });
+  /** Runs `act` when nothing is being written. Changes made meanwhile wait for it. Resolves as `save` does. */
+  async function alone(act) {
+    while (saving) await saving;
+    saving = act().then(succeeded, failed);
+    return saving;
   }
 
-  return { save, change, erase };
+  const erase = () =>
+    alone(async () => {
+      waiting = [];
+      const keys = await AsyncStorage.getAllKeys();
+      const own = keys.filter(each => each === key || each.startsWith(`${key}/`));
+      if (own.length > 0) await AsyncStorage.multiRemove(own);
+      stored = EMPTY_RECORDS[kind];
+    });
+
+  const reread = () =>
+    alone(async () => {
+      stored = await read();
+    });
+
+  return { save, change, erase, reread };
 }

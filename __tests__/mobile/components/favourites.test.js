@@ -107,3 +107,14 @@ test("a full disk is shown, and the star is saved once there is room", async () 
   await relaunchApp({ link });
   expect(favouriteNames()).toEqual(["Eye Clinic"]);
 });
+
+test("starring a place while the list cannot be read does not unstar it", async () => {
+  keepFavourites("eye", "cafe");
+  storage.failOn("getItem");
+  await launchApp({ link: "/place/eye" });
+  await tap("Add to favourites");
+  storage.failOn();
+  await tap("Try again");
+  await tap("Favourites", "tab");
+  expect(favouriteNames()).toEqual(["Eye Clinic", "Café"]);
+});

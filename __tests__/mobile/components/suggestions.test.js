@@ -44,7 +44,9 @@ test("a dismissed composer is recorded where the phone can tell, and either way 
 
   mail.answer = "saved";
   await tap("Send again");
-  expect(mail.composed).toHaveLength(2);
+  mail.answer = "cancelled";
+  await tap("Send again");
+  expect(mail.composed).toHaveLength(3);
   expect(statuses()).toEqual(["handedToMail"]);
 });
 

@@ -211,6 +211,20 @@ describe("what is stored", () => {
     await expectRelaunchWith(SEVEN);
   });
 
+  test("a failed update removes no stored version, not even one that launch could not read", async () => {
+    const { host } = await phoneThatTook(SIX, SEVEN);
+    disk.before = action => {
+      if (action === "read") throw new Error("the disk is busy");
+    };
+    const guide = await openGuide();
+    disk.before = () => {};
+    host.publish(EIGHT);
+    host.fault = { on: /zip$/, answer: ANSWERS.broken };
+
+    expect(await guide.check()).toEqual({ outcome: "refused", version: 5 });
+    await expectRelaunchWith(SEVEN);
+  });
+
   test("one earlier version is kept, and older ones are cleared away", async () => {
     await phoneThatTook(SIX, SEVEN, EIGHT);
     expect(disk.folders().map(folder => folder.split("-")[0])).toEqual(["v7", "v8"]);

@@ -53,6 +53,13 @@ test("erasing removes what was set aside too, and nothing that is not the app's"
   expect([...storage.items.keys()]).toEqual(["another/key"]);
 });
 
+test("a change made while erasing does not bring the record back", async () => {
+  storage.keep("favourites", withFavourite([], favourite(0)));
+  const records = await open();
+  await Promise.all([records.eraseAll(), records.change("favourites", list => withFavourite(list, favourite(1)))]);
+  expect(idsIn(storage.record("favourites"))).toEqual(["bloods"]);
+});
+
 test("under random taps, failures and kills, what was shown as saved is never lost", async () => {
   const CHANGES = {
     favourites: index => list => {

@@ -3,7 +3,7 @@ import { imagesNamedBy, readContent, unpackBundle } from "../../../core/updates/
 import { UpdateFault } from "../../../core/updates/UpdateFault.js";
 import { fetchFile, fetchManifest } from "../../api/contentHost.js";
 import { shippedEdition } from "./shippedEdition.js";
-import { clearAround, keptImage, storeEdition } from "./storedEditions.js";
+import { clearAround, clearStaging, keptImage, storeEdition } from "./storedEditions.js";
 
 /** Launch looks only at the sizes of the images, to be quick. Their hashes are looked at here, once a run. */
 const isUndamaged = oncePer(async edition => {
@@ -15,16 +15,8 @@ function mustBeThisCampus(campusId) {
   if (campusId !== shippedEdition().content.campusId) throw new UpdateFault("otherCampus");
 }
 
-/** The host's edition, downloaded and stored if `current` is not already it. At any fault, `current` is left whole. */
-export async function latestEdition(current) {
-  const manifest = await fetchManifest();
-  if (manifest.campusId) mustBeThisCampus(manifest.campusId);
-  if (manifest.version < current.content.version) throw new UpdateFault("older");
-
-  const isLatest = manifest.version === current.content.version && (await isUndamaged(current));
-  await clearAround(current, { keepSpare: isLatest });
-  if (isLatest) return current;
-
+async function download(manifest, current) {
+  await clearStaging();
   const contentBytes = unpackBundle(await fetchFile(manifest.zip));
   const content = readContent(contentBytes);
   mustBeThisCampus(manifest.campusId || content.campusId);
@@ -32,7 +24,17 @@ export async function latestEdition(current) {
 
   const images = imagesNamedBy(content, manifest.images);
   const bytesOf = async image => (await keptImage(current, image)) ?? fetchFile(image);
-  const edition = await storeEdition({ content, contentBytes, images, bytesOf });
-  await clearAround(edition, { keepSpare: true });
+  return storeEdition({ content, contentBytes, images, bytesOf });
+}
+
+/** The host's edition, downloaded and stored if `current` is not already it. A fault leaves every stored one as it was. */
+export async function latestEdition(current) {
+  const manifest = await fetchManifest();
+  if (manifest.campusId) mustBeThisCampus(manifest.campusId);
+  if (manifest.version < current.content.version) throw new UpdateFault("older");
+
+  const isLatest = manifest.version === current.content.version && (await isUndamaged(current));
+  const edition = isLatest ? current : await download(manifest, current);
+  await clearAround(edition);
   return edition;
 }

@@ -3,6 +3,7 @@ import { createStore, delMany, get, getMany, keys, set, setMany } from "idb-keyv
 // A browser has no files of its own, so each is a Blob in IndexedDB under the key [folder, name].
 const blobs = createStore("campus-guide", "files");
 const keysIn = async folder => (await keys(blobs)).filter(([holder]) => holder === folder);
+let addresses = [];
 
 export const shelf = {
   folders: async () => [...new Set((await keys(blobs)).map(([folder]) => folder))],
@@ -16,12 +17,18 @@ export const shelf = {
     );
     await delMany(oldKeys, blobs);
   },
-  remove: async folder => delMany(await keysIn(folder), blobs),
+  async remove(folder) {
+    addresses.filter(each => each.folder === folder).forEach(({ uri }) => URL.revokeObjectURL(uri));
+    addresses = addresses.filter(each => each.folder !== folder);
+    await delMany(await keysIn(folder), blobs);
+  },
   read: async (folder, name) => new Uint8Array(await (await get([folder, name], blobs)).arrayBuffer()),
   write: (folder, name, bytes) => set([folder, name], new Blob([bytes]), blobs),
 
   async locate(folder, name) {
     const blob = await get([folder, name], blobs);
-    return { size: blob.size, uri: URL.createObjectURL(blob) };
+    const uri = URL.createObjectURL(blob);
+    addresses.push({ folder, uri });
+    return { size: blob.size, uri };
   },
 };

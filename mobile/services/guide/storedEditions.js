@@ -14,10 +14,11 @@ const MARKER = "marker.json";
 const fileNameOf = ({ path, sha256 }) => sha256 + (/\.\w+$/.exec(path)?.[0] ?? "");
 const versionOf = folder => Number(/^v(\d+)-/.exec(folder)?.[1] ?? -1);
 const orNull = promise => promise.catch(() => null);
+const allFolders = async () => (await orNull(shelf.folders())) ?? [];
 
 /** The folders of versions above the shipped one, newest first. */
 async function newerFolders() {
-  const folders = (await orNull(shelf.folders())) ?? [];
+  const folders = await allFolders();
   const { version } = shippedEdition().content;
   return folders.filter(folder => versionOf(folder) > version).sort((a, b) => versionOf(b) - versionOf(a));
 }
@@ -86,9 +87,11 @@ export async function storeEdition({ content, contentBytes, images, bytesOf }) {
 /** What cannot be removed now does no harm, and goes at a later check. */
 const removeAll = folders => Promise.all(folders.map(folder => orNull(shelf.remove(folder))));
 
-/** Removes every folder but the edition's own and, with `keepSpare`, that of the version before it to fall back on. */
-export async function clearAround(edition, { keepSpare }) {
-  const spare = keepSpare && (await newerFolders()).find(folder => versionOf(folder) < edition.content.version);
-  const folders = (await orNull(shelf.folders())) ?? [];
-  await removeAll(folders.filter(folder => folder !== edition.folder && folder !== spare));
+/** Removes what killed downloads left behind. */
+export const clearStaging = async () => removeAll((await allFolders()).filter(folder => versionOf(folder) < 0));
+
+/** Removes every folder but the host's latest edition and, to fall back on, the version before it. */
+export async function clearAround(edition) {
+  const spare = (await newerFolders()).find(folder => versionOf(folder) < edition.content.version);
+  await removeAll((await allFolders()).filter(folder => folder !== edition.folder && folder !== spare));
 }

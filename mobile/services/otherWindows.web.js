@@ -1,0 +1,1 @@
+export const watchOtherWindows = listener => window.addEventListener("storage", listener);
