@@ -1,22 +1,26 @@
-import { boxAround, boxOf, cornersOf, holds } from "./boxes.js";
-import { buttonsBox, clearBox, framing, showsAny } from "./framing.js";
+import { boxAround, boxOf, cornersOf, grown, holds } from "./boxes.js";
+import { buttonsBox, clearBox, framing, MARGIN, showsAny } from "./framing.js";
 import { askedMarks } from "./scene.js";
 import { traced } from "./shapes.js";
 
 /** Labels keep their size, and may change sides, as the map zooms out for them. */
-const TRIES = 3;
+const TRIES = 5;
 
 /** With large text on a small map, a hidden label is better than a walk too small to follow. */
-const MOST_SHRINKING = 0.6;
+const MOST_SHRINKING = 0.5;
 
-/** The corners, on the sheet, of the marks that the user asked for within a box of it. */
-function labelCorners(sheet, scale, box, shown) {
+/** How far a label may reach into the margin around what is framed. */
+const OVERHANG = MARGIN - 6;
+
+/** The boxes of the marks that the user asked for, within a box of the sheet. */
+function labelBoxes(sheet, scale, box, shown) {
   const isWithin = ({ lat, lng }) => holds(box, ...sheet.toSheet(lat, lng));
   return askedMarks(sheet, scale, shown)
     .filter(mark => mark.opens?.spots.some(isWithin))
-    .flatMap(mark => cornersOf(boxAround(mark)))
-    .map(([x, y]) => [x / scale, y / scale]);
+    .map(boxAround);
 }
+
+const cornersOnSheet = (boxes, { scale }) => boxes.flatMap(cornersOf).map(([x, y]) => [x / scale, y / scale]);
 
 const showsAll = (camera, points, view) =>
   points.every(point => showsAny(camera, [point], clearBox(view))) && !showsAny(camera, points, buttonsBox(view));
@@ -34,9 +38,10 @@ export function labelledFraming(sheet, frame, view) {
 
   let camera = closest;
   for (let tries = 0; tries < TRIES; tries++) {
-    const corners = labelCorners(sheet, camera.scale, box, view.shown);
-    if (showsAll(camera, corners, view)) break;
-    points.push(...corners);
+    const labels = labelBoxes(sheet, camera.scale, box, view.shown);
+    if (showsAll(camera, cornersOnSheet(labels, camera), view)) break;
+    const cores = labels.map(label => grown(label, -OVERHANG));
+    points.push(...cornersOnSheet(cores, camera));
     const wider = framing(points, view);
     if (wider.scale < MOST_SHRINKING * closest.scale) break;
     camera = wider;

@@ -4,6 +4,9 @@ const BOX = {
   flexDirection: "column",
   alignItems: "center",
   justifyContent: "center",
+  padding: 0,
+  border: 0,
+  background: "none",
 };
 
 const dim = event => event.currentTarget.animate({ opacity: [0.5, 1] }, 400);
@@ -11,5 +14,6 @@ const dim = event => event.currentTarget.animate({ opacity: [0.5, 1] }, 400);
 /** A bare element, since there are hundreds: a View runs a dozen hooks, and a Pressable renders at every hover. */
 export function MarkBox({ box, onPress, ...rest }) {
   const style = { ...BOX, ...box, ...(onPress ? { cursor: "pointer" } : { pointerEvents: "none" }) };
-  return <div onClick={onPress} onPointerDown={dim} style={style} {...rest} />;
+  const Tag = rest.role === "button" ? "button" : "div";
+  return <Tag onClick={onPress} onPointerDown={dim} style={style} {...rest} />;
 }
