@@ -124,7 +124,8 @@ for (const size of ["phone", "small", "landscape", "tablet"]) {
     await tap(page, "Whole campus");
     await settled(page);
     await passesAxe(page);
-    await map(page).locator('[aria-label*=" places in "]').first().dispatchEvent("click");
+    await tap(page, "Zoom out");
+    await mark(page, "2 places in Building 2").dispatchEvent("click");
     await page.getByRole("dialog").waitFor();
     await passesAxe(page);
 
