@@ -1,7 +1,8 @@
+import { PLAN_COLOURS } from "../../core/map/planColours.js";
+
 /** The site plan's colours. They are quiet, since pins, labels and routes must stand out on them. */
 export const PALETTE = {
-  // The app paints this colour around the picture, so that the picture has no visible edge.
-  paper: "#F2F0EB",
+  ...PLAN_COLOURS,
   grounds: "#EAEBDF",
   groundsEdge: "#CDD1BA",
   green: "#D2E6C5",
@@ -13,8 +14,6 @@ export const PALETTE = {
   parkingEdge: "#CDD6E7",
   plaza: "#F8F6F1",
   plazaEdge: "#D5D1C8",
-  paving: "#FFFFFF",
-  kerb: "#D5D1C8",
   tread: "#A59F94",
   corridor: "#E6E4E0",
   rail: "#C4C0B9",
