@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Question } from "./components/common/Question.js";
 import { useHeldImages } from "./hooks/useContent.js";
+import { useFocusWatch } from "./hooks/useFocus.js";
 import { Launched, useLaunch } from "./hooks/useLaunch.js";
 import { useClockwork } from "./hooks/useNow.js";
 import { useNetworkWatch } from "./hooks/useOnline.js";
@@ -14,6 +15,7 @@ import { colours } from "./styles/theme.js";
 /** What goes on whichever screen is showing. */
 function Upkeep({ pushChannel }) {
   useClockwork();
+  useFocusWatch();
   useNetworkWatch();
   useHeldImages();
   useAutomaticUpdates(pushChannel);

@@ -18,6 +18,24 @@
       #root {
         display: flex;
       }
+      /* The ring is black and white, to show on any colour, and lies inside its control, so that nothing clips it. */
+      :where(:focus-visible) {
+        outline: 3px solid black;
+        outline-offset: -3px;
+      }
+      [aria-label]:focus-visible::after {
+        content: "";
+        position: absolute;
+        inset: 0;
+        z-index: 1;
+        border: 3px solid black;
+        border-radius: inherit;
+        box-shadow: inset 0 0 0 3px white;
+        pointer-events: none;
+      }
+      [role="heading"]:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

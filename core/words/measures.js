@@ -20,6 +20,7 @@ const clock = formatter(({ hour12 }) =>
 
 const DAY_STYLES = {
   weekday: formatter(() => ({ weekday: "long" })),
+  shortWeekday: formatter(() => ({ weekday: "short" })),
   weekdayLetter: formatter(() => ({ weekday: "narrow" })),
   month: formatter(() => ({ month: "long", year: "numeric" })),
   date: formatter(() => ({ day: "numeric", month: "long" })),

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SaveTrouble } from "../components/common/SaveTrouble.js";
 import { Toast } from "../components/common/Toast.js";
@@ -16,19 +16,22 @@ const Tabs = createBottomTabNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colours.brand, background: colours.page } };
 const OWN_HEADERS = { headerShown: false };
 
-// Messages take room of their own above the tabs, so they never cover anything.
+// Messages take room of their own above the tabs, so they never cover anything. Past their share, they scroll.
 const foot = props => (
   <>
-    <SaveTrouble />
-    <Toast />
+    <ScrollView style={styles.messages} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+      <SaveTrouble />
+      <Toast />
+    </ScrollView>
     <TabStrip {...props} />
   </>
 );
 
+/** A browser keeps the other tabs behind the chosen one, where only `inert` keeps the keyboard out of them. */
 function TabBody({ children }) {
   const { left, right } = useSafeAreaInsets();
   return (
-    <View role="main" style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+    <View role="main" inert={!useIsFocused()} style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
       {children}
     </View>
   );
@@ -51,4 +54,5 @@ export function CampusTabs() {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  messages: { flexGrow: 0, flexShrink: 0, maxHeight: "34%" },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { EmptyState } from "../components/common/EmptyState.js";
+import { Beside } from "../hooks/useBeside.js";
 import { colours } from "../styles/theme.js";
 import { SCREENS } from "./screens.js";
 
@@ -19,7 +20,7 @@ export function SideBySide({ state: { routes }, descriptors }) {
     <View style={styles.panes}>
       {routes.map(route => (
         <View key={route.key} style={styleOf(route)}>
-          {descriptors[route.key].render()}
+          <Beside value={route === detail ? leading.name : null}>{descriptors[route.key].render()}</Beside>
         </View>
       ))}
       {prompt && !detail && (

@@ -1,13 +1,25 @@
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { Icon } from "../components/common/Icon.js";
 import { Tappable } from "../components/common/Tappable.js";
 import { TABS } from "../constants/tabs.js";
+import { useTablet } from "../hooks/useTablet.js";
+import { useTextScale } from "../styles/textSize";
 import { colours, fonts, radius, size, space } from "../styles/theme.js";
 
-/** Four names must share 320 points. Beyond this they stop growing, and iOS shows them large on a long press. */
-const MOST_LABEL_GROWTH = 1.15;
+const LABEL = { fontSize: 14, widest: 74 };
+const PILL_WIDTH = 60;
+
+/** On a phone's side, names go beside their icons. They grow until they fill the strip; iOS enlarges one that is held. */
+function useTabLayout() {
+  const { width, height } = useWindowDimensions();
+  const flat = !useTablet() && width > height && width >= TABS.length * (PILL_WIDTH + LABEL.widest + space.s);
+  const room = Math.min(width, size.readingWidth) / TABS.length - (flat ? PILL_WIDTH + space.s : 0);
+  return { flat, fontSize: LABEL.fontSize * Math.min(useTextScale(), room / LABEL.widest) };
+}
 
 export function TabStrip({ state, navigation, insets }) {
+  const { flat, fontSize } = useTabLayout();
+
   function choose(route, chosen) {
     // The tab's stack hears this, and goes back to its root if the tab was already chosen.
     navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -28,12 +40,12 @@ export function TabStrip({ state, navigation, insets }) {
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={root}
               onPress={() => choose(state.routes[index], chosen)}
-              style={styles.tab}
+              style={[styles.tab, flat && styles.flat]}
             >
               <View style={[styles.pill, chosen && styles.chosenPill]}>
                 <Icon name={chosen ? chosenIcon : icon} colour={chosen ? colours.brand : colours.muted} />
               </View>
-              <Text maxFontSizeMultiplier={MOST_LABEL_GROWTH} style={[styles.label, chosen && styles.chosenLabel]}>
+              <Text allowFontScaling={false} style={[styles.label, { fontSize }, chosen && styles.chosenLabel]}>
                 {root}
               </Text>
             </Tappable>
@@ -48,8 +60,15 @@ const styles = StyleSheet.create({
   strip: { backgroundColor: colours.card, borderTopWidth: 1, borderTopColor: colours.line },
   tabs: { flexDirection: "row", width: "100%", maxWidth: size.readingWidth, alignSelf: "center" },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: space.s },
-  pill: { paddingHorizontal: 18, paddingVertical: space.xs, borderRadius: radius.card, overflow: "hidden" },
+  flat: { flexDirection: "row", gap: space.xs, paddingVertical: 0 },
+  pill: {
+    width: PILL_WIDTH,
+    alignItems: "center",
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    overflow: "hidden",
+  },
   chosenPill: { backgroundColor: colours.selected },
-  label: { fontFamily: fonts.regular, fontSize: 14, color: colours.muted },
+  label: { fontFamily: fonts.regular, color: colours.muted },
   chosenLabel: { fontFamily: fonts.bold, color: colours.brand },
 });

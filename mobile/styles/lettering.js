@@ -7,9 +7,11 @@ const face = (fontFamily, points, line) => ({
   fontSize: textSize(points),
   lineHeight: textSize(line),
   color: colours.ink,
+  // Without this, a browser lets one long word push a whole row off the screen.
+  minWidth: 0,
 });
 
-/** Every size of text. `small` is for the second line of a row and for labels, never for sentences to read. */
+/** Every size of text. `small` is for captions of a word or two, never for anything longer. */
 export const lettering = StyleSheet.create({
   display: face(fonts.bold, 28, 34),
   title: face(fonts.bold, 22, 28),

@@ -31,6 +31,7 @@ export const colours = {
 /** The map's own colours. `paper` is that of a drawn site plan's edge, so that the picture seems to have none. */
 export const mapColours = {
   paper: "#F2F0EB",
+  veil: "#F2F0EBD9",
   paving: "#FFFFFF",
   kerb: "#D5D1C8",
   roof: "#D9D8D4",
@@ -74,6 +75,8 @@ export const lookOf = category => (Object.hasOwn(LOOKS, category) ? LOOKS[catego
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const radius = { field: 12, card: 16, round: 999 };
 export const size = { target: 48, pill: 55, readingWidth: 720 };
+/** For a control whose words reach its edge, so that the focus ring does not cross them. */
+export const ringRoom = { marginHorizontal: -space.s, paddingHorizontal: space.s, borderRadius: space.s };
 export const floating = { boxShadow: "0 2px 8px rgba(31, 26, 28, 0.18)" };
 
 export const fonts = { regular: "AtkinsonHyperlegibleNext-Regular", bold: "AtkinsonHyperlegibleNext-Bold" };

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
+import { useTextScale } from "../../styles/textSize";
 import { colours, floating, radius, size, space } from "../../styles/theme.js";
-import { Icon } from "./Icon.js";
+import { Icon, SpareIcon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
 import { Words } from "./Words.js";
 
@@ -13,7 +14,7 @@ export function Button({ label, spoken, icon, kind = "plain", style, ...rest }) 
   const dress = [styles.button, kind === "main" && styles.main, kind === "plain" && styles.plain, style];
   return (
     <Tappable label={spoken ?? label} style={dress} {...rest}>
-      {icon && <Icon name={icon} colour={colours[tone]} />}
+      {icon && <SpareIcon name={icon} colour={colours[tone]} />}
       <Words size={kind === "main" ? "lead" : "body"} tone={tone} bold centred style={styles.words}>
         {label}
       </Words>
@@ -21,11 +22,14 @@ export function Button({ label, spoken, icon, kind = "plain", style, ...rest }) 
   );
 }
 
-/** A round button with an icon alone. `raised` is for one that lies on a map or a photo. */
+const ICON_SIZE = { usual: 26, most: 34 };
+
+/** A round button with an icon alone, which grows with the text. `raised` is for one that lies on a map or a photo. */
 export function IconButton({ icon, colour, raised, style, ...rest }) {
+  const iconSize = Math.min(ICON_SIZE.usual * useTextScale(), ICON_SIZE.most);
   return (
     <Tappable style={[styles.round, raised && styles.raised, style]} {...rest}>
-      <Icon name={icon} colour={colour} size={26} />
+      <Icon name={icon} colour={colour} size={iconSize} />
     </Tappable>
   );
 }

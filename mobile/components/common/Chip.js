@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colours, floating, lookOf, radius, space } from "../../styles/theme.js";
+import { colours, floating, lookOf, size, space } from "../../styles/theme.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
 import { Words } from "./Words.js";
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingHorizontal: 14,
     paddingVertical: space.xs,
-    borderRadius: radius.round,
+    borderRadius: size.pill / 2,
     borderWidth: 1,
     borderColor: colours.line,
     backgroundColor: colours.card,

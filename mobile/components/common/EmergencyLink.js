@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useOpen } from "../../hooks/useOpen.js";
 import { colours, radius, size, space } from "../../styles/theme.js";
-import { Icon } from "./Icon.js";
+import { Icon, SpareIcon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
 import { Words } from "./Words.js";
 
@@ -14,7 +14,7 @@ export function EmergencyLink() {
       <Words size="heading" tone="emergency" style={styles.words}>
         Emergency
       </Words>
-      <Icon name="chevron-right" colour={colours.emergency} />
+      <SpareIcon name="chevron-right" colour={colours.emergency} />
     </Tappable>
   );
 }

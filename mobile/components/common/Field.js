@@ -1,9 +1,12 @@
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { lettering } from "../../styles/lettering.js";
 import { colours, radius, size, space } from "../../styles/theme.js";
 import { Icon } from "./Icon.js";
 import { Spoken } from "./Spoken.js";
 import { Words } from "./Words.js";
+
+/** Props of every text box. Enter puts a phone's keyboard away, but in a browser it would only drop the focus. */
+export const textBox = { placeholderTextColor: colours.muted, ...Platform.select({ web: { blurOnSubmit: false } }) };
 
 /** What is wrong with the answer above it. */
 export function FieldError({ text }) {
@@ -27,7 +30,7 @@ export function Field({ label, hint, error, style, ...box }) {
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={colours.muted}
+        {...textBox}
         style={[lettering.lead, styles.box, box.multiline && styles.tall, Boolean(error) && styles.wrong]}
         {...box}
       />

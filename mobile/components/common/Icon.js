@@ -1,11 +1,15 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { StyleSheet, View } from "react-native";
+import { useRoom } from "../../hooks/useRoom.js";
 import { colours, lookOf, radius } from "../../styles/theme.js";
 
 /** An icon is never read out: the words or the label beside it say the same. */
 export function Icon({ name, size = 24, colour = colours.brand }) {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colour} />;
 }
+
+/** An icon that gives its room to the words beside it when they are large. */
+export const SpareIcon = props => !useRoom().tight && <Icon {...props} />;
 
 /** An icon on a tinted disc: a category's own, or any `icon` in the brand's colour. */
 export function Badge({ category, icon, size = 44 }) {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useRoom } from "../../hooks/useRoom.js";
 import { colours, radius, space } from "../../styles/theme.js";
 import { Icon } from "./Icon.js";
 import { Spoken } from "./Spoken.js";
@@ -14,22 +15,27 @@ const TONES = {
 
 /**
  * A tinted band with a bold `title`, a `text` or both, and any buttons as children. With `onPress` it is itself a
- * button. An error is read out as it appears, and so is anything `spoken`.
+ * button. An error is read out as it appears, and so is anything `spoken`. Large words go below the icons.
  */
 export function Notice({ tone = "info", icon, title, text, spoken = tone === "error", onPress, style, children }) {
   const { colour, backgroundColor, borderColor = backgroundColor } = TONES[tone];
   const said = [title, text].filter(Boolean).join(". ");
-  const dress = [styles.band, { backgroundColor, borderColor }, style];
+  const { tight } = useRoom();
+  const dress = [styles.band, tight ? styles.stacked : styles.beside, { backgroundColor, borderColor }, style];
 
   const inside = (
     <>
       <Icon name={icon ?? TONES[tone].icon} colour={colour} />
-      <View style={styles.words}>
+      <View style={[styles.words, !tight && styles.fill]}>
         {Boolean(title) && <Words bold>{title}</Words>}
         {Boolean(text) && <Words>{text}</Words>}
         {children}
       </View>
-      {onPress && <Icon name="chevron-right" colour={colour} />}
+      {onPress && (
+        <View style={tight && styles.corner}>
+          <Icon name="chevron-right" colour={colour} />
+        </View>
+      )}
     </>
   );
 
@@ -49,14 +55,10 @@ export function Notice({ tone = "info", icon, title, text, spoken = tone === "er
 }
 
 const styles = StyleSheet.create({
-  band: {
-    flexDirection: "row",
-    alignItems: "flex-start",
-    gap: space.m,
-    paddingHorizontal: space.l,
-    paddingVertical: 14,
-    borderRadius: radius.card,
-    borderWidth: 1,
-  },
-  words: { flex: 1, gap: space.xs },
+  band: { paddingVertical: 14, borderRadius: radius.card, borderWidth: 1 },
+  beside: { flexDirection: "row", alignItems: "flex-start", gap: space.m, paddingHorizontal: space.l },
+  stacked: { paddingHorizontal: space.m },
+  corner: { position: "absolute", top: 14, right: space.m },
+  words: { gap: space.xs },
+  fill: { flex: 1 },
 });

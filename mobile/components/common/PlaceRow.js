@@ -12,7 +12,7 @@ import { useOpen } from "../../hooks/useOpen.js";
 import { useReachOut } from "../../hooks/useReachOut.js";
 import { colours, space } from "../../styles/theme.js";
 import { IconButton } from "./Button.js";
-import { Icon } from "./Icon.js";
+import { SpareIcon } from "./Icon.js";
 import { Row } from "./Row.js";
 import { Strong, Words } from "./Words.js";
 
@@ -48,11 +48,14 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
         .join(", ")}
       lines={[
         note?.shown ?? note?.text,
-        <>
-          {told}
-          {hours && " · "}
-          {hours && <Strong tone={hours.open ? "good" : "muted"}>{hours.brief}</Strong>}
-        </>,
+        hours
+          ? [
+              `${told} · `,
+              <Strong key="hours" tone={hours.open ? "good" : "muted"}>
+                {hours.brief}
+              </Strong>,
+            ]
+          : told,
       ]}
       onPress={using(() => open("Place", { id: place.id }))}
       {...rest}
@@ -83,10 +86,8 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
 /** It runs the whole width of the row, whose label already says it. */
 const AlertStrip = ({ alert }) => (
   <View aria-hidden style={styles.strip}>
-    <Icon name="bell" colour={colours.alert} size={18} />
-    <Words size="small" style={styles.words}>
-      {alert.title}
-    </Words>
+    <SpareIcon name="bell" colour={colours.alert} size={18} />
+    <Words style={styles.words}>{alert.title}</Words>
   </View>
 );
 

@@ -7,7 +7,7 @@ import { Heading, Words } from "./Words.js";
 
 export const ANY_WAY_UP = ["portrait", "portrait-upside-down", "landscape"];
 
-/** The app's one dialog. Its first choice is the main one. */
+/** The app's one dialog. Its first choice is the main one, but the focus starts on its title, where Enter is safe. */
 export function Question() {
   const question = useQuestion();
   const { closeQuestion } = useMessages();
@@ -23,7 +23,9 @@ export function Question() {
     <Modal transparent aria-label={title} supportedOrientations={ANY_WAY_UP} onRequestClose={closeQuestion}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.middle} keyboardShouldPersistTaps="handled">
         <Card style={styles.dialog}>
-          <Heading size="title">{title}</Heading>
+          <Heading size="title" tabIndex={-1}>
+            {title}
+          </Heading>
           {Boolean(text) && <Words selectable>{text}</Words>}
           {choices.map((choice, index) => (
             <Button

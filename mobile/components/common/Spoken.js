@@ -1,13 +1,11 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useFocus.js";
 
 /**
  * Has a screen reader say `text` when it appears or changes; the children show the same. Browsers go by the role and
  * phones are told, since iOS has no live regions.
  */
 export function Spoken({ text, urgent, ...rest }) {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return <View role={urgent ? "alert" : "status"} {...rest} />;
 }

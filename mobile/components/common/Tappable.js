@@ -1,8 +1,10 @@
 import { Pressable, StyleSheet } from "react-native";
+import { useMarkedPress } from "../../hooks/useFocus.js";
 import { size } from "../../styles/theme.js";
 
 /** Whatever can be tapped is made of this, so that it has a name, is large enough for a thumb and shows the press. */
-export function Tappable({ label, role = "button", style, disabled, ...rest }) {
+export function Tappable({ label, role = "button", style, disabled, onPress, ...rest }) {
+  const pressing = useMarkedPress(onPress);
   if (!label) throw new Error("Anything that can be tapped needs a label.");
   return (
     <Pressable
@@ -10,6 +12,7 @@ export function Tappable({ label, role = "button", style, disabled, ...rest }) {
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressing}
       {...rest}
     />
   );

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { useMessages, useToast } from "../../hooks/useMessages.js";
+import { useRoom } from "../../hooks/useRoom.js";
 import { colours, radius, size, space } from "../../styles/theme.js";
 import { IconButton } from "./Button.js";
 import { Spoken } from "./Spoken.js";
@@ -13,6 +14,7 @@ const READING_TIME = 8000;
 export function Toast() {
   const toast = useToast();
   const { closeToast } = useMessages();
+  const { tight } = useRoom();
 
   useEffect(() => {
     if (!toast || toast.choice) return undefined;
@@ -30,7 +32,7 @@ export function Toast() {
 
   return (
     <Spoken urgent text={text} style={styles.toast}>
-      <Words tone="onBrand" style={styles.words}>
+      <Words tone="onBrand" style={[styles.words, tight && choice ? styles.above : styles.beside]}>
         {text}
       </Words>
       {choice && (
@@ -48,6 +50,8 @@ export function Toast() {
 const styles = StyleSheet.create({
   toast: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
     alignSelf: "center",
     width: "94%",
@@ -58,6 +62,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colours.ink,
   },
-  words: { flex: 1, paddingVertical: 14 },
+  words: { paddingTop: space.m },
+  beside: { flex: 1, paddingBottom: space.m },
+  above: { width: "100%" },
   choice: { paddingHorizontal: space.m },
 });

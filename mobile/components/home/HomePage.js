@@ -1,5 +1,4 @@
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { outcomeWords } from "../../../core/updates/outcomeWords.js";
 import { useMessages } from "../../hooks/useMessages.js";
 import { useRequestedUpdate } from "../../hooks/useUpdates.js";
@@ -11,10 +10,10 @@ import { NextVisit } from "../visit/sections/NextVisit.js";
 import { AlertBanner } from "./sections/AlertBanner.js";
 import { Masthead } from "./sections/Masthead.js";
 import { PreviewNote } from "./sections/PreviewNote.js";
+import { StatusBand } from "./sections/StatusBand.js";
 import { Tiles } from "./sections/Tiles.js";
 
 export function HomePage() {
-  const { top } = useSafeAreaInsets();
   const { tell } = useMessages();
   const { checking, request } = useRequestedUpdate(result => tell(outcomeWords(result)));
   const pull = (
@@ -22,8 +21,9 @@ export function HomePage() {
   );
 
   return (
-    <View style={[styles.underStatusBar, { paddingTop: top }]}>
-      <ScrollView style={styles.page} refreshControl={pull}>
+    <View style={styles.page}>
+      <StatusBand />
+      <ScrollView refreshControl={pull}>
         <Masthead />
         <View style={[scrollingColumn.contentContainerStyle, styles.column]}>
           <PreviewNote />
@@ -39,7 +39,6 @@ export function HomePage() {
 }
 
 const styles = StyleSheet.create({
-  underStatusBar: { flex: 1, backgroundColor: colours.brand },
-  page: { backgroundColor: colours.page },
+  page: { flex: 1, backgroundColor: colours.page },
   column: { paddingTop: space.l },
 });

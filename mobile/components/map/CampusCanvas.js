@@ -2,6 +2,7 @@ import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsCovered } from "../../hooks/useCovered.js";
 import { useAlwaysShown } from "../../hooks/useMapScene.js";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMapSurface } from "../../hooks/useMapSurface.js";
 import { useMeasured } from "../../hooks/useMeasured.js";
 import { mapColours } from "../../styles/theme.js";
@@ -28,6 +29,7 @@ export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 
   const covered = useIsCovered();
   const always = useAlwaysShown(sheet.content, ends);
   const { chosen, textScale } = always;
+  const statusBar = useSafeAreaInsets().top;
   const hasExtra = Boolean(rest.extraButton);
 
   const view = useMemo(
@@ -47,10 +49,12 @@ export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 
   return (
     <View style={[StyleSheet.absoluteFill, styles.paper]} {...measuring}>
       {drawn}
+      <View style={[styles.underStatusBar, { height: statusBar }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  underStatusBar: { position: "absolute", width: "100%", backgroundColor: mapColours.veil, pointerEvents: "none" },
   paper: { backgroundColor: mapColours.paper, overflow: "hidden" },
 });

@@ -1,4 +1,3 @@
-import { StyleSheet } from "react-native";
 import { isSearchable } from "../../../core/search/search.js";
 import { useLinkedSearch } from "../../hooks/useLinkedSearch.js";
 import { PageFrame } from "../common/Page.js";
@@ -7,11 +6,12 @@ import { QueryField } from "./elements/QueryField.js";
 import { Browse } from "./sections/Browse.js";
 import { Results } from "./sections/Results.js";
 
+/** With the keyboard up there is no room for a title, and the field says the same. */
 export function SearchPage() {
   const { field, ...searching } = useLinkedSearch();
   return (
     <PageFrame>
-      <Heading level={1} style={styles.heardOnly}>
+      <Heading level={1} unseen>
         Search
       </Heading>
       <QueryField ref={field} label="Search the hospital" searching={searching} />
@@ -20,8 +20,3 @@ export function SearchPage() {
     </PageFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  // With the keyboard up there is no room for a title, and the field says the same.
-  heardOnly: { position: "absolute", width: 1, height: 1, overflow: "hidden" },
-});

@@ -4,10 +4,10 @@ import { placesNamedBy } from "../../../../core/content/lookup.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useOpen } from "../../../hooks/useOpen.js";
-import { colours, radius, space } from "../../../styles/theme.js";
+import { colours, radius, ringRoom, space } from "../../../styles/theme.js";
 import { Card } from "../../common/Card.js";
 import { Chip, Wrap } from "../../common/Chip.js";
-import { Icon } from "../../common/Icon.js";
+import { SpareIcon } from "../../common/Icon.js";
 import { Tappable } from "../../common/Tappable.js";
 import { Strong, Words } from "../../common/Words.js";
 
@@ -28,11 +28,11 @@ export function AlertCard({ alert, isNew }) {
           <Words size="heading" style={styles.fill}>
             {alert.title}
           </Words>
-          <Icon name="chevron-right" colour={colours.muted} />
+          <SpareIcon name="chevron-right" colour={colours.muted} />
         </View>
         <View style={styles.line}>
           {isNew && <View style={styles.dot} />}
-          <Words size="small" tone="muted" style={styles.fill}>
+          <Words tone="muted" style={styles.fill}>
             {isNew && <Strong tone="brand">New</Strong>}
             {isNew && " · "}
             {dates}
@@ -53,7 +53,7 @@ export function AlertCard({ alert, isNew }) {
 
 const styles = StyleSheet.create({
   unread: { backgroundColor: colours.alertWash, borderColor: colours.alertLine },
-  summary: { gap: space.xs },
+  summary: { ...ringRoom, gap: space.xs },
   line: { flexDirection: "row", alignItems: "center", gap: 6 },
   fill: { flex: 1 },
   dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colours.brand },

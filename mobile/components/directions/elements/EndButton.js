@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useTextScale } from "../../../styles/textSize";
-import { space } from "../../../styles/theme.js";
+import { ringRoom, space } from "../../../styles/theme.js";
 import { Tappable } from "../../common/Tappable.js";
 import { Words } from "../../common/Words.js";
 
@@ -14,7 +14,7 @@ export function EndButton({ caption, spot, bold, onPress }) {
       <Words size="small" tone="muted" style={{ minWidth: width }}>
         {caption}
       </Words>
-      <Words size="lead" bold={bold} numberOfLines={2} style={styles.name}>
+      <Words size="lead" bold={bold} style={styles.name}>
         {spot.name}
       </Words>
     </Tappable>
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     justifyContent: "flex-start",
     columnGap: space.s,
     paddingVertical: space.xs,
+    ...ringRoom,
   },
   name: { maxWidth: "100%" },
 });

@@ -1,14 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { distanceText } from "../../../../core/words/measures.js";
 import { useLocale } from "../../../hooks/useLocale.js";
-import { useTextScale } from "../../../styles/textSize";
+import { useRoom } from "../../../hooks/useRoom.js";
 import { colours, radius, space } from "../../../styles/theme.js";
 import { Icon } from "../../common/Icon.js";
 import { Tappable } from "../../common/Tappable.js";
 import { Words } from "../../common/Words.js";
-
-/** From this text size on, the words need the whole width. */
-const DISTANCE_BELOW_AT = 1.3;
 
 const ICONS = {
   start: "walk",
@@ -29,7 +26,7 @@ const ICONS = {
 /** One step of a walk. While it is `shown`, the map stresses its stretch. */
 export function StepRow({ step, number, shown, onPress }) {
   const locale = useLocale();
-  const large = useTextScale() >= DISTANCE_BELOW_AT;
+  const { narrow } = useRoom();
   const distance = step.metres > 0 ? distanceText(step.metres, locale) : null;
 
   return (
@@ -39,8 +36,8 @@ export function StepRow({ step, number, shown, onPress }) {
       style={[styles.row, shown && styles.shown]}
     >
       <Icon name={ICONS[step.turn]} size={28} />
-      <View style={[styles.fill, !large && styles.beside]}>
-        <Words size="lead" style={!large && styles.fill}>
+      <View style={[styles.fill, !narrow && styles.beside]}>
+        <Words size="lead" style={!narrow && styles.fill}>
           {step.text}
         </Words>
         {distance && (

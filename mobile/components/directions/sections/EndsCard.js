@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useRoom } from "../../../hooks/useRoom.js";
 import { colours, radius, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
 import { BackButton } from "../../common/Page.js";
@@ -7,18 +8,21 @@ import { EndButton } from "../elements/EndButton.js";
 
 /** From and to, with Back and the swap. They speak for themselves, so the heading is for screen readers alone. */
 export function EndsCard({ ends, onChange, onSwap, style }) {
+  const { tight } = useRoom();
+  const swap = <IconButton label="Swap from and to" icon="swap-vertical" onPress={onSwap} />;
   return (
-    <View style={[styles.card, style]}>
-      <Heading level={1} style={styles.unseen}>
+    <View style={[styles.card, tight && styles.stacked, style]}>
+      <Heading level={1} unseen>
         Directions
       </Heading>
       <BackButton />
-      <View style={styles.ends}>
+      {tight && swap}
+      <View style={tight ? styles.endsBelow : styles.ends}>
         <EndButton caption="From" spot={ends.from} onPress={() => onChange("from")} />
         <View style={styles.divider} />
         <EndButton caption="To" spot={ends.to} bold onPress={() => onChange("to")} />
       </View>
-      <IconButton label="Swap from and to" icon="swap-vertical" onPress={onSwap} />
+      {!tight && swap}
     </View>
   );
 }
@@ -28,13 +32,14 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     padding: 2,
-    gap: space.xs,
+    columnGap: space.s,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colours.line,
     backgroundColor: colours.card,
   },
-  unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden" },
+  stacked: { flexWrap: "wrap", justifyContent: "space-between" },
+  endsBelow: { width: "100%", paddingHorizontal: space.s },
   ends: { flex: 1 },
   divider: { height: 1, backgroundColor: colours.line },
 });

@@ -18,7 +18,7 @@ export function EntranceCard({ entrance, level }) {
       <Heading level={level}>{name}</Heading>
       {Boolean(address) && <Words selectable>{address}</Words>}
       {Boolean(notes) && <Words tone="muted">{notes}</Words>}
-      <Words size="small" tone="muted" selectable>
+      <Words tone="muted" selectable>
         {coordinates}
       </Words>
       <Wrap>

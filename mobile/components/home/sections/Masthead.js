@@ -1,8 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
-import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useContent } from "../../../hooks/useContent.js";
+import { useRoom } from "../../../hooks/useRoom.js";
 import { colours, size, space } from "../../../styles/theme.js";
 import { SearchPill } from "../../common/SearchPill.js";
 import { Heading, Words } from "../../common/Words.js";
@@ -10,15 +9,16 @@ import { Heading, Words } from "../../common/Words.js";
 /** The campus's name, and the way into search. */
 export function Masthead() {
   const { campusName, sample } = useContent();
+  // In large text, the longer prompt would push Emergency out of sight.
+  const prompt = useRoom().tight ? "Find a place" : "Find a clinic, ward or service";
   return (
     <LinearGradient colors={[colours.brand, colours.brandDeep]}>
-      {useIsFocused() && <StatusBar style="light" />}
       <View style={styles.column}>
         <Heading level={1} size="display" tone="onBrand">
           {campusName}
         </Heading>
         {sample && <Words tone="selected">A sample guide. This hospital is invented.</Words>}
-        <SearchPill label="Find a clinic, ward or service" style={styles.search} />
+        <SearchPill label={prompt} style={styles.search} />
       </View>
     </LinearGradient>
   );

@@ -1,6 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { TABS } from "../../../constants/tabs.js";
 import { useDeleteMyData } from "../../../hooks/useDeleteMyData.js";
+import { useStartAgain } from "../../../hooks/useStartAgain.js";
 import { Button } from "../../common/Button.js";
 import { RowCard, Section } from "../../common/Card.js";
 import { Row } from "../../common/Row.js";
@@ -17,9 +16,8 @@ const LEAVES = [
 ];
 
 export function Privacy() {
-  const tabs = useNavigation().getParent();
   // Every tab starts again, so that no search or half-written form outlives the records.
-  const deleteMyData = useDeleteMyData(() => tabs.reset({ routes: [{ name: TABS[0].name }] }));
+  const deleteMyData = useDeleteMyData(useStartAgain());
   return (
     <Section title="Your privacy">
       <RowCard>

@@ -12,16 +12,22 @@ import { SpotRow } from "../elements/SpotRow.js";
 export function CrowdSheet({ count: { label, opens }, onClose }) {
   const { bottom } = useSafeAreaInsets();
   const underOneRoof = opens.spots.every(spot => spot.buildingId === opens.spots[0].buildingId);
+  // It scrolls with the list, since a long name in large text would fill the sheet.
+  const header = (
+    <View style={styles.header}>
+      <Heading tabIndex={-1} style={styles.title}>
+        {label}
+      </Heading>
+      <IconButton label="Close" icon="close" onPress={onClose} />
+    </View>
+  );
   return (
     <Modal transparent aria-label={label} supportedOrientations={ANY_WAY_UP} onRequestClose={onClose}>
       <View style={styles.foot}>
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
-          <View style={styles.header}>
-            <Heading style={styles.title}>{label}</Heading>
-            <IconButton label="Close" icon="close" onPress={onClose} />
-          </View>
           <FlatList
             data={alphabetical(opens.spots)}
+            ListHeaderComponent={header}
             keyExtractor={spot => spot.ref}
             initialNumToRender={25}
             renderItem={({ item }) => (
@@ -48,6 +54,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
     backgroundColor: colours.card,
   },
-  header: { flexDirection: "row", alignItems: "center", paddingLeft: space.m, paddingVertical: space.s },
-  title: { flex: 1 },
+  header: { flexDirection: "row", alignItems: "flex-start", paddingLeft: space.m, paddingVertical: space.s },
+  title: { flex: 1, alignSelf: "center" },
 });

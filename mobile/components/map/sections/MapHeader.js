@@ -17,7 +17,7 @@ export function MapHeader({ wide, filters, filter, onFilter, onLayout }) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, wide && styles.row, { paddingTop: top }]} onLayout={onLayout}>
-      <Heading level={1} style={styles.unseen}>
+      <Heading level={1} unseen>
         Campus Map
       </Heading>
       <SearchPill label="Find a place" style={wide ? styles.pillBeside : styles.pillAbove}>
@@ -46,7 +46,6 @@ export function MapHeader({ wide, filters, filter, onFilter, onLayout }) {
 const styles = StyleSheet.create({
   header: { position: "absolute", zIndex: 1, top: 0, left: 0, right: 0, pointerEvents: "box-none" },
   row: { flexDirection: "row", alignItems: "center" },
-  unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden" },
   pillAbove: { marginTop: space.s, marginHorizontal: space.m },
   pillBeside: { width: SIDE_PANEL - space.m, marginLeft: space.m, marginVertical: space.s },
   chips: { alignItems: "center", gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s },

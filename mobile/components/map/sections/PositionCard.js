@@ -26,11 +26,7 @@ export function PositionCard({ mine: { status, message, accuracyText, stop, open
       <Spoken text={message}>
         <Words>{troubled ? `${message} The map still works.` : message}</Words>
       </Spoken>
-      {accuracyText && (
-        <Words size="small" tone="muted">
-          {accuracyText}
-        </Words>
-      )}
+      {accuracyText && <Words tone="muted">{accuracyText}</Words>}
     </PanelCard>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { photoOf } from "../../../../core/places/linked.js";
 import { useContent, useImageSource } from "../../../hooks/useContent.js";
 import { useTablet } from "../../../hooks/useTablet.js";
@@ -28,7 +28,7 @@ export function PlaceFrame({ place, children }) {
     <PageFrame>
       <View style={styles.fill}>
         <PlaceBar place={place} onPhoto={hasPhoto && !scrolled} named={scrolled} />
-        <ScrollView onScroll={onScroll} scrollEventThrottle={16}>
+        <ScrollView style={styles.scroller} onScroll={onScroll} scrollEventThrottle={16}>
           {hasPhoto && <Picture path={photo} description={description} style={[styles.photo, { height }]} />}
           <View style={[scrollingColumn.contentContainerStyle, !hasPhoto && styles.underBar]}>
             {!hasPhoto && <Badge category={place.category} size={BADGE_SIZE} />}
@@ -42,6 +42,8 @@ export function PlaceFrame({ place, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Keeps whatever takes the focus from under the bar.
+  scroller: Platform.select({ web: { scrollPaddingTop: BAR_HEIGHT + space.xs } }),
   photo: {
     width: "100%",
     maxWidth: size.readingWidth,

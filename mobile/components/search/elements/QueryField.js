@@ -5,6 +5,7 @@ import { lettering } from "../../../styles/lettering.js";
 import { useTextScale } from "../../../styles/textSize";
 import { colours, size, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
+import { textBox } from "../../common/Field.js";
 import { Icon } from "../../common/Icon.js";
 
 /** The pill that is typed in. `searching` comes from useSearch, and `leading` is a button in the magnifier's place. */
@@ -28,7 +29,7 @@ export function QueryField({ label, searching, leading, ref, ...rest }) {
           role="searchbox"
           aria-label={label}
           placeholder={labelFits ? label : "Search"}
-          placeholderTextColor={colours.muted}
+          {...textBox}
           value={searching.text}
           onChangeText={searching.type}
           onSubmitEditing={searching.settle}

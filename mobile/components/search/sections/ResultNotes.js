@@ -27,7 +27,7 @@ export function ResultNotes({ results: { emergency, ignored }, sections }) {
           text="If that is on your letter, check it. It may be another hospital."
         />
       )}
-      <Words size="small" tone="muted" style={styles.count}>
+      <Words tone="muted" style={styles.count}>
         {count}
       </Words>
     </Spoken>

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { monthStart, weeksFrom } from "../../../../core/visits/months.js";
 import { letterDayText } from "../../../../core/visits/visitTime.js";
 import { dayText } from "../../../../core/words/measures.js";
 import { useLocale } from "../../../hooks/useLocale.js";
-import { useTextScale } from "../../../styles/textSize";
+import { useRoom } from "../../../hooks/useRoom.js";
 import { colours, radius, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
 import { Spoken } from "../../common/Spoken.js";
@@ -13,17 +13,27 @@ import { Words } from "../../common/Words.js";
 
 const [MONDAY, SUNDAY] = [0, 6];
 
-function Day({ day, today, chosen, onChoose }) {
-  const name = letterDayText(day, today, useLocale());
-  const size = useTextScale() > 1.5 ? "small" : "lead";
+/** Where seven days in a line would be too small to tap or to read, there are four, each with its weekday. */
+const COLUMNS = { week: 7, folded: 4 };
+
+function Day({ day, today, chosen, folded, isWayIn, onChoose }) {
+  const locale = useLocale();
   const isToday = day === today;
+  const tone = chosen ? "onBrand" : "ink";
   return (
     <Tappable
-      label={[name, isToday && "today", chosen && "chosen"].filter(Boolean).join(", ")}
+      label={[letterDayText(day, today, locale), isToday && "today", chosen && "chosen"].filter(Boolean).join(", ")}
+      // In a browser Tab stops at one day, and the arrows reach the others.
+      tabIndex={Platform.select({ web: isWayIn ? 0 : -1 })}
       onPress={() => onChoose(day)}
-      style={[styles.cell, isToday && styles.today, chosen && styles.chosen]}
+      style={[styles.day, folded ? styles.folded : styles.inWeek, isToday && styles.today, chosen && styles.chosen]}
     >
-      <Words size={size} tone={chosen ? "onBrand" : "ink"} bold={chosen || isToday} maxFontSizeMultiplier={2} centred>
+      {folded && (
+        <Words size="small" tone={tone} maxFontSizeMultiplier={2} centred>
+          {dayText(day, locale, "shortWeekday")}
+        </Words>
+      )}
+      <Words size="lead" tone={tone} bold={chosen || isToday || folded} maxFontSizeMultiplier={2} centred>
         {Number(day.slice(-2))}
       </Words>
     </Tappable>
@@ -37,6 +47,9 @@ export function MonthSheet({ today, chosen, onChoose }) {
   const first = month > today ? month : today;
   const nextMonth = monthStart(first, 1);
   const weeks = weeksFrom(first, locale.units === "us" ? SUNDAY : MONDAY);
+  const folded = useRoom().narrow;
+  const isOffered = day => first <= day && day < nextMonth;
+  const wayIn = chosen && isOffered(chosen) ? chosen : first;
   const title = dayText(first, locale, "month");
 
   return (
@@ -48,39 +61,48 @@ export function MonthSheet({ today, chosen, onChoose }) {
           disabled={first === today}
           onPress={() => setMonth(monthStart(first, -1))}
         />
-        <Spoken text={title} style={styles.cell}>
+        <Spoken text={title} style={styles.month}>
           <Words size="heading" centred>
             {title}
           </Words>
         </Spoken>
         <IconButton label="Later month" icon="chevron-right" onPress={() => setMonth(nextMonth)} />
       </View>
-      <View aria-hidden style={[styles.line, styles.letters]}>
-        {weeks[0].map(day => (
-          <Words key={day} size="small" tone="muted" bold centred style={styles.cell}>
-            {dayText(day, locale, "weekdayLetter")}
-          </Words>
-        ))}
-      </View>
-      {weeks.map(week => (
-        <View key={week[0]} style={styles.line}>
-          {week.map(day =>
-            first <= day && day < nextMonth ? (
-              <Day key={day} day={day} today={today} chosen={day === chosen} onChoose={onChoose} />
+      {!folded && (
+        <View aria-hidden style={[styles.line, styles.letters]}>
+          {weeks[0].map(day => (
+            <Words key={day} size="small" tone="muted" bold centred style={styles.inWeek}>
+              {dayText(day, locale, "weekdayLetter")}
+            </Words>
+          ))}
+        </View>
+      )}
+      <View style={styles.days} dataSet={{ columns: folded ? COLUMNS.folded : COLUMNS.week }}>
+        {weeks
+          .flat()
+          .map(day =>
+            isOffered(day) ? (
+              <Day key={day} chosen={day === chosen} isWayIn={day === wayIn} {...{ day, today, folded, onChoose }} />
             ) : (
-              <View key={day} style={styles.cell} />
+              !folded && <View key={day} style={styles.inWeek} />
             )
           )}
-        </View>
-      ))}
+      </View>
     </View>
   );
 }
 
+// Rounded down, or the last of a line might not fit.
+const shareOf = columns => ({ width: `${Math.floor(9990 / columns) / 100}%` });
+
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
+  month: { flex: 1 },
   letters: { paddingVertical: space.xs },
-  cell: { flex: 1, minWidth: 0, borderRadius: radius.field },
+  days: { flexDirection: "row", flexWrap: "wrap" },
+  day: { borderRadius: radius.field },
+  inWeek: shareOf(COLUMNS.week),
+  folded: { ...shareOf(COLUMNS.folded), paddingVertical: space.xs },
   today: { borderWidth: 1.5, borderColor: colours.brand },
   chosen: { backgroundColor: colours.brand },
 });

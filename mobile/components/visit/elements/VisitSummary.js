@@ -7,8 +7,8 @@ import { useContent } from "../../../hooks/useContent.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useOpen } from "../../../hooks/useOpen.js";
 import { useToday, useVisitPlan } from "../../../hooks/useVisits.js";
-import { colours, space } from "../../../styles/theme.js";
-import { Icon } from "../../common/Icon.js";
+import { colours, ringRoom, space } from "../../../styles/theme.js";
+import { SpareIcon } from "../../common/Icon.js";
 import { Tappable } from "../../common/Tappable.js";
 import { Strong, Words } from "../../common/Words.js";
 import { VisitWarnings } from "./VisitWarnings.js";
@@ -39,7 +39,7 @@ export function VisitSummary({ visit }) {
           <Words size="title">{name}</Words>
           {where !== "" && <Words>{where}</Words>}
         </View>
-        <Icon name="chevron-right" colour={colours.muted} />
+        <SpareIcon name="chevron-right" colour={colours.muted} />
       </Tappable>
       {plan?.start && <Words bold>{arrivalText(plan, locale)}</Words>}
       {plan && <VisitWarnings warnings={plan.warnings} />}
@@ -53,7 +53,7 @@ export function VisitSummary({ visit }) {
 function Reminder({ icon, text }) {
   return (
     <View style={styles.reminder}>
-      <Icon name={icon} size={22} />
+      <SpareIcon name={icon} size={22} />
       <Words tone="muted" style={styles.fill}>
         {text}
       </Words>
@@ -62,7 +62,7 @@ function Reminder({ icon, text }) {
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: "row", alignItems: "center" },
+  head: { ...ringRoom, flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
   reminder: { flexDirection: "row", gap: 10, marginTop: space.xs },
 });

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from "react-native";
+import { useTextScale } from "../styles/textSize";
+import { useTablet } from "./useTablet.js";
+
+/** About how much of a tablet's width its narrower pane takes. */
+const PANE_SHARE = 0.42;
+
+/**
+ * How little room words have. Doubling the text does the same as halving the screen.
+ * - `narrow`: a small phone. Decoration gives way where buttons share a line with words.
+ * - `tight`: large text on any phone. Words take the whole width.
+ * - `low`: a phone on its side, or large text. Nothing more can be fixed above what scrolls.
+ */
+export function useRoom() {
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
+  const across = (useTablet() ? width * PANE_SHARE : width) / textScale;
+  return { narrow: across < 370, tight: across < 280, low: height / textScale < 500 };
+}

@@ -1,0 +1,11 @@
+import { FocusMarks, useFocusMarks } from "../hooks/useFocus.js";
+import { CrashGuard } from "./CrashGuard.js";
+
+/** What every screen is wrapped in. */
+export function ScreenShell({ navigation, route, children }) {
+  return (
+    <FocusMarks value={useFocusMarks(navigation, route.key)}>
+      <CrashGuard params={route.params}>{children}</CrashGuard>
+    </FocusMarks>
+  );
+}
