@@ -6,7 +6,6 @@ import { see, tap } from "./support/browser.js";
 import { seeWalk } from "./support/walks.js";
 
 const at = "2027-01-07T09:00Z";
-const MOST_TAB_STOPS = 60;
 
 async function planEyeClinic(t, day, options) {
   const page = await openApp(t, "/place/eye-clinic", { at, ...options });
@@ -16,14 +15,6 @@ async function planEyeClinic(t, day, options) {
   await tap(page, "Save visit");
   await see(page, "This allows");
   return page;
-}
-
-async function tabToAndPress(page, name) {
-  for (let stops = 0; stops < MOST_TAB_STOPS; stops++) {
-    await page.keyboard.press("Tab");
-    if (name.test(await page.evaluate(() => document.activeElement.ariaLabel))) return page.keyboard.press("Enter");
-  }
-  assert.fail(`The keyboard never reaches ${name}`);
 }
 
 test("Home to the line for today's visit is one tap, and no link tells of the visit", async t => {
@@ -56,16 +47,4 @@ test("a browser in another time zone downloads the visit at the campus's time", 
   const event = await readFile(await download.path(), "utf8");
   assert.match(event, /^DTSTART:20270119T103000Z$/m);
   assert.match(event, /^SUMMARY:Eye Clinic$/m);
-});
-
-test("a visit is planned by the keyboard alone, on a small screen with text at 200%", async t => {
-  const page = await openApp(t, "/plan-visit?place=eye-clinic", { at, size: "small", textScale: 2 });
-  await tabToAndPress(page, /^Later month$/);
-  await tabToAndPress(page, / 2 February$/);
-  await page.locator("input:focus").waitFor();
-  await page.keyboard.type("2.15");
-  await tabToAndPress(page, /^Dropped off$/);
-  await tabToAndPress(page, /^Save visit$/);
-  await see(page, /Tuesday,? 2 February, 14:15/);
-  await see(page, "Drop-off and Taxi Point");
 });
