@@ -1,3 +1,5 @@
+import { PLAN_COLOURS } from "../../core/map/planColours.js";
+
 /** A hospital rebrands here. White text must stay readable on `main`, and `main` on `soft`: a test checks both. */
 export const brand = { main: "#8B1D3B", deep: "#5E1027", soft: "#F5D5CB", wash: "#F5E7EA" };
 
@@ -28,12 +30,10 @@ export const colours = {
   alertLine: "#EBC96F",
 };
 
-/** The map's own colours. `paper` is that of a drawn site plan's edge, so that the picture seems to have none. */
+/** The map's own colours. */
 export const mapColours = {
-  paper: "#F2F0EB",
-  veil: "#F2F0EBD9",
-  paving: "#FFFFFF",
-  kerb: "#D5D1C8",
+  ...PLAN_COLOURS,
+  veil: `${PLAN_COLOURS.paper}D9`,
   roof: "#D9D8D4",
   wall: "#97968F",
   sign: "#333A3E",
