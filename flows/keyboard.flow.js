@@ -42,7 +42,7 @@ for (const size of ["phone", "tablet"]) {
 
 test("Enter follows the booking link", async t => {
   const { page, user } = await startAt(t, "/place/eye-clinic", "Eye Clinic");
-  await page.context().route("https://**", route => route.fulfill({ body: "Bookings" }));
+  await page.context().route(/^https:/, route => route.fulfill({ body: "Bookings" }));
   await user.use(/^Book, change or cancel/);
   await see(page, "Bookings");
 });

@@ -58,7 +58,7 @@ test("the Emergency card is in sight on a small phone with large text", async t 
 test("on a tablet a result opens beside the list", async t => {
   const page = await openApp(t, "/search?q=chemist", { size: "tablet" });
   await rowOf(page, "Pharmacy").click();
-  const title = await page.getByRole("heading", { name: "Pharmacy", level: 1 }).boundingBox();
+  const title = await page.getByRole("heading", { name: "Pharmacy", level: 2 }).boundingBox();
   const field = await fieldOf(page).boundingBox();
   assert.ok(field.x + field.width < title.x);
 });

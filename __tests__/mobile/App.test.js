@@ -72,7 +72,7 @@ describe("a list and its details", () => {
   test("are side by side on a tablet, where another choice replaces the details", async () => {
     await launchApp({ link: "/favourites", window: TABLET });
     await tap(/^Eye Clinic,/);
-    await tap(/^Pharmacy,/);
+    await tap(/^Pharmacy, Building/);
     expect(heading("Favourites")).toBeOnTheScreen();
     expect(heading("Pharmacy")).toBeOnTheScreen();
 

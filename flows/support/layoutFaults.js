@@ -50,7 +50,9 @@ export function layoutFaults() {
   });
   const hasArea = ({ left, right, top, bottom }) => right - left > SLACK && bottom - top > SLACK;
 
-  const things = [...new Set([...controls, ...texts])].map(element => ({ element, ink: inkOf(element) }));
+  // An icon is text too, but one may wait behind a row until that is swiped.
+  const worded = texts.filter(element => /\w/.test(element.textContent));
+  const things = [...new Set([...controls, ...worded])].map(element => ({ element, ink: inkOf(element) }));
 
   /** Two things in one scroller overlap even when out of sight. Otherwise, only the parts in sight count. */
   function overlap(a, b) {

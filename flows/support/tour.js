@@ -31,6 +31,8 @@ async function maps({ page, go, stop }) {
   await stop("map");
   await tap(page, "Clinic", "checkbox");
   await stop("map with a chip on");
+  await tap(page, "Whole campus");
+  await stop("whole campus with a chip on");
   await page
     .getByRole("button", { name: /^\d+ places/ })
     .first()

@@ -5,15 +5,18 @@ import { useTablet } from "./useTablet.js";
 /** About how much of a tablet's width its narrower pane takes. */
 const PANE_SHARE = 0.42;
 
+const hasWordOf = (letters, text) => text.split(/[\s,/-]/).some(word => word.length >= letters);
+
 /**
  * How little room words have. Doubling the text does the same as halving the screen.
  * - `narrow`: a small phone. Decoration gives way where buttons share a line with words.
- * - `tight`: large text on any phone. Words take the whole width.
+ * - `tight`: large text, or a small phone and a `text` with a word of `longWord` letters. Words take the whole width.
  * - `low`: a phone on its side, or large text. Nothing more can be fixed above what scrolls.
  */
-export function useRoom() {
+export function useRoom(text = "", longWord = 18) {
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
   const across = (useTablet() ? width * PANE_SHARE : width) / textScale;
-  return { narrow: across < 370, tight: across < 280, low: height / textScale < 500 };
+  const narrow = across < 370;
+  return { narrow, tight: across < 280 || (narrow && hasWordOf(longWord, text)), low: height / textScale < 500 };
 }

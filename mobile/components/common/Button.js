@@ -14,7 +14,7 @@ export function Button({ label, spoken, icon, kind = "plain", style, ...rest }) 
   const dress = [styles.button, kind === "main" && styles.main, kind === "plain" && styles.plain, style];
   return (
     <Tappable label={spoken ?? label} style={dress} {...rest}>
-      {icon && <SpareIcon name={icon} colour={colours[tone]} />}
+      {icon && <SpareIcon beside={label} name={icon} colour={colours[tone]} />}
       <Words size={kind === "main" ? "lead" : "body"} tone={tone} bold centred style={styles.words}>
         {label}
       </Words>

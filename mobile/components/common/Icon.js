@@ -8,8 +8,8 @@ export function Icon({ name, size = 24, colour = colours.brand }) {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colour} />;
 }
 
-/** An icon that gives its room to the words beside it when they are large. */
-export const SpareIcon = props => !useRoom().tight && <Icon {...props} />;
+/** An icon that gives its room to the words `beside` it when they are large or long. */
+export const SpareIcon = ({ beside, ...icon }) => !useRoom(beside).tight && <Icon {...icon} />;
 
 /** An icon on a tinted disc: a category's own, or any `icon` in the brand's colour. */
 export function Badge({ category, icon, size = 44 }) {

@@ -20,7 +20,7 @@ const TONES = {
 export function Notice({ tone = "info", icon, title, text, spoken = tone === "error", onPress, style, children }) {
   const { colour, backgroundColor, borderColor = backgroundColor } = TONES[tone];
   const said = [title, text].filter(Boolean).join(". ");
-  const { tight } = useRoom();
+  const { tight } = useRoom(said);
   const dress = [styles.band, tight ? styles.stacked : styles.beside, { backgroundColor, borderColor }, style];
 
   const inside = (

@@ -1,9 +1,13 @@
+import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 import { useRoom } from "../../hooks/useRoom.js";
 import { colours, radius, space } from "../../styles/theme.js";
 import { Badge, Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
 import { Words } from "./Words.js";
+
+/** The letters that no longer fit on a small phone, by the number of buttons beside them. */
+const TOO_LONG_A_WORD = [18, 18, 13, 1];
 
 /**
  * The row that lists are made of: a badge (by `category` or `icon`), a title, and `lines` beneath it.
@@ -13,11 +17,12 @@ import { Words } from "./Words.js";
  * As room for the words runs out, first the badge goes, and then the buttons move below.
  */
 export function Row({ category, icon, title, lines = [], prose, label, mark, onPress, children, ...rest }) {
-  const { narrow, tight } = useRoom();
-  const hasBadge = Boolean(category || icon) && !(children ? narrow : tight);
   const given = lines.filter(Boolean);
+  const name = label ?? [title, ...given].join(", ");
+  const { narrow, tight } = useRoom(name, TOO_LONG_A_WORD[Children.toArray(children).length]);
+  const hasBadge = Boolean(category || icon) && !(children ? narrow : tight);
   const Body = onPress ? Tappable : View;
-  const asButton = onPress && { onPress, label: label ?? [title, ...given].join(", ") };
+  const asButton = onPress && { onPress, label: name };
 
   return (
     <View style={!tight && styles.beside}>
