@@ -31,8 +31,8 @@ async function maps({ page, go, stop }) {
   await stop("map");
   await tap(page, "Clinic", "checkbox");
   await stop("map with a chip on");
-  await tap(page, "Whole campus");
-  await stop("whole campus with a chip on");
+  await tap(page, "Zoom out");
+  await stop("map with its pins crowded together");
   await page
     .getByRole("button", { name: /^\d+ places/ })
     .first()

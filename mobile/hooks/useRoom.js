@@ -1,9 +1,13 @@
+import { createContext, useContext } from "react";
 import { useWindowDimensions } from "react-native";
 import { useTextScale } from "../styles/textSize";
 import { useTablet } from "./useTablet.js";
 
-/** About how much of a tablet's width its narrower pane takes. */
+/** About how much of a wide window its narrower pane takes. */
 const PANE_SHARE = 0.42;
+
+/** True within a pane that a screen makes for itself. On a tablet, every screen may be in a pane. */
+export const InPane = createContext(false);
 
 const hasWordOf = (letters, text) => text.split(/[\s,/-]/).some(word => word.length >= letters);
 
@@ -16,7 +20,8 @@ const hasWordOf = (letters, text) => text.split(/[\s,/-]/).some(word => word.len
 export function useRoom(text = "", longWord = 18) {
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
-  const across = (useTablet() ? width * PANE_SHARE : width) / textScale;
+  const inPane = useContext(InPane);
+  const across = (useTablet() || inPane ? width * PANE_SHARE : width) / textScale;
   const narrow = across < 370;
   return { narrow, tight: across < 280 || (narrow && hasWordOf(longWord, text)), low: height / textScale < 500 };
 }

@@ -1,19 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { useRoom } from "../../../hooks/useRoom.js";
-import { useTextScale } from "../../../styles/textSize";
 import { colours, radius, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
 import { BackButton } from "../../common/Page.js";
 import { Heading } from "../../common/Words.js";
 import { EndButton } from "../elements/EndButton.js";
 
-/** The card is as narrow as a phone even on a wide screen, where the map is beside it. */
-const LARGE_TEXT = 1.4;
-
 /** From and to, with Back and the swap. They speak for themselves, so the heading is for screen readers alone. */
 export function EndsCard({ ends, onChange, onSwap, style }) {
-  const large = useTextScale() > LARGE_TEXT;
-  const tight = useRoom(`${ends.from.name} ${ends.to.name}`).tight || large;
+  const { tight } = useRoom(`${ends.from.name} ${ends.to.name}`);
   const swap = <IconButton label="Swap from and to" icon="swap-vertical" onPress={onSwap} />;
   return (
     <View style={[styles.card, tight && styles.stacked, style]}>

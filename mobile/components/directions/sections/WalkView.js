@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { boundsOf } from "../../../../core/geometry/outlines.js";
 import { useMeasured } from "../../../hooks/useMeasured.js";
 import { useOpenSpot } from "../../../hooks/useOpen.js";
+import { InPane } from "../../../hooks/useRoom.js";
 import { useWalk } from "../../../hooks/useWalk.js";
 import { useTextScale } from "../../../styles/textSize";
 import { colours, floating, radius, space } from "../../../styles/theme.js";
@@ -67,9 +68,11 @@ export function WalkView({ ends, position, onChange, onSwap }) {
       <View style={beside ? [styles.column, { paddingTop: top }] : [styles.sheet, !floats && styles.tallSheet]}>
         {floats && <WalkSummary walk={walk} style={styles.pinned} />}
         <ScrollView contentContainerStyle={[styles.scrolled, floats && styles.underPinned]}>
-          {!floats && endsCard}
-          {!floats && <WalkSummary walk={walk} />}
-          <WalkDetails {...{ walk, ends, at, visit, shownStep }} onShowStep={setTappedStep} />
+          <InPane value={beside}>
+            {!floats && endsCard}
+            {!floats && <WalkSummary walk={walk} />}
+            <WalkDetails {...{ walk, ends, at, visit, shownStep }} onShowStep={setTappedStep} />
+          </InPane>
         </ScrollView>
       </View>
       <View style={styles.map}>
