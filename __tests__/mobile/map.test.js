@@ -35,8 +35,8 @@ describe.each(["street map", "site plan"])("on the %s", surface => {
     await tap("Back");
 
     await tap("Building 3, Outpatients");
-    const titles = screen.getAllByRole("heading").map(each => each.props.children);
-    expect(titles).toEqual(["Building 3, Outpatients", "Ground floor", expect.stringMatching(/^Floor\s1$/)]);
+    const titles = screen.getAllByRole("heading").map(each => each.props.children.replace(/\s/g, " "));
+    expect(titles).toEqual(["Building 3, Outpatients", "Ground floor", "Floor 1"]);
     await tap(/^Eye Clinic/);
     await screen.findByText("Eye tests and treatment.");
   });

@@ -6,8 +6,6 @@ import { dotted, listed } from "../words/phrases.js";
 /** Many hospitals have several sites with a clinic of one name, and only the letter knows which is meant. */
 export const LETTER_REMINDER = "Check the hospital and building on your letter.";
 
-export { fullName as startName, walkText };
-
 /**
  * Where and when to arrive, as far as the plan knows. A time that has gone is of no use to someone who is `late`.
  *

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
-import { surroundings } from "../../core/places/surroundings.js";
+import { nearestNeeds, surroundings } from "../../core/places/surroundings.js";
 import { hasWalks } from "../../core/routes/network.js";
 import { useContent } from "./useContent.js";
 import { useDeferredAvoidSteps } from "./useDeferredAvoidSteps.js";
@@ -14,13 +14,19 @@ function useNowInSight() {
   return at;
 }
 
-/** What is a short walk from a place. Null until its page is painted, and on a campus with no paths. */
-export function useSurroundings(place) {
+/** Null until the screen is painted, and on a campus with no paths. */
+function useFindings(find, from) {
   const content = useContent();
   const at = useNowInSight();
   const avoidSteps = useDeferredAvoidSteps();
   return useMemo(
-    () => (avoidSteps !== null && hasWalks(content) ? surroundings(content, place, { at, avoidSteps }) : null),
-    [content, place, at, avoidSteps]
+    () => (avoidSteps !== null && hasWalks(content) ? find(content, from, { at, avoidSteps }) : null),
+    [find, content, from, at, avoidSteps]
   );
 }
+
+/** What is a short walk from a place. */
+export const useSurroundings = place => useFindings(surroundings, place);
+
+/** The toilets, food, pharmacy and parking nearest to a spot. */
+export const useNearestNeeds = spot => useFindings(nearestNeeds, spot);

@@ -34,6 +34,14 @@ describe("with no start", () => {
     expect(location.asked).toBe(0);
   });
 
+  test("the place of today's visit is offered, long after its time", async () => {
+    storage.keep("visits", [{ ...remembered("bloods"), id: "v1", day: "2027-01-06", minutes: 60, arrival: "car" }]);
+    await launchApp({ link: "/route?to=car-park-a" });
+    await see("Your visit today");
+    await tap(/^Phlebotomy/);
+    expect(button("From Phlebotomy, change")).toBeOnTheScreen();
+  });
+
   test("staff parking and stops beyond the map are not offered, and anything can be searched for", async () => {
     const transport = [{ id: "town", mode: "train", stopName: "Town Station", ...pointAt(40, 600) }];
     await launchApp({ link: TO_EYE, content: withPlace(riverside({ transport }), "car-park-a", { staffOnly: true }) });
@@ -66,7 +74,35 @@ describe("with no start", () => {
   });
 });
 
+describe("with no destination", () => {
+  test("the map's position leads to the nearest toilets, food, pharmacy and parking, and says which has none", async () => {
+    location.moveTo(pointAt(90, 80));
+    await launchApp({ link: "/map", content: withPlace(riverside(), "cafe", { active: false }) });
+    await tap("My position");
+    await tap("Directions from here");
+
+    await see("This guide lists no food within reach.");
+    expect(button(/^Pharmacy, Nearest pharmacy · 2.min/)).toBeOnTheScreen();
+    expect(button(/^Car Park A, Nearest car park · 2.min/)).toBeOnTheScreen();
+    await tap(/^Toilets, Nearest toilets/);
+    expect(button("From My position, change")).toBeOnTheScreen();
+    expect(button("To Toilets, change")).toBeOnTheScreen();
+  });
+
+  test("a link cannot ask for the position", async () => {
+    await launchApp({ link: "/route?fromHere=true" });
+    await see("Where are you starting?");
+    expect(location.asked).toBe(0);
+  });
+});
+
 describe("a walk", () => {
+  test("says when a closed lift means the stairs, and how much of its time is indoors", async () => {
+    await launchApp({ link: CAR_TO_EYE, content: riverside({ alerts: [closing("b3-lift")] }) });
+    await see("This walk takes the stairs instead.");
+    await see("About 2 min of this is indoors, beyond the line.");
+  });
+
   test("follows the Avoid steps switch, which is announced and remembered", async () => {
     await launchApp({ link: CAR_TO_EYE });
     await see("Not step-free");

@@ -4,6 +4,7 @@ import { launchApp, tap, timePasses } from "../../support/app.js";
 import { otherApps } from "../../support/device/otherApps.js";
 import { shareSheet } from "../../support/device/shareSheet.js";
 import { riverside, withPlace } from "../../support/riverside.js";
+import { closing } from "../../support/walks.js";
 
 const button = name => screen.queryByRole("button", { name });
 const openPlace = (id, changes = {}, { content = riverside(), ...options } = {}) =>
@@ -42,6 +43,11 @@ test("a bare place has no empty parts, offers the switchboard, and borrows its b
   expect(screen.getByLabelText("Photo of the building")).toBeOnTheScreen();
   await tap("Call the switchboard");
   expect(otherApps.opened).toEqual(["tel:01632960000"]);
+});
+
+test("a place whose only lift is closed is not simply called step-free", async () => {
+  await openPlace("eye", { access: ["step-free"] }, { content: riverside({ alerts: [closing("b3-lift")] }) });
+  expect(screen.getByText("No lift at the moment. Usually: Step-free")).toBeOnTheScreen();
 });
 
 test("open turns to closed while the page is on screen", async () => {

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { MINUTE } from "../../../core/time/campusClock.js";
 import { launchApp, onDevice, relaunchApp, tap, timePasses, type } from "../../support/app.js";
 import { calendar } from "../../support/device/calendar.js";
+import { otherApps } from "../../support/device/otherApps.js";
 import { TABLET } from "../../support/device/shell.js";
 import { riverside, withPlace } from "../../support/riverside.js";
 
@@ -51,13 +52,19 @@ test("the form says what is missing, and a double tap saves one visit", async ()
   expect(screen.getAllByRole("button", { name: /^Eye Clinic, Monday,? 1 February, 14:30/ })).toHaveLength(1);
 });
 
+test("a time that has just gone is cautioned against", async () => {
+  await launchApp({ link: "/plan-visit?place=eye" });
+  await fillIn(/today/, "930");
+  sees("That time has passed. Save it only if you are running late.");
+});
+
 test("a visit can be changed, and warns when the place is shut then", async () => {
   await planTomorrow();
   await tap("Change this visit");
   await tap("22:30 evening", "radio");
   await tap("Bus", "radio");
   await tap("Save visit");
-  sees("Tomorrow, 22:30", "Eye Clinic is closed then", /^By 22:\d\d · Infirmary Road bus stop/);
+  sees("Tomorrow, 22:30", "Eye Clinic is closed then", /^By 22:\d\d · Infirmary Road bus stop/, "Every ten minutes.");
 
   await tap("Back");
   expect(button("Plan a visit")).toBeOnTheScreen();
@@ -82,7 +89,9 @@ test("several visits are listed beside the chosen one on a tablet, and a deleted
 test("a visit stays on Home for someone who is late, and is then among the past ones", async () => {
   await planTomorrow();
   await relaunchApp({ at: Date.parse("2027-01-07T11:30Z") });
-  sees("Your visit · Today, 10:30");
+  sees("Your visit · Today, 10:30", "Running late?", "5 min walk from Car Park A");
+  await tap("Call Eye Clinic");
+  expect(otherApps.opened).toEqual(["tel:01632960114"]);
 
   await timePasses(120 * MINUTE);
   await tap("Your visits, None coming up");

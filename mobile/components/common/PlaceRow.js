@@ -50,7 +50,7 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
         note?.shown ?? note?.text,
         hours
           ? [
-              `${told} · `,
+              `${told}  `,
               <Strong key="hours" tone={hours.open ? "good" : "muted"}>
                 {hours.brief}
               </Strong>,

@@ -8,8 +8,9 @@ import { colours, fonts } from "../../styles/theme.js";
 
 const tones = StyleSheet.create(Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])));
 
-/** A dot between phrases is tied to the next word, so that no line ends on one, and a floor to its number. */
-const tied = part => (typeof part === "string" ? part.replace(/(·|Floor) /g, "$1\u00A0") : part);
+/** No line starts with the dot between two phrases, or breaks the name of a floor. */
+const TIES = / (?=·)|(?<=Floor) |(?<=Ground) (?=floor)/g;
+const tied = part => (typeof part === "string" ? part.replace(TIES, "\u00A0") : part);
 
 /** All text. `size` is a name from the lettering and `tone` one from the colours. `unseen` is for screen readers alone. */
 export function Words({ size = "body", tone, bold, centred, unseen, style, children, ...rest }) {

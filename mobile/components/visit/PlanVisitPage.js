@@ -9,6 +9,7 @@ import { lookOf, space } from "../../styles/theme.js";
 import { Button } from "../common/Button.js";
 import { ChipChoice } from "../common/Chip.js";
 import { GonePage } from "../common/GonePage.js";
+import { Notice } from "../common/Notice.js";
 import { Page } from "../common/Page.js";
 import { Words } from "../common/Words.js";
 import { Headline } from "./elements/Headline.js";
@@ -39,7 +40,7 @@ export function PlanVisitPage({ route, navigation }) {
 
 function VisitForm({ place, id, onSaved }) {
   const where = whereabouts(useContent(), place);
-  const { visit, typed, meanings, arrivals, errors, answer, submit } = useVisitForm(place, id);
+  const { visit, typed, meanings, arrivals, caution, errors, answer, submit } = useVisitForm(place, id);
   const timeBox = useRef(null);
 
   function chooseDay(day) {
@@ -65,6 +66,7 @@ function VisitForm({ place, id, onSaved }) {
         error={errors.time}
         onAnswer={answer}
       />
+      {caution !== "" && <Notice spoken tone="alert" icon="clock-alert-outline" text={caution} />}
       <ChipChoice
         label="How will you arrive?"
         options={arrivals.map(arrivalOption)}

@@ -39,7 +39,7 @@ function VisitDetails({ visit }) {
       {over && <Notice icon="history" text="The time of this visit has passed." />}
       {plan && (
         <>
-          {!over && <VisitWarnings warnings={plan.warnings} />}
+          {!over && <VisitWarnings plan={plan} />}
           {place && <Timetable plan={plan} />}
           <VisitWay plan={plan} />
           <VisitActions plan={plan} />

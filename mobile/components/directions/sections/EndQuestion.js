@@ -4,11 +4,10 @@ import { BackHandler, Platform, View } from "react-native";
 import { listedPlace } from "../../../../core/content/lookup.js";
 import { placeSpot } from "../../../../core/content/spots.js";
 import { whereabouts } from "../../../../core/content/whereabouts.js";
-import { offeredEnds } from "../../../../core/routes/offeredEnds.js";
 import { dotted } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
-import { useFavouritePlaces } from "../../../hooks/useFavourites.js";
 import { useRecord } from "../../../hooks/useRecord.js";
+import { AfterPaint } from "../../common/AfterPaint.js";
 import { Button, IconButton } from "../../common/Button.js";
 import { RowCard } from "../../common/Card.js";
 import { Notice } from "../../common/Notice.js";
@@ -16,7 +15,7 @@ import { BackButton, PageFrame } from "../../common/Page.js";
 import { Row } from "../../common/Row.js";
 import { Heading, Words } from "../../common/Words.js";
 import { SpotSearch } from "../../search/SpotSearch.js";
-import { EndChoices } from "../elements/EndChoices.js";
+import { OfferedEnds } from "./OfferedEnds.js";
 
 const WORDS = {
   from: { title: "Where are you starting?", field: "Search for a start", otherEnd: "To" },
@@ -53,7 +52,6 @@ export function EndQuestion({ question: { end, other, isGone, choose, chooseMyPo
   const content = useContent();
   const [car] = useRecord("parkedCar");
   const carPark = car && car.placeId !== other?.ref && listedPlace(content, car.placeId);
-  const groups = offeredEnds(content, { favourites: useFavouritePlaces(), other });
   const { title, field, otherEnd } = WORDS[end];
   useBackCancels(cancel);
 
@@ -79,9 +77,9 @@ export function EndQuestion({ question: { end, other, isGone, choose, chooseMyPo
           )}
         </RowCard>
         <PositionNotice mine={mine} />
-        {groups.map(group => (
-          <EndChoices key={group.title} {...group} onChoose={choose} />
-        ))}
+        <AfterPaint>
+          <OfferedEnds end={end} other={other} onChoose={choose} />
+        </AfterPaint>
       </SpotSearch>
     </PageFrame>
   );

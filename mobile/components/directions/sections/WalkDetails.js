@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { noWalkWords } from "../../../../core/routes/walkWords.js";
+import { indoorTimeWords, noWalkWords } from "../../../../core/routes/walkWords.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { SwitchboardButton } from "../../common/SwitchboardButton.js";
 import { Words } from "../../common/Words.js";
@@ -23,6 +23,7 @@ export function WalkDetails({ walk, ends: { from, to }, at, visit, shownStep, on
     );
   }
 
+  const indoorTime = indoorTimeWords(walk);
   return (
     <>
       {notices}
@@ -37,6 +38,7 @@ export function WalkDetails({ walk, ends: { from, to }, at, visit, shownStep, on
           />
         ))}
       </View>
+      {indoorTime !== "" && <Words tone="muted">{indoorTime}</Words>}
       <Destination spot={to} videos={videos} />
     </>
   );

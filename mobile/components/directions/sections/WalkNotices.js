@@ -1,5 +1,5 @@
 import { openWords } from "../../../../core/hours/openWords.js";
-import { doorCautions } from "../../../../core/routes/walkWords.js";
+import { detourWords, doorCautions } from "../../../../core/routes/walkWords.js";
 import { whenText } from "../../../../core/visits/visitTime.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useLocale } from "../../../hooks/useLocale.js";
@@ -30,13 +30,13 @@ export function WalkNotices({ walk, to, at, visit }) {
     <>
       {visit && <Notice icon="calendar" text={`For your visit: ${whenText(visit, today, locale)}`} />}
       {to.kind === "place" && <ShutNotice place={to.item} at={at} visit={visit} />}
-      {walk.closures.map(({ id, title }) => (
+      {walk.closures.map(alert => (
         <Notice
-          key={id}
+          key={alert.id}
           tone="alert"
-          title={title}
-          text={walk.found ? "This walk avoids it." : ""}
-          onPress={() => open("Alert", { id })}
+          title={alert.title}
+          text={detourWords(content, walk, alert)}
+          onPress={() => open("Alert", { id: alert.id })}
         />
       ))}
       {cautions.length > 0 && <Notice tone="alert" icon="door" text={cautions.join(" ")} />}

@@ -13,7 +13,10 @@ export function PositionCard({ mine: { status, message, accuracyText, stop, open
   const open = useOpen();
   const troubled = status !== "finding" && status !== "found";
 
-  const buttons = troubled && (
+  const fromHere = status === "found" && hasWalks(content) && (
+    <Button label="Directions from here" icon="walk" onPress={() => open("Directions", { to, fromHere: true })} />
+  );
+  const otherWays = troubled && (
     <Wrap>
       {status === "far" && <Button label="Getting Here" icon="car" onPress={() => open("GettingHere")} />}
       {hasWalks(content) && <Button label="Choose a start" icon="walk" onPress={() => open("Directions", { to })} />}
@@ -22,7 +25,7 @@ export function PositionCard({ mine: { status, message, accuracyText, stop, open
   );
 
   return (
-    <PanelCard closeLabel="Stop showing my position" onClose={stop} buttons={buttons}>
+    <PanelCard closeLabel="Stop showing my position" onClose={stop} buttons={fromHere || otherWays}>
       <Spoken text={message}>
         <Words>{troubled ? `${message} The map still works.` : message}</Words>
       </Spoken>

@@ -42,7 +42,7 @@ export function VisitSummary({ visit }) {
         <SpareIcon name="chevron-right" colour={colours.muted} />
       </Tappable>
       {plan?.start && <Words bold>{arrivalText(plan, locale)}</Words>}
-      {plan && <VisitWarnings warnings={plan.warnings} />}
+      {plan && <VisitWarnings plan={plan} />}
       {plan && <VisitWay plan={plan} />}
       {Boolean(place?.beforeYouCome) && <Reminder icon="bag-personal-outline" text={place.beforeYouCome} />}
       <Reminder icon="email-open-outline" text={LETTER_REMINDER} />

@@ -1,5 +1,6 @@
+import { fullName } from "../../../../core/content/spots.js";
 import { whereabouts } from "../../../../core/content/whereabouts.js";
-import { allowanceText, startName, walkText } from "../../../../core/visits/visitWords.js";
+import { allowanceText, onwardText, startNotes } from "../../../../core/visits/visitWords.js";
 import { timeText } from "../../../../core/words/measures.js";
 import { dotted } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
@@ -20,7 +21,7 @@ export function Timetable({ plan }) {
   const locale = useLocale();
   const open = useOpen();
   const openSpot = useOpenSpot();
-  const { visit, place, start, walk, arriveBy } = plan;
+  const { visit, place, start, arriveBy } = plan;
 
   return (
     <>
@@ -28,8 +29,8 @@ export function Timetable({ plan }) {
         {start && (
           <Stage
             category={start.category}
-            lead={dotted(arriveBy && `By ${timeText(arriveBy.minutes, locale)}`, startName(start))}
-            lines={[arriveBy ? `${walkText(walk)} from here` : "Closest on the map"]}
+            lead={dotted(arriveBy && `By ${timeText(arriveBy.minutes, locale)}`, fullName(start))}
+            lines={[onwardText(plan), startNotes(plan)]}
             onPress={() => openSpot(start)}
           />
         )}
