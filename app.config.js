@@ -15,8 +15,9 @@ const UNUSED_ON_ANDROID = [
 const NEVER_ASKED = "This app does not use this, and never asks for it.";
 
 export default function appConfig() {
-  const { APP_NAME, APP_ID, APP_SCHEME, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+  const { APP_NAME, APP_ID, APP_SCHEME, APP_BUILD, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
   const id = APP_ID || "org.example.campusguide";
+  const build = APP_BUILD || "1";
 
   return {
     name: APP_NAME || "Campus Guide",
@@ -25,9 +26,10 @@ export default function appConfig() {
     icon: "./mobile/assets/icon.png",
     userInterfaceStyle: "light",
     updates: { enabled: false },
-    ios: { bundleIdentifier: id, supportsTablet: true },
+    ios: { bundleIdentifier: id, buildNumber: build, supportsTablet: true },
     android: {
       package: id,
+      versionCode: Number(build),
       allowBackup: false,
       adaptiveIcon: { foregroundImage: "./mobile/assets/adaptive-icon.png", backgroundColor: brand.main },
       blockedPermissions: UNUSED_ON_ANDROID.map(name => `android.permission.${name}`),

@@ -29,3 +29,14 @@ test("7. Offline video", async t => {
   await page.context().setOffline(false);
   await seeItPlay(page);
 });
+
+test("Retry plays a video that failed", async t => {
+  const page = await openApp(t, "/videos");
+  await page.route("**/*.mp4", request => request.abort());
+  await cards(page).first().click();
+  await see(page, "Videos need an internet connection");
+
+  await page.unroute("**/*.mp4");
+  await tap(page, "Retry");
+  await seeItPlay(page);
+});

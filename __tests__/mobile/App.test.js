@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { DAY } from "../../core/time/campusClock.js";
 import { localPushChannel } from "../../mobile/services/pushChannel.js";
-import { launchApp, onDevice, tap, timePasses } from "../support/app.js";
+import { launchApp, onDevice, TAB, tap, timePasses } from "../support/app.js";
 import { network } from "../support/device/network.js";
 import { shell, TABLET } from "../support/device/shell.js";
 import { favouriteNames, keepFavourites } from "../support/favourites.js";
@@ -115,7 +115,7 @@ test("a crash in one screen shows a way back, and loses nothing", async () => {
   expect(heading("Something went wrong")).toBeOnTheScreen();
 
   await tap("Back");
-  await tap("Favourites", "tab");
+  await tap("Favourites", TAB);
   expect(favouriteNames()).toEqual(["Eye Clinic"]);
   report.mockRestore();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { launchApp, onDevice, relaunchApp, tap, type } from "../support/app.js";
+import { launchApp, onDevice, relaunchApp, TAB, tap, type } from "../support/app.js";
 import { disk } from "../support/device/files.js";
 import { mail } from "../support/device/mail.js";
 import { network } from "../support/device/network.js";
@@ -14,7 +14,7 @@ import { riverside, withPlace } from "../support/riverside.js";
 const SIX = withPlace(riverside({ version: 6 }), "eye", { name: "Vision Centre", photo: "images/vision.png" });
 
 async function searchFor(query) {
-  await tap("Search", "tab");
+  await tap("Search", TAB);
   await onDevice(() => fireEvent.changeText(screen.getByRole("searchbox"), query));
 }
 
@@ -35,7 +35,7 @@ test("2. Favouriting", async () => {
   await hostOf(riverside());
   await launchApp({ link: "/place/eye" });
   await tap("Add to favourites");
-  await tap("Favourites", "tab");
+  await tap("Favourites", TAB);
   expect(favouriteNames()).toEqual(["Eye Clinic"]);
 
   await tap(/^Eye Clinic/);
@@ -67,7 +67,7 @@ test("4. Content update", async () => {
   expect(screen.getByRole("heading", { name: "Vision Centre" })).toBeOnTheScreen();
   expect(picturesShown()).toEqual([expect.stringContaining("/guide/v6-")]);
 
-  await tap("Home", "tab");
+  await tap("Home", TAB);
   await tap("Information");
   expect(screen.getByText("Content version 6")).toBeOnTheScreen();
 });
@@ -162,7 +162,7 @@ test("12. Removed favourite", async () => {
   await hostOf({ ...SIX, places: SIX.places.filter(({ id }) => id !== "eye") });
   await launchApp();
   await pullToRefresh();
-  await tap("Favourites", "tab");
+  await tap("Favourites", TAB);
   expect(screen.getByText("Eye Clinic")).toBeOnTheScreen();
   expect(screen.getByText("No longer listed")).toBeOnTheScreen();
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { StatusBar } from "expo-status-bar";
-import { launchApp, tap, timePasses, type } from "../support/app.js";
+import { launchApp, TAB, tap, timePasses, type } from "../support/app.js";
 import { shell, TABLET } from "../support/device/shell.js";
 import { favouriteNames, keepFavourites } from "../support/favourites.js";
 import { riverside, withPlace } from "../support/riverside.js";
@@ -12,7 +12,7 @@ const lastSaid = () => shell.announced.at(-1);
 
 test("search, open a place, star it, and come back to the same result", async () => {
   await launchApp();
-  await tap("Search", "tab");
+  await tap("Search", TAB);
   expect(shell.focused).toBe("Search");
   await type("Search the hospital", "pharmacy");
   await timePasses(1000);
@@ -27,7 +27,7 @@ test("search, open a place, star it, and come back to the same result", async ()
 
   await tap("Back");
   expect(shell.focused).toMatch(/^Pharmacy, Building 1/);
-  await tap("Home", "tab");
+  await tap("Home", TAB);
   expect(shell.focused).toBe("Riverside Hospital");
 });
 
@@ -106,7 +106,7 @@ test("a crash in a tab's first screen, which has no Back, can start again from H
 
   await tap("Start again from Home");
   expect(heading("Riverside Hospital")).toBeOnTheScreen();
-  await tap("Favourites", "tab");
+  await tap("Favourites", TAB);
   expect(favouriteNames()).toEqual(["Pharmacy"]);
   report.mockRestore();
 });

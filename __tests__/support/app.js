@@ -1,10 +1,13 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { App } from "../../mobile/App.js";
 import { clock } from "./device/clock.js";
 import { PHONE, shell } from "./device/shell.js";
 import { ship } from "./device/shipped.js";
 import { embedded } from "./published.js";
 import { riverside, WEDNESDAY_MORNING } from "./riverside.js";
+
+export const TAB = Platform.OS === "ios" ? "button" : "tab";
 
 /** Does something to the device, and lets the app answer. */
 export async function onDevice(action) {
@@ -30,7 +33,7 @@ export async function launchApp({
   shell.launchWith(link);
   render(<App {...props} />);
   await onDevice(() => {});
-  await screen.findByRole("tab", { name: "Home" });
+  await screen.findByRole(TAB, { name: "Home" });
 }
 
 /** Ends the app, and starts it again on the same device. */

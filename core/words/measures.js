@@ -7,26 +7,25 @@ import { MINUTE } from "../time/campusClock.js";
 /** The locale of the command line, and of anything else that has no device to ask. */
 export const PLAIN_LOCALE = { tag: "en-GB", hour12: false, units: "metric" };
 
-const formatter = optionsFor =>
-  oncePer(
-    locale => new Intl.DateTimeFormat(locale.tag, { timeZone: "UTC", calendar: "gregory", ...optionsFor(locale) })
-  );
+const formatter = (tag, options) => new Intl.DateTimeFormat(tag, { timeZone: "UTC", calendar: "gregory", ...options });
 
-const clock = formatter(({ hour12 }) =>
-  hour12 === undefined
-    ? { timeStyle: "short" }
-    : { hour: hour12 ? "numeric" : "2-digit", minute: "2-digit", hourCycle: hour12 ? "h12" : "h23" }
-);
+const clock = oncePer(({ tag, hour12 }) => {
+  const chosen = { hour: hour12 ? "numeric" : "2-digit", minute: "2-digit", hourCycle: hour12 ? "h12" : "h23" };
+  return formatter(tag, hour12 === undefined ? { timeStyle: "short" } : chosen);
+});
+
+/** Days stand in English sentences, so they take only their order from the locale's region. */
+const inEnglish = options => oncePer(({ tag }) => formatter(tag.replace(/^[a-z]+(-[A-Z][a-z]{3})?/, "en"), options));
 
 const DAY_STYLES = {
-  weekday: formatter(() => ({ weekday: "long" })),
-  shortWeekday: formatter(() => ({ weekday: "short" })),
-  weekdayLetter: formatter(() => ({ weekday: "narrow" })),
-  month: formatter(() => ({ month: "long", year: "numeric" })),
-  date: formatter(() => ({ day: "numeric", month: "long" })),
-  withWeekday: formatter(() => ({ weekday: "long", day: "numeric", month: "long" })),
-  inFull: formatter(() => ({ dateStyle: "full" })),
-  withYear: formatter(() => ({ day: "numeric", month: "long", year: "numeric" })),
+  weekday: inEnglish({ weekday: "long" }),
+  shortWeekday: inEnglish({ weekday: "short" }),
+  weekdayLetter: inEnglish({ weekday: "narrow" }),
+  month: inEnglish({ month: "long", year: "numeric" }),
+  date: inEnglish({ day: "numeric", month: "long" }),
+  withWeekday: inEnglish({ weekday: "long", day: "numeric", month: "long" }),
+  inFull: inEnglish({ dateStyle: "full" }),
+  withYear: inEnglish({ day: "numeric", month: "long", year: "numeric" }),
 };
 
 /** @example timeText(1020, PLAIN_LOCALE) // "17:00" */

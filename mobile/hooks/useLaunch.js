@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from "react";
 import { launch } from "../services/launch.js";
+import { hideSplash } from "../services/splash.js";
 
 export const Launched = createContext(null);
 
@@ -9,6 +10,9 @@ export function useLaunch() {
   useEffect(() => {
     launch().then(setLaunched);
   }, []);
+  useEffect(() => {
+    if (launched) hideSplash();
+  }, [launched]);
   return launched;
 }
 

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { createStore, useStore } from "zustand";
 import { oncePer } from "../../core/content/oncePer.js";
 import { groundSheet, looseSheet, planSheet } from "../../core/map/sheet.js";
-import { streetMapMaker } from "../services/streetMap.js";
+import { hasStreetMap } from "../services/streetMap.js";
 import { useContent } from "./useContent.js";
 import { useLaunched } from "./useLaunch.js";
 import { useMessages } from "./useMessages.js";
@@ -22,14 +22,13 @@ export function useMapSurface(browsing) {
   const choice = choiceDuring(useLaunched());
   const { wanted } = useStore(choice);
 
-  const maker = streetMapMaker();
   const untied = looseSheet(content) !== null;
-  const usable = { street: maker && online, picture: untied && browsing };
+  const usable = { street: hasStreetMap() && online, picture: untied && browsing };
   const otherwise = untied && usable.street ? "street" : "plan";
   const surface = usable[wanted] ? wanted : otherwise;
 
   const choices = [
-    maker && (online || !untied) && { id: "street", label: "Street map" },
+    hasStreetMap() && (online || !untied) && { id: "street", label: "Street map" },
     (!untied || !usable.street) && { id: "plan", label: untied ? "Outlines" : "Site plan" },
     untied && { id: "picture", label: "Site plan" },
   ].filter(Boolean);
@@ -43,5 +42,5 @@ export function useMapSurface(browsing) {
     if (choice.getState().wanted === "picture") choice.setState({ wanted: "street" });
   }, [choice]);
 
-  return { surface, sheet: SHEETS[surface](content), maker, choices, choose, leavePicture };
+  return { surface, sheet: SHEETS[surface](content), choices, choose, leavePicture };
 }

@@ -1,13 +1,17 @@
 import { useEffect, useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import { cancelAnimation, Easing, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
+import { cancelAnimation, Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { looksAlike, panned, pointUnder, zoomed } from "../../core/map/camera.js";
 import { useGlideTime } from "./useGlideTime.js";
+import { useReducedMotion } from "./useReducedMotion.js";
 
 const ZOOM_TIME = 250;
 const SLOWEST_FLING = 150;
 const FASTEST_FLING = 2400;
+
+/** An unsteady hand rests on the screen. Were the double tap to give up sooner, the single one would cancel a pin's. */
+const LONGEST_TAP = 1500;
 
 /** A finger that stops before it lifts can still be reported at its last speed. */
 const STILL_AFTER = 150;
@@ -70,15 +74,16 @@ export function usePlanGestures({ aim, limits, onRest, onTap }) {
 
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
+      .maxDuration(LONGEST_TAP)
       .maxDelay(250)
       .maxDistance(30)
       .onStart(({ x, y }) => glide(live, zoomed(live.get(), 2, { x, y }, limits), ZOOM_TIME, onRest));
 
-    // An unsteady hand may rest on the screen for a while. A tap is only known to be single well after it lifts, and
-    // is dropped if the plan has moved since: a tablet's does, when the tap was on a pin and opened a page beside it.
+    // A tap is only known to be single well after it lifts, and is dropped if the plan has moved since: a tablet's
+    // does, when the tap was on a pin and opened a page beside it.
     const tap = Gesture.Tap()
       .withTestId("tap")
-      .maxDuration(1500)
+      .maxDuration(LONGEST_TAP)
       .onBegin(() => touchedAt.set(live.get()))
       .onStart(
         ({ x, y }) => looksAlike(touchedAt.get(), live.get()) && scheduleOnRN(onTap, pointUnder(live.get(), { x, y }))

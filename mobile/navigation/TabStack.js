@@ -8,7 +8,8 @@ import { SideBySide } from "./SideBySide.js";
 
 const Stack = createNativeStackNavigator();
 
-const SLIDING = { headerShown: false };
+// On iOS a swipe anywhere would go back, and so would a drag of the map.
+const SLIDING = { headerShown: false, fullScreenGestureEnabled: false };
 const STILL = { ...SLIDING, animation: "none" };
 const inShell = props => <ScreenShell {...props} />;
 const sideBySide = ({ state, descriptors }) => <SideBySide state={state} descriptors={descriptors} />;

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { Icon } from "../components/common/Icon.js";
 import { Tappable } from "../components/common/Tappable.js";
 import { TABS } from "../constants/tabs.js";
@@ -8,6 +8,9 @@ import { colours, fonts, radius, size, space } from "../styles/theme.js";
 
 const LABEL = { fontSize: 14, widest: 74 };
 const PILL_WIDTH = 60;
+
+/** VoiceOver has no word for a tab. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 /** On a phone's side, names go beside their icons. They grow until they fill the strip; iOS enlarges one that is held. */
 function useTabLayout() {
@@ -19,6 +22,7 @@ function useTabLayout() {
 
 export function TabStrip({ state, navigation, insets }) {
   const { flat, fontSize } = useTabLayout();
+  const clear = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
 
   function choose(route, chosen) {
     // The tab's stack hears this, and goes back to its root if the tab was already chosen.
@@ -27,14 +31,14 @@ export function TabStrip({ state, navigation, insets }) {
   }
 
   return (
-    <View role="navigation" style={[styles.strip, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.strip, clear]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ root, icon, chosenIcon }, index) => {
           const chosen = state.index === index;
           return (
             <Tappable
               key={root}
-              role="tab"
+              role={TAB_ROLE}
               label={root}
               aria-selected={chosen}
               accessibilityShowsLargeContentViewer

@@ -16,3 +16,7 @@ test("a short walk is never rounded to nothing", () => {
 test("a duration leaves out what is zero", () => {
   expect([45, 60, 70].map(durationText)).toEqual(["45 s", "1 min", "1 min 10 s"]);
 });
+
+test.each(["de-DE", "zh-Hans-CN", "cy"])("a day is named in English on a device set to %s", tag => {
+  expect(dayText("2027-01-11", { tag }, "weekday")).toBe("Monday");
+});

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { newFavourite } from "../../../core/favourites/favourites.js";
-import { launchApp, onDevice, relaunchApp, tap } from "../../support/app.js";
+import { launchApp, onDevice, relaunchApp, TAB, tap } from "../../support/app.js";
 import { otherApps } from "../../support/device/otherApps.js";
 import { storage } from "../../support/device/storage.js";
 import { favouriteNames, keepFavourites, swipeFavourite } from "../../support/favourites.js";
@@ -11,7 +11,7 @@ const link = "/favourites";
 test("a row says where, whether open and any alert, and calls in two taps from Home", async () => {
   keepFavourites("bloods", "eye");
   await launchApp();
-  await tap("Favourites", "tab");
+  await tap("Favourites", TAB);
   const name = "Phlebotomy, Building 3, Outpatients · Ground floor, Open, Alert: Blood tests have moved";
   expect(screen.getByRole("button", { name })).toBeOnTheScreen();
   await tap("Call Eye Clinic");
@@ -115,6 +115,6 @@ test("starring a place while the list cannot be read does not unstar it", async 
   await tap("Add to favourites");
   storage.failOn();
   await tap("Try again");
-  await tap("Favourites", "tab");
+  await tap("Favourites", TAB);
   expect(favouriteNames()).toEqual(["Eye Clinic", "Café"]);
 });

@@ -57,6 +57,12 @@ test("open turns to closed while the page is on screen", async () => {
   expect(screen.getByText("Closed · opens Monday 08:30")).toBeOnTheScreen();
 });
 
+test("a phone that does not know the campus's time zone shows the hours, and claims nothing", async () => {
+  await openPlace("eye", {}, { content: { ...riverside(), timeZone: "Europe/Newtown" } });
+  expect(screen.getByText("Mon-Fri 08:30-17:00")).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Open|Closed)/)).toBeNull();
+});
+
 test("on a holiday the page says why it makes no claim", async () => {
   await openPlace("eye", {}, { content: riverside({ holidays: ["2027-01-06"] }) });
   expect(screen.getByText(/^Holiday today · usual hours may not apply$/)).toBeOnTheScreen();

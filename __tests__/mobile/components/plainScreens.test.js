@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { launchApp, onDevice, relaunchApp, tap, timePasses } from "../../support/app.js";
+import { launchApp, onDevice, relaunchApp, TAB, tap, timePasses } from "../../support/app.js";
 import { network } from "../../support/device/network.js";
 import { otherApps } from "../../support/device/otherApps.js";
 import { storage } from "../../support/device/storage.js";
@@ -96,7 +96,7 @@ test("Public Transport lists stops by mode, an unknown one last, and shows a sto
   expect(button("Infirmary Road, Bus · 42, X5, 1 min walk to an entrance, Every ten minutes.")).toBeOnTheScreen();
 
   await tap("Show on map: Infirmary Road");
-  expect(screen.getByRole("tab", { name: "Map" })).toBeSelected();
+  expect(screen.getByRole(TAB, { name: "Map" })).toBeSelected();
   expect(await screen.findAllByText("Infirmary Road")).not.toHaveLength(0);
 });
 

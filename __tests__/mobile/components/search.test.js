@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { launchApp, onDevice, relaunchApp, tap, timePasses, type } from "../../support/app.js";
+import { launchApp, onDevice, relaunchApp, TAB, tap, timePasses, type } from "../../support/app.js";
 import { otherApps } from "../../support/device/otherApps.js";
 import { shell, TABLET } from "../../support/device/shell.js";
 import { hostOf, pullToRefresh } from "../../support/hosting.js";
@@ -123,7 +123,7 @@ test("a link replaces the query, and Home's pill starts afresh", async () => {
   await onDevice(() => shell.followLink("/search?q=chemist"));
   expect(await screen.findByRole("button", { name: /^Pharmacy/ })).toBeOnTheScreen();
 
-  await tap("Home", "tab");
+  await tap("Home", TAB);
   await tap("Find a clinic, ward or service");
   expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("");
 });
@@ -132,9 +132,9 @@ test("results that are showing follow a content update", async () => {
   const host = await hostOf(riverside());
   await launchApp({ link: "/search?q=ophthalmology" });
   host.publish(withPlace(riverside({ version: 6 }), "eye", { name: "Eye Centre" }));
-  await tap("Home", "tab");
+  await tap("Home", TAB);
   await pullToRefresh();
-  await tap("Search", "tab");
+  await tap("Search", TAB);
   expect(button(/^Eye Centre/)).toBeOnTheScreen();
 });
 

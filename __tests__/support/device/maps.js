@@ -1,22 +1,17 @@
 import { useIsFocused } from "@react-navigation/native";
 import Constants from "expo-constants";
 import { Children, useEffect, useImperativeHandle, useRef } from "react";
-import { AccessibilityInfo, Dimensions, Platform, View } from "react-native";
+import { Dimensions, Platform, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 // Jest lays nothing out, so whatever asks is as large as the window.
 View.prototype.measureInWindow = tell => tell(0, 0, Dimensions.get("window").width, Dimensions.get("window").height);
 
-/**
- * The street map's native half, and what the build gives it. `region` is where it is looking, `bubble` the title that
- * it is showing, and `shapes` holds the kind of each shape as Apple's map stacks them, lowest first.
- */
+/** The street map's native half, and the build's key. `region` is where it looks, and `bubble` a title it shows. */
 export const maps = {
   reset() {
-    Object.assign(maps, { region: null, bubble: null, shapes: new Set() });
+    Object.assign(maps, { region: null, bubble: null });
     maps.setBuild({ googleKey: false });
-    // With motion reduced, a map arrives at once, and no test has to wait for it.
-    AccessibilityInfo.isReduceMotionEnabled = async () => true;
   },
   setBuild({ googleKey, expoGo }) {
     Constants.expoConfig.extra = { hasGoogleMapsKey: { [Platform.OS]: googleKey } };
@@ -47,7 +42,7 @@ function useWasDetached() {
 
 export default function MapView({ ref, children, initialRegion, onMapReady, onRegionChangeComplete, ...rest }) {
   const hasKey = Constants.expoConfig.extra.hasGoogleMapsKey[Platform.OS];
-  if (!hasKey && (Platform.OS === "android" || rest.provider)) throw new Error("API key not found");
+  if (!hasKey) throw new Error("API key not found");
   useStrictChildList(children);
   const detached = useWasDetached();
 
@@ -59,13 +54,7 @@ export default function MapView({ ref, children, initialRegion, onMapReady, onRe
     maps.region = initialRegion;
     onMapReady();
   });
-  function animateToRegion(region) {
-    if (detached) return;
-    // Apple's map need not say that it has arrived.
-    if (rest.provider) arriveAt(region);
-    else maps.region = region;
-  }
-  useImperativeHandle(ref, () => ({ animateToRegion }));
+  useImperativeHandle(ref, () => ({ animateToRegion: region => detached || arriveAt(region) }));
   useEffect(load, [load]);
 
   return (
@@ -75,8 +64,8 @@ export default function MapView({ ref, children, initialRegion, onMapReady, onRe
   );
 }
 
-/** On Android a marker is a bitmap. It is read out by its title, which a tap shows in a bubble. */
-function BitmapMarker({ ref, title, onPress }) {
+/** A marker is a bitmap. It is read out by its title, which a tap shows in a bubble. */
+export function Marker({ ref, title, onPress }) {
   useImperativeHandle(ref, () => ({ hideCallout: () => (maps.bubble = null) }));
   function press() {
     maps.bubble = title ?? null;
@@ -85,21 +74,6 @@ function BitmapMarker({ ref, title, onPress }) {
   return <View testID="marker" accessible={Boolean(title)} role="button" aria-label={title} onPress={press} />;
 }
 
-export const Marker = Platform.OS === "android" ? BitmapMarker : props => <View testID="marker" {...props} />;
-
-/** Apple's map ignores zIndex, and puts a shape on top whenever its colour changes. */
-function Shape({ kind, ...props }) {
-  useEffect(() => {
-    const shape = { kind };
-    maps.shapes.add(shape);
-    return () => void maps.shapes.delete(shape);
-  }, [kind, props.fillColor, props.strokeColor]);
-  return <View testID={kind} {...props} />;
-}
-
-export function Polygon(props) {
-  if (Constants.executionEnvironment === "storeClient") throw new Error("Expo Go has no RNMapsPolygon");
-  return <Shape kind="polygon" {...props} />;
-}
-export const Polyline = props => <Shape kind="polyline" {...props} />;
-export const Circle = props => <Shape kind="circle" {...props} />;
+export const Polygon = props => <View testID="polygon" {...props} />;
+export const Polyline = props => <View testID="polyline" {...props} />;
+export const Circle = props => <View testID="circle" {...props} />;

@@ -1,11 +1,10 @@
 import { Modal, ScrollView, StyleSheet } from "react-native";
+import { ANY_WAY_UP } from "../../constants/dialogs.js";
 import { useMessages, useQuestion } from "../../hooks/useMessages.js";
 import { colours, space } from "../../styles/theme.js";
 import { Button } from "./Button.js";
 import { Card } from "./Card.js";
 import { Heading, Words } from "./Words.js";
-
-export const ANY_WAY_UP = ["portrait", "portrait-upside-down", "landscape"];
 
 /** The app's one dialog. Its first choice is the main one, but the focus starts on its title, where Enter is safe. */
 export function Question() {

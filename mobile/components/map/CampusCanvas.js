@@ -1,8 +1,8 @@
 import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsCovered } from "../../hooks/useCovered.js";
 import { useAlwaysShown } from "../../hooks/useMapScene.js";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMapSurface } from "../../hooks/useMapSurface.js";
 import { useMeasured } from "../../hooks/useMeasured.js";
 import { mapColours } from "../../styles/theme.js";
@@ -24,7 +24,7 @@ const RestingWindow = memo(MapWindow, (_, { covered }) => covered);
  * It is drawn a paint behind its props, in a render that gives way to touches, so no tap waits for the map.
  */
 export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 0 } = {}, browsing, ends, ...rest }) {
-  const { surface, sheet, maker } = useMapSurface(browsing);
+  const { surface, sheet } = useMapSurface(browsing);
   const [size, measuring] = useMeasured();
   const covered = useIsCovered();
   const always = useAlwaysShown(sheet.content, ends);
@@ -44,7 +44,7 @@ export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 
   );
 
   const drawn = useDeferredValue(
-    view && <RestingWindow {...{ surface, sheet, maker, view, covered }} {...always} {...rest} />
+    view && <RestingWindow {...{ surface, sheet, view, covered }} {...always} {...rest} />
   );
   return (
     <View style={[StyleSheet.absoluteFill, styles.paper]} {...measuring}>

@@ -4,11 +4,11 @@ import { useOpenSpot } from "../../../hooks/useOpen.js";
 import { PlaceRow } from "../../common/PlaceRow.js";
 import { Row } from "../../common/Row.js";
 
-/** Whatever a pin can stand for, as a row that opens it. `where` and `onUse` are as a PlaceRow's. */
-export function SpotRow({ spot, where, onUse }) {
+/** Whatever a pin can stand for, as a row that opens it. Its other props are a PlaceRow's. */
+export function SpotRow({ spot, onUse, ...rest }) {
   const content = useContent();
   const openSpot = useOpenSpot();
-  if (spot.kind === "place") return <PlaceRow place={spot.item} where={where} onUse={onUse} />;
+  if (spot.kind === "place") return <PlaceRow place={spot.item} onUse={onUse} {...rest} />;
 
   function openRow() {
     onUse?.();

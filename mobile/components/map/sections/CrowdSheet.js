@@ -2,13 +2,16 @@ import { FlatList, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { floorLabel } from "../../../../core/content/floors.js";
 import { alphabetical } from "../../../../core/map/directory.js";
+import { ANY_WAY_UP } from "../../../constants/dialogs.js";
 import { colours, radius, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
-import { ANY_WAY_UP } from "../../common/Question.js";
 import { Heading } from "../../common/Words.js";
 import { SpotRow } from "../elements/SpotRow.js";
 
-/** The places that a count stands for. They are listed, since no zoom can part those that lie above each other. */
+/**
+ * The places that a count stands for. They are listed, since no zoom can part those that lie above each other. Their
+ * rows have no Call, which may open a dialog: iOS cannot show one while another is closing.
+ */
 export function CrowdSheet({ count: { label, opens }, onClose }) {
   const { bottom } = useSafeAreaInsets();
   const underOneRoof = opens.spots.every(spot => spot.buildingId === opens.spots[0].buildingId);
@@ -31,7 +34,7 @@ export function CrowdSheet({ count: { label, opens }, onClose }) {
             keyExtractor={spot => spot.ref}
             initialNumToRender={25}
             renderItem={({ item }) => (
-              <SpotRow spot={item} where={underOneRoof ? floorLabel(item.floor) : undefined} onUse={onClose} />
+              <SpotRow bare spot={item} where={underOneRoof ? floorLabel(item.floor) : undefined} onUse={onClose} />
             )}
           />
         </View>

@@ -12,7 +12,7 @@ import { CrowdSheet } from "./CrowdSheet.js";
 const ROOM_FOR_BOTH = 480;
 
 /** A CampusCanvas whose size is known: a surface, its buttons and the credit. */
-export function MapWindow({ surface, sheet, maker, view, frame, extraButton, foot, onOpenSpot, onPoint, ...shown }) {
+export function MapWindow({ surface, sheet, view, frame, extraButton, foot, onOpenSpot, onPoint, ...shown }) {
   const viewpoint = useViewpoint(sheet, view, frame, shown.only);
   const scene = useMapScene(sheet, viewpoint.camera.scale, shown);
   const { onOpen, onTap, count, closeCount } = useMapTaps(sheet, scene, viewpoint.steering, { onOpenSpot, onPoint });
@@ -32,7 +32,7 @@ export function MapWindow({ surface, sheet, maker, view, frame, extraButton, foo
           </Text>
         )}
       </View>
-      <Surface key={`${surface} ${content.version}`} {...{ maker, sheet, scene, view, onOpen, onTap }} {...viewpoint} />
+      <Surface key={`${surface} ${content.version}`} {...{ sheet, scene, view, onOpen, onTap }} {...viewpoint} />
       {count && <CrowdSheet count={count} onClose={closeCount} />}
     </>
   );

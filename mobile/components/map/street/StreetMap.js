@@ -16,7 +16,6 @@ const QUIET = {
   moveOnMarkerPress: false,
   showsBuildings: false,
   showsIndoors: false,
-  showsPointsOfInterests: false,
   userInterfaceStyle: "light",
   customMapStyle: ["poi", "transit"].map(featureType => ({
     featureType,
@@ -30,18 +29,7 @@ const QUIET = {
  * zoom, too often to mount the map afresh. So children only ever join at the end, with a zIndex that says the same,
  * since React Native sorts by that.
  */
-const MountedMap = memo(function MountedMap({
-  maker,
-  sheet,
-  scene,
-  view,
-  camera,
-  aim,
-  heading,
-  steering,
-  onOpen,
-  onTap,
-}) {
+const MountedMap = memo(function MountedMap({ sheet, scene, view, camera, aim, heading, steering, onOpen, onTap }) {
   const map = useRef(null);
   const glideTime = useGlideTime();
   const [ready, setReady] = useState(false);
@@ -50,7 +38,7 @@ const MountedMap = memo(function MountedMap({
   const size = { width: view.width, height: view.height - Math.max(0, view.insets.bottom - radius.card / 2) };
   const [start] = useState(() => ({ camera: heading, region: regionOf(sheet, heading, size) }));
 
-  // Apple's map does not always say that it has arrived, so the scene goes ahead. What the map does say corrects it.
+  // The scene goes ahead of the map, so that its marks are there on arrival. What the map then says corrects it.
   useEffect(() => steering.rest(start.camera), [steering, start]);
   const followed = useRef(aim);
   useEffect(() => {
@@ -60,7 +48,7 @@ const MountedMap = memo(function MountedMap({
     map.current.animateToRegion(regionOf(sheet, aim, size), glideTime.current);
   });
 
-  const shapes = useMemo(() => shapeFeatures(sheet, scene, maker), [sheet, scene, maker]);
+  const shapes = useMemo(() => shapeFeatures(sheet, scene), [sheet, scene]);
   const features = useMemo(
     () => [...shapes, ...markFeatures(sheet, marksNear(scene, camera, view), scene.scale, onOpen)],
     [shapes, sheet, scene, camera, view, onOpen]
@@ -72,7 +60,7 @@ const MountedMap = memo(function MountedMap({
       {...QUIET}
       ref={map}
       accessibilityLabel={`Street map of ${sheet.content.campusName}`}
-      provider={maker === "google" ? PROVIDER_GOOGLE : undefined}
+      provider={PROVIDER_GOOGLE}
       style={size}
       initialRegion={start.region}
       onMapReady={() => setReady(true)}

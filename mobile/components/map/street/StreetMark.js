@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 import { targetOf } from "../../../../core/map/inView.js";
 import { MarkFace } from "../elements/MarkFace.js";
@@ -15,22 +15,18 @@ export function StreetMark({ mark, coordinate, zIndex, onOpen }) {
     return () => clearTimeout(timer);
   }, []);
 
-  // On Android a mark is a bitmap, and a screen reader has only its title. A tap would show that in a bubble.
+  // A mark is a bitmap, and a screen reader has only its title. A tap would show that in a bubble.
   const marker = useRef(null);
-  const title = Platform.OS === "android" ? mark.label : undefined;
   function open() {
-    if (title) marker.current.hideCallout();
+    marker.current.hideCallout();
     onOpen(mark.key);
   }
 
   const { minX, minY, maxX, maxY } = targetOf(mark);
-  const named = mark.label
-    ? { accessible: true, role: mark.opens ? "button" : "img", "aria-label": mark.label }
-    : { "aria-hidden": true };
   return (
     <Marker
       ref={marker}
-      title={title}
+      title={mark.label}
       coordinate={coordinate}
       anchor={BY_ITS_MIDDLE}
       zIndex={zIndex}
@@ -38,7 +34,7 @@ export function StreetMark({ mark, coordinate, zIndex, onOpen }) {
       stopPropagation
       onPress={open}
     >
-      <View collapsable={false} style={[styles.target, { width: maxX - minX, height: maxY - minY }]} {...named}>
+      <View collapsable={false} style={[styles.target, { width: maxX - minX, height: maxY - minY }]}>
         <MarkFace mark={mark} />
       </View>
     </Marker>

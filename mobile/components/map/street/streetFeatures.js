@@ -16,27 +16,21 @@ const ringsOf = oncePer(({ outline, courtyards }) => ({
   holes: courtyards.map(ring => ring.map(asCoordinate)),
 }));
 
-/** Apple's map measures dashes in points. Google's measures them in pixels on Android, and in metres on iOS. */
-function dashUnit(maker, scale) {
-  if (maker === "apple") return 1;
-  return Platform.OS === "android" ? PixelRatio.get() : 1 / scale;
-}
+/** Dashes are measured in pixels on Android, and in metres on iOS. */
+const dashUnit = scale => (Platform.OS === "android" ? PixelRatio.get() : 1 / scale);
 
-/**
- * On Apple's map the latest shape is the highest, and an outline that changes colour counts as new. So when one does, or
- * the lines that lie on each other change, all the lines are drawn afresh.
- */
-function lineFeatures(sheet, { lines, lit, scale }, maker) {
+/** The latest feature is the highest. So when one of the lines that lie on each other changes, all are drawn afresh. */
+function lineFeatures(sheet, { lines, scale }) {
   const { closed, stressed, walked, approximate } = lines;
-  const edition = [closed, stressed, walked, approximate].flat(3).reduce((sum, metres) => sum + metres, 0);
+  const checksum = [closed, stressed, walked, approximate].flat(3).reduce((sum, metres) => sum + metres, 0);
   return LINE_STROKES.flatMap((ink, layer) =>
     lines[ink.of].map((line, index) => ({
-      key: `line ${edition} ${[...lit]} ${layer} ${index}`,
+      key: `line ${checksum} ${layer} ${index}`,
       Drawn: Polyline,
       props: {
         ...pen(ink),
         coordinates: line.map(point => coordinateOf(sheet, point)),
-        lineDashPattern: ink.dash?.map(points => points * dashUnit(maker, scale)),
+        lineDashPattern: ink.dash?.map(points => points * dashUnit(scale)),
         lineCap: ink.dash ? "butt" : "round",
       },
     }))
@@ -44,7 +38,7 @@ function lineFeatures(sheet, { lines, lit, scale }, maker) {
 }
 
 /** A scene's outlines, lines and accuracy circle. */
-export function shapeFeatures(sheet, scene, maker) {
+export function shapeFeatures(sheet, scene) {
   const { outlines, lit, accuracy } = scene;
   const features = outlines.map(({ building }) => ({
     key: `outline ${building.id}`,
@@ -55,7 +49,7 @@ export function shapeFeatures(sheet, scene, maker) {
     const props = { center: coordinateOf(sheet, accuracy.middle), radius: accuracy.radius, ...pen(ACCURACY_INK) };
     features.push({ key: "accuracy", Drawn: Circle, props });
   }
-  return [...features, ...lineFeatures(sheet, scene, maker)];
+  return [...features, ...lineFeatures(sheet, scene)];
 }
 
 /** Marks, but for the names of roads, which the street map has. A mark that changes its look is a new one. */

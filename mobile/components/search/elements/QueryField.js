@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { LONGEST_QUERY } from "../../../../core/search/search.js";
 import { lettering } from "../../../styles/lettering.js";
 import { useTextScale } from "../../../styles/textSize";
@@ -21,7 +21,7 @@ export function QueryField({ label, searching, leading, ref, ...rest }) {
   }
 
   return (
-    <View role="search" style={styles.column}>
+    <View role={Platform.select({ web: "search" })} style={styles.column}>
       <View style={[styles.pill, focused && styles.focused]}>
         <View style={styles.leading}>{leading ?? <Icon name="magnify" size={26} />}</View>
         <TextInput

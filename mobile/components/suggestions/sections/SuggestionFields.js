@@ -30,6 +30,7 @@ export function SuggestionFields({ form: { suggestion, problems, edit }, boxes }
         label="Details"
         hint={isChange ? "What is wrong, and what should it say?" : "What is it, and how do people find it?"}
         multiline
+        scrollEnabled={false}
         {...bound("details")}
         maxLength={MOST_TYPED.details}
       />

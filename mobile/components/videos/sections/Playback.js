@@ -11,8 +11,16 @@ import { Picture } from "../../common/Picture.js";
 
 function Stream({ video, onFailure }) {
   const player = useStream(video, onFailure);
+  const name = `Video: ${video.title}`;
   return (
-    <VideoView player={player} nativeControls playsInline aria-label={`Video: ${video.title}`} style={styles.fill} />
+    <VideoView
+      player={player}
+      nativeControls
+      playsInline
+      aria-label={name}
+      accessibilityLabel={name}
+      style={styles.fill}
+    />
   );
 }
 
