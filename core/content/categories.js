@@ -1,3 +1,5 @@
+import { dotted } from "../words/phrases.js";
+
 /** The categories that this version knows, in the order in which they are offered. */
 export const CATEGORIES = {
   clinic: "Clinic",
@@ -27,3 +29,6 @@ export const categoryLabel = labelIn(CATEGORIES, "Place");
 
 /** @example modeLabel("tram") // "Tram" */
 export const modeLabel = labelIn(MODES, "Other transport");
+
+/** @example stopServices(infirmaryRoad) // "Bus · 42, X5" */
+export const stopServices = ({ mode, routes }) => dotted(modeLabel(mode), routes.join(", "));

@@ -1,4 +1,4 @@
-import { CATEGORIES, categoryLabel, modeLabel } from "../content/categories.js";
+import { CATEGORIES, categoryLabel, stopServices } from "../content/categories.js";
 import { buildingOf, listedPlaces } from "../content/lookup.js";
 import { oncePer } from "../content/oncePer.js";
 import { entranceSpot, placeSpot, stopSpot } from "../content/spots.js";
@@ -53,7 +53,7 @@ export function isWholeBuilding(content, spot) {
  * @example spotSummary(content, eyeClinicSpot) // "Clinic · Building 3, Outpatients · Floor 1"
  */
 export function spotSummary(content, spot) {
-  if (spot.kind === "stop") return dotted(modeLabel(spot.category), spot.item.routes.join(", "));
+  if (spot.kind === "stop") return stopServices(spot.item);
   if (spot.kind === "entrance") return dotted("Entrance", spot.item.address);
   if (spot.kind === "building") return "";
   return dotted(

@@ -1,5 +1,6 @@
 import { buildingOf } from "../content/lookup.js";
 import { buildingLabel } from "../content/whereabouts.js";
+import { apart, leastBy } from "../geometry/plane.js";
 import { counted, dotted } from "../words/phrases.js";
 import { nudges } from "./board.js";
 import { putCaption } from "./captions.js";
@@ -90,8 +91,7 @@ export function putIndoors(board, crowds, { favourites, mustShow }) {
   }
 
   crowds.forEach((crowd, index) => {
-    const away = seat => Math.hypot(seat.x - crowd.x, seat.y - crowd.y);
-    const seat = seats[index] ?? [...seated.keys()].reduce((a, b) => (away(b) < away(a) ? b : a));
+    const seat = seats[index] ?? leastBy(seated.keys(), other => apart(other, crowd));
     seated.get(seat).push(...crowd.members);
   });
   for (const [seat, members] of seated) board.shrink(seat, markFor(board, { ...seat, members }, options));

@@ -11,7 +11,7 @@ const sortingText = name =>
     .join(" ")
     .replace(/\d+/g, digits => digits.padStart(8, "0"));
 
-const alphabetical = oncePer(content =>
+const inSortingOrder = oncePer(content =>
   entriesOf(content)
     .filter(entry => entry.kind === "place")
     .map(entry => ({ entry, text: sortingText(entry.name) }))
@@ -30,7 +30,7 @@ export const categoriesOf = oncePer(content => {
 
 /** @example placesInCategory(content, "ward").map(entry => entry.name) // ["Ward 2", "Ward 10"] */
 export const placesInCategory = (content, category) =>
-  alphabetical(content).flatMap(({ entry }) => (entry.item.category === category ? entry : []));
+  inSortingOrder(content).flatMap(({ entry }) => (entry.item.category === category ? entry : []));
 
 /**
  * Every place, under its first letter.
@@ -39,7 +39,7 @@ export const placesInCategory = (content, category) =>
  */
 export const placesByLetter = oncePer(content => {
   const letters = new Map();
-  alphabetical(content).forEach(({ entry, text }) =>
+  inSortingOrder(content).forEach(({ entry, text }) =>
     addTo(letters, /^\p{L}/u.exec(text)?.[0].toUpperCase() ?? "#", entry)
   );
   return [...letters].map(([title, entries]) => ({ title, entries }));

@@ -9,7 +9,7 @@ import { APP_SCREENS } from "./appScreens.js";
 const labelOfBuilding = oncePer(buildingLabel);
 
 /** A place may bear its building's name with a note to tell it apart, as "Hostel (east)" does. */
-function isWholeBuilding({ name }, building) {
+function bearsItsName({ name }, building) {
   if (!building) return false;
   const isCalled = title => name === title || name.startsWith(`${title} (`);
   return isCalled(building.name) || isCalled(labelOfBuilding(building));
@@ -19,7 +19,7 @@ function isWholeBuilding({ name }, building) {
 function findableBuildings(content) {
   const listed = new Set(
     listedPlaces(content)
-      .filter(place => isWholeBuilding(place, buildingOf(content, place)))
+      .filter(place => bearsItsName(place, buildingOf(content, place)))
       .map(place => place.buildingId)
   );
   return content.buildings.filter(building => labelOfBuilding(building) && !listed.has(building.id));

@@ -4,6 +4,7 @@ import { buildingOf, listedPlaces } from "../content/lookup.js";
 import { oncePer } from "../content/oncePer.js";
 import { buildingShortLabel } from "../content/whereabouts.js";
 import { metresBetween } from "../geometry/flatGround.js";
+import { leastBy } from "../geometry/plane.js";
 import { dotted } from "../words/phrases.js";
 import { addTo } from "./lexicon.js";
 
@@ -16,10 +17,7 @@ const placesByName = oncePer(content => {
 /** For each content, a remembered way to find the nearest place whose name is its own. */
 const landmarkFinder = oncePer(content => {
   const landmarks = [...placesByName(content).values()].filter(named => named.length === 1).flat();
-  return oncePer(place => {
-    const distances = landmarks.map(landmark => metresBetween(place, landmark));
-    return landmarks[distances.indexOf(Math.min(...distances))];
-  });
+  return oncePer(place => leastBy(landmarks, landmark => metresBetween(place, landmark)));
 });
 
 function whereInShort(content, place) {

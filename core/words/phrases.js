@@ -10,3 +10,6 @@ export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1
 
 /** @example listed(["toilets", "food", "pharmacy"], "or") // "toilets, food or pharmacy" */
 export const listed = (parts, word) => [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(` ${word} `);
+
+/** @example withCommas("Eye Clinic", false, "Open") // "Eye Clinic, Open" */
+export const withCommas = (...parts) => parts.filter(Boolean).join(", ");

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useRef, useState } from "react";
-import { announce, isTyping, moveFocus, watchFocus } from "../services/focus";
+import { isTyping, moveFocus, watchFocus } from "../services/focus";
 
 export { letKeysScroll } from "../services/focus";
 
@@ -53,11 +53,4 @@ export function useMarkedPress(onPress) {
       return onPress(event);
     },
   };
-}
-
-/** Has a phone say `text` whenever it changes, after any move of the focus, which would cut it short. */
-export function useAnnouncement(text) {
-  useEffect(() => {
-    if (text) requestAnimationFrame(() => announce(text));
-  }, [text]);
 }

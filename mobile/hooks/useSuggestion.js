@@ -11,6 +11,8 @@ import { useMessages } from "./useMessages.js";
 import { useReachOut } from "./useReachOut.js";
 import { useRecord } from "./useRecord.js";
 
+const STATUS_AFTER = { handedToMail: "handedToMail", cancelled: "cancelled", noAccount: "draft", noAddress: "draft" };
+
 function startingPoint(content, saved, { id, place: placeId, name: proposedName, afresh }) {
   const kept = id ? saved.find(each => each.id === id) : !afresh && draftToResume(saved, { placeId, proposedName });
   if (kept) return { suggestion: kept, resumed: !id };
@@ -56,14 +58,10 @@ export function useSuggestion(asked) {
     // The app may be ended while the composer covers it, so the suggestion is saved first.
     composing.current = true;
     await keep(suggestion);
-    const status = mailtoUrl(address) ? await composeMail(address, message()) : null;
+    const result = mailtoUrl(address) ? await composeMail(address, message()) : "noAddress";
     composing.current = false;
     // Giving up on a second sending does not take back the first.
-    const wasHandedOver = suggestion.status === "handedToMail";
-    update(
-      wasHandedOver ? {} : { status: status ?? "draft" },
-      status === "draft" ? "noAccount" : (status ?? "noAddress")
-    );
+    update(suggestion.status === "handedToMail" ? {} : { status: STATUS_AFTER[result] }, result);
     return [];
   }
 

@@ -3,4 +3,4 @@ import { handOver } from "./otherApps.js";
 
 /** A browser has no composer, only mailto links. */
 export const composeMail = async (address, message) =>
-  (await handOver(mailtoUrl(address, message))) ? "handedToMail" : "draft";
+  (await handOver(mailtoUrl(address, message))) ? "handedToMail" : "noAccount";

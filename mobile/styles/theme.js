@@ -15,7 +15,6 @@ export const colours = {
   line: "#E6DFDD",
   fieldLine: "#857B7D",
   scrim: "rgba(31, 26, 28, 0.55)",
-  clear: "transparent",
 
   ink: "#1F1A1C",
   muted: "#5C5456",
@@ -77,6 +76,12 @@ export const radius = { field: 12, card: 16, round: 999 };
 export const size = { target: 48, pill: 55, readingWidth: 720 };
 /** For a control whose words reach its edge, so that the focus ring does not cross them. */
 export const ringRoom = { marginHorizontal: -space.s, paddingHorizontal: space.s, borderRadius: space.s };
+export const carded = {
+  backgroundColor: colours.card,
+  borderRadius: radius.card,
+  borderWidth: 1,
+  borderColor: colours.line,
+};
 export const floating = { boxShadow: "0 2px 8px rgba(31, 26, 28, 0.18)" };
 
 export const fonts = { regular: "AtkinsonHyperlegibleNext-Regular", bold: "AtkinsonHyperlegibleNext-Bold" };

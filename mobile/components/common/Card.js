@@ -1,6 +1,6 @@
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
-import { colours, radius, space } from "../../styles/theme.js";
+import { carded, colours, space } from "../../styles/theme.js";
 import { Heading } from "./Words.js";
 
 /** A white card with room around what it holds. */
@@ -35,7 +35,7 @@ export function Section({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colours.card, borderRadius: radius.card, borderWidth: 1, borderColor: colours.line },
+  card: carded,
   padded: { padding: space.l, gap: space.s },
   divider: { height: 1, marginHorizontal: space.l, backgroundColor: colours.line },
   section: { gap: space.s, marginTop: space.xs },

@@ -1,6 +1,6 @@
-import { modeLabel } from "../../../core/content/categories.js";
+import { stopServices } from "../../../core/content/categories.js";
 import { findingText, findingWarning, lackingText } from "../../../core/places/surroundings.js";
-import { dotted } from "../../../core/words/phrases.js";
+import { withCommas } from "../../../core/words/phrases.js";
 import { RowCard, Section } from "./Card.js";
 import { Row } from "./Row.js";
 import { Strong, Words } from "./Words.js";
@@ -8,14 +8,14 @@ import { Strong, Words } from "./Words.js";
 /** The nearest of some kind, with a warning when it is shut or cut off. */
 function FindingRow({ finding, onPress }) {
   const { name, category, item } = finding.nearest.spot;
-  const lines = [findingText(finding), item.routes?.length > 0 && dotted(modeLabel(category), item.routes.join(", "))];
+  const lines = [findingText(finding), item.routes?.length > 0 && stopServices(item)];
   const warning = findingWarning(finding);
   return (
     <Row
       category={category}
       title={name}
       lines={[...lines, warning && <Strong tone="alert">{warning}</Strong>]}
-      label={[name, ...lines, warning].filter(Boolean).join(", ")}
+      label={withCommas(name, ...lines, warning)}
       mark="chevron-right"
       onPress={onPress}
     />

@@ -1,7 +1,7 @@
 import { alertDates } from "../../../core/alerts/alertDates.js";
-import { modeLabel } from "../../../core/content/categories.js";
+import { stopServices } from "../../../core/content/categories.js";
 import { durationText } from "../../../core/words/measures.js";
-import { dotted } from "../../../core/words/phrases.js";
+import { dotted, withCommas } from "../../../core/words/phrases.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOpen } from "../../hooks/useOpen.js";
@@ -18,9 +18,7 @@ function ItemRow({ screen, id, name, title = name, lines, onUse, ...rest }) {
     onUse?.();
     open(screen, { id });
   }
-  return (
-    <Row title={title} lines={lines} label={[name, ...lines].filter(Boolean).join(", ")} onPress={openItem} {...rest} />
-  );
+  return <Row title={title} lines={lines} label={withCommas(name, ...lines)} onPress={openItem} {...rest} />;
 }
 
 export function VideoRow({ video, ...rest }) {
@@ -34,7 +32,7 @@ export function AlertRow({ alert, ...rest }) {
 }
 
 export function StopRow({ stop, ...rest }) {
-  const lines = [dotted(modeLabel(stop.mode), stop.routes.join(", "))];
+  const lines = [stopServices(stop)];
   return <ItemRow screen="Stop" id={stop.id} category={stop.mode} name={stop.stopName} lines={lines} {...rest} />;
 }
 

@@ -4,7 +4,7 @@ import { categoryLabel } from "../../../core/content/categories.js";
 import { whereabouts } from "../../../core/content/whereabouts.js";
 import { openWords } from "../../../core/hours/openWords.js";
 import { hasWalks } from "../../../core/routes/network.js";
-import { dotted } from "../../../core/words/phrases.js";
+import { dotted, withCommas } from "../../../core/words/phrases.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -43,9 +43,7 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
     <Row
       category={place.category}
       title={title}
-      label={[place.name, note?.text, told, hours?.brief, ...alerts.map(alert => `Alert: ${alert.title}`)]
-        .filter(Boolean)
-        .join(", ")}
+      label={withCommas(place.name, note?.text, told, hours?.brief, ...alerts.map(alert => `Alert: ${alert.title}`))}
       lines={[
         note?.shown ?? note?.text,
         hours

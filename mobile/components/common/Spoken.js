@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useAnnouncement } from "../../hooks/useFocus.js";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 
 /**
  * Has a screen reader say `text` when it appears or changes; the children show the same. Browsers go by the role and

@@ -1,3 +1,4 @@
+import { withCommas } from "../../../core/words/phrases.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useOpen } from "../../hooks/useOpen.js";
 import { RowCard } from "../common/Card.js";
@@ -22,7 +23,7 @@ export function ContactsPage() {
           category="contact"
           title={<Strong>{name}</Strong>}
           lines={[department, hours]}
-          label={[name, department, hours].filter(Boolean).join(", ")}
+          label={withCommas(name, department, hours)}
           mark="chevron-right"
           onPress={() => open("Contact", { id })}
         />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { alertDates } from "../../../../core/alerts/alertDates.js";
 import { placesNamedBy } from "../../../../core/content/lookup.js";
+import { withCommas } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useOpen } from "../../../hooks/useOpen.js";
@@ -20,7 +21,7 @@ export function AlertCard({ alert, isNew }) {
   return (
     <Card style={isNew && styles.unread}>
       <Tappable
-        label={[alert.title, isNew && "New", dates, alert.body].filter(Boolean).join(", ")}
+        label={withCommas(alert.title, isNew && "New", dates, alert.body)}
         onPress={() => open("Alert", { id: alert.id })}
         style={styles.summary}
       >

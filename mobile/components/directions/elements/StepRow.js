@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { distanceText } from "../../../../core/words/measures.js";
+import { withCommas } from "../../../../core/words/phrases.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useRoom } from "../../../hooks/useRoom.js";
 import { colours, radius, space } from "../../../styles/theme.js";
@@ -31,7 +32,7 @@ export function StepRow({ step, number, shown, onPress }) {
 
   return (
     <Tappable
-      label={[`Step ${number}: ${step.text}`, distance, shown && "shown on the map"].filter(Boolean).join(", ")}
+      label={withCommas(`Step ${number}: ${step.text}`, distance, shown && "shown on the map")}
       onPress={onPress}
       style={[styles.row, shown && styles.shown]}
     >

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useRoom } from "../../../hooks/useRoom.js";
-import { colours, radius, space } from "../../../styles/theme.js";
+import { carded, colours, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
 import { BackButton } from "../../common/Page.js";
 import { Heading } from "../../common/Words.js";
@@ -28,16 +28,7 @@ export function EndsCard({ ends, onChange, onSwap, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    padding: 2,
-    columnGap: space.s,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colours.line,
-    backgroundColor: colours.card,
-  },
+  card: { ...carded, flexDirection: "row", alignItems: "center", padding: 2, columnGap: space.s },
   stacked: { flexWrap: "wrap", justifyContent: "space-between" },
   endsBelow: { width: "100%", paddingHorizontal: space.s },
   ends: { flex: 1 },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { ACCESS_WORDS, noWalkWords } from "../../../../core/routes/walkWords.js";
 import { distanceText } from "../../../../core/words/measures.js";
+import { withCommas } from "../../../../core/words/phrases.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useRecord } from "../../../hooks/useRecord.js";
 import { colours, space } from "../../../styles/theme.js";
@@ -14,7 +15,7 @@ function Measures({ walk: { minutes, metres, access } }) {
   const locale = useLocale();
   const distance = metres > 0 ? distanceText(metres, locale) : null;
   return (
-    <Spoken text={[`${minutes} min`, distance, ACCESS_WORDS[access]].filter(Boolean).join(", ")} style={styles.words}>
+    <Spoken text={withCommas(`${minutes} min`, distance, ACCESS_WORDS[access])} style={styles.words}>
       <Words size="title">
         {`${minutes} min`}
         {distance && <Words size="lead" tone="muted">{` · ${distance}`}</Words>}

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { boundsOf } from "../../../../core/geometry/outlines.js";
+import { walkFrame } from "../../../../core/map/walkFrame.js";
 import { useMeasured } from "../../../hooks/useMeasured.js";
 import { useOpenSpot } from "../../../hooks/useOpen.js";
 import { InPane } from "../../../hooks/useRoom.js";
@@ -18,31 +18,12 @@ const ROOM_BESIDE = 560;
 /** The height, at ordinary text size, that leaves some map in sight between a floating card and the steps. */
 const ROOM_TO_FLOAT = 640;
 
-/** About 20 m, in degrees. */
-const SURROUNDINGS = 0.0002;
-
-/** With no walk, the start may be miles away, and only the destination is worth seeing. */
-function pointsInView(walk, { from, to }) {
-  const pins = (walk.found ? [from, to] : [to]).map(({ lat, lng }) => [lat, lng]);
-  return [...pins, ...(walk.line ?? [])];
-}
-
-/** A step or the whole walk, with room for what is around it and for the names beside its pins. */
-function frameOf(walk, ends, step) {
-  const { north, south, east, west } = boundsOf(step?.line ?? pointsInView(walk, ends));
-  const [tall, wide] = [north - south, east - west].map(span => Math.max(SURROUNDINGS, span / 6));
-  return [
-    [north + tall / 2, west - wide],
-    [south - tall, east + wide],
-  ];
-}
-
 /** The map and the words: side by side where it is wide, and otherwise the map above. */
 export function WalkView({ ends, position, onChange, onSwap }) {
   const { walk, at, visit } = useWalk(ends);
   const [tappedStep, setTappedStep] = useState(null);
   const shownStep = walk.steps?.includes(tappedStep) ? tappedStep : null;
-  const frame = useMemo(() => frameOf(walk, ends, shownStep), [walk, ends, shownStep]);
+  const frame = useMemo(() => walkFrame(walk, ends, shownStep), [walk, ends, shownStep]);
 
   const openSpot = useOpenSpot();
   const { top } = useSafeAreaInsets();

@@ -2,7 +2,7 @@ import { memo, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFavouriteChanges } from "../../../hooks/useFavourites.js";
 import { useMessages } from "../../../hooks/useMessages.js";
-import { colours, radius } from "../../../styles/theme.js";
+import { carded } from "../../../styles/theme.js";
 import { DragHandle } from "./Dragging.js";
 import { FavouriteRow } from "./FavouriteRow.js";
 import { SwipeAway } from "./SwipeAway.js";
@@ -35,12 +35,5 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite, editing, i
 });
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    overflow: "hidden",
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colours.line,
-    backgroundColor: colours.card,
-  },
+  card: { ...carded, flexDirection: "row", overflow: "hidden" },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useOpen } from "../../../hooks/useOpen.js";
 import { useTextScale } from "../../../styles/textSize";
-import { colours, radius, space } from "../../../styles/theme.js";
+import { carded, space } from "../../../styles/theme.js";
 import { Wrap } from "../../common/Chip.js";
 import { Icon } from "../../common/Icon.js";
 import { Tappable } from "../../common/Tappable.js";
@@ -38,6 +38,7 @@ export function Tiles() {
 const styles = StyleSheet.create({
   tiles: { gap: 10 },
   tile: {
+    ...carded,
     flexBasis: "40%",
     flexGrow: 1,
     flexDirection: "row",
@@ -47,10 +48,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.m,
     paddingRight: space.s,
     paddingVertical: space.s,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colours.line,
-    backgroundColor: colours.card,
   },
   wide: { flexBasis: "100%" },
   words: { flex: 1 },

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useTextScale } from "../../../styles/textSize";
-import { colours, radius } from "../../../styles/theme.js";
+import { carded, colours } from "../../../styles/theme.js";
 import { Icon } from "../../common/Icon.js";
 import { Tappable } from "../../common/Tappable.js";
 import { Words } from "../../common/Words.js";
@@ -27,16 +27,6 @@ export function ActionTile({ icon, label, spoken, chosen, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "flex-start",
-    gap: 2,
-    paddingVertical: 10,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colours.line,
-    backgroundColor: colours.card,
-  },
+  tile: { ...carded, flexGrow: 1, alignItems: "center", justifyContent: "flex-start", gap: 2, paddingVertical: 10 },
   chosen: { backgroundColor: colours.selected, borderColor: colours.brand },
 });

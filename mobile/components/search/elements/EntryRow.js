@@ -24,7 +24,7 @@ function FoundPlaceRow({ entry, results, ...rest }) {
   return <PlaceRow place={entry.item} where={where} note={note} bare={!rest.onUse} {...rest} />;
 }
 
-function SpotRow({ entry, told, onUse, ...rest }) {
+function LandmarkRow({ entry, told, onUse, ...rest }) {
   const openSpot = useOpenSpot();
   function openEntry() {
     onUse();
@@ -48,8 +48,8 @@ function ScreenRow({ entry, title }) {
 
 const ROW_OF_KIND = {
   place: (entry, props, results) => <FoundPlaceRow entry={entry} results={results} {...props} />,
-  entrance: (entry, props) => <SpotRow entry={entry} told={entry.item.address || "Campus entrance"} {...props} />,
-  building: (entry, props) => <SpotRow entry={entry} told="Whole building" {...props} />,
+  entrance: (entry, props) => <LandmarkRow entry={entry} told={entry.item.address || "Campus entrance"} {...props} />,
+  building: (entry, props) => <LandmarkRow entry={entry} told="Whole building" {...props} />,
   video: (entry, props) => <VideoRow video={entry.item} {...props} />,
   alert: (entry, props) => <AlertRow alert={entry.item} {...props} />,
   contact: (entry, props) => <ContactRow contact={entry.item} {...props} />,

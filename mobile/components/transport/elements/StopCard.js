@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native";
-import { modeLabel } from "../../../../core/content/categories.js";
+import { stopServices } from "../../../../core/content/categories.js";
 import { stopSpot } from "../../../../core/content/spots.js";
-import { dotted } from "../../../../core/words/phrases.js";
 import { useOpen } from "../../../hooks/useOpen.js";
 import { space } from "../../../styles/theme.js";
 import { Button } from "../../common/Button.js";
@@ -11,9 +10,9 @@ import { Strong } from "../../common/Words.js";
 
 export function StopCard({ stop, onPress }) {
   const open = useOpen();
-  const { stopName, mode, routes, walkMinutes, notes } = stop;
+  const { stopName, mode, walkMinutes, notes } = stop;
   const lines = [
-    dotted(modeLabel(mode), routes.join(", ")),
+    stopServices(stop),
     walkMinutes !== null && `${Math.max(1, walkMinutes)} min walk to an entrance`,
     notes,
   ].filter(Boolean);

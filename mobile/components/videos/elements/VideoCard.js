@@ -3,7 +3,7 @@ import { byId } from "../../../../core/content/lookup.js";
 import { durationText } from "../../../../core/words/measures.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useOpen } from "../../../hooks/useOpen.js";
-import { colours, radius } from "../../../styles/theme.js";
+import { carded } from "../../../styles/theme.js";
 import { Picture } from "../../common/Picture.js";
 import { Row } from "../../common/Row.js";
 import { Tappable } from "../../common/Tappable.js";
@@ -28,12 +28,6 @@ export function VideoCard({ video }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    overflow: "hidden",
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colours.line,
-    backgroundColor: colours.card,
-  },
+  card: { ...carded, overflow: "hidden" },
   thumbnail: { width: "100%", aspectRatio: 16 / 9 },
 });

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { monthStart, weeksFrom } from "../../../../core/visits/months.js";
 import { letterDayText } from "../../../../core/visits/visitTime.js";
 import { dayText } from "../../../../core/words/measures.js";
+import { withCommas } from "../../../../core/words/phrases.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useRoom } from "../../../hooks/useRoom.js";
 import { colours, radius, space } from "../../../styles/theme.js";
@@ -22,7 +23,7 @@ function Day({ day, today, chosen, folded, isWayIn, onChoose }) {
   const tone = chosen ? "onBrand" : "ink";
   return (
     <Tappable
-      label={[letterDayText(day, today, locale), isToday && "today", chosen && "chosen"].filter(Boolean).join(", ")}
+      label={withCommas(letterDayText(day, today, locale), isToday && "today", chosen && "chosen")}
       // In a browser Tab stops at one day, and the arrows reach the others.
       tabIndex={Platform.select({ web: isWayIn ? 0 : -1 })}
       onPress={() => onChoose(day)}

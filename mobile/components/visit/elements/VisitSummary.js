@@ -3,6 +3,7 @@ import { listedPlace } from "../../../../core/content/lookup.js";
 import { whereabouts } from "../../../../core/content/whereabouts.js";
 import { whenText } from "../../../../core/visits/visitTime.js";
 import { arrivalText, LETTER_REMINDER } from "../../../../core/visits/visitWords.js";
+import { withCommas } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useOpen } from "../../../hooks/useOpen.js";
@@ -28,7 +29,7 @@ export function VisitSummary({ visit }) {
   return (
     <>
       <Tappable
-        label={["Your visit", when, name, where].filter(Boolean).join(", ")}
+        label={withCommas("Your visit", when, name, where)}
         onPress={() => open("Visit", { id: visit.id })}
         style={styles.head}
       >

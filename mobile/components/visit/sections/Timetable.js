@@ -2,7 +2,7 @@ import { fullName } from "../../../../core/content/spots.js";
 import { whereabouts } from "../../../../core/content/whereabouts.js";
 import { allowanceText, onwardText, startNotes } from "../../../../core/visits/visitWords.js";
 import { timeText } from "../../../../core/words/measures.js";
-import { dotted } from "../../../../core/words/phrases.js";
+import { dotted, withCommas } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useOpen, useOpenSpot } from "../../../hooks/useOpen.js";
@@ -11,7 +11,7 @@ import { Row } from "../../common/Row.js";
 import { Strong, Words } from "../../common/Words.js";
 
 function Stage({ lead, lines, ...row }) {
-  const label = [lead, ...lines].filter(Boolean).join(", ");
+  const label = withCommas(lead, ...lines);
   return <Row prose title={<Strong>{lead}</Strong>} lines={lines} label={label} mark="chevron-right" {...row} />;
 }
 
