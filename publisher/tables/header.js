@@ -1,7 +1,11 @@
-import { countNamed, matchNames, reportStray } from "./fields.js";
+import { Origin } from "../campus/problems.js";
+import { countNamed, matchNames, readFields, reportStray } from "./fields.js";
 
 /** How far down a table's header may be, below its titles and notes. */
 const HEADER_DEPTH = 30;
+
+/** Columns that the words of a title would not fit. */
+const TELLING_COLUMNS = ["category", "lat", "kind", "wheelchair", "startsAt", "phone", "email", "durationSec"];
 
 /** The row near the top that names most of a table's columns, with what `matchNames` made of it, or null. */
 export function findHeader(rows, columns) {
@@ -13,7 +17,14 @@ export function findHeader(rows, columns) {
     : { index, number: rows[index].number, names: top[index], ...matchNames(columns, top[index]) };
 }
 
-export const neededColumns = columns =>
+/** Whether a row above the header is a title. Sorting a whole sheet puts the table's own rows there too. */
+export function isTitle({ cells }, { indexes }, columns, settings) {
+  const trial = new Origin([], null);
+  const values = readFields(columns, cells, { indexes, origin: trial, settings });
+  return trial.problems.length > 0 || !TELLING_COLUMNS.some(column => values[column]);
+}
+
+const neededColumns = columns =>
   Object.keys(columns).filter(name => columns[name].required || columns[name].mustHaveColumn);
 
 /** Takes down a header's problems, and says whether it has every column that the table needs. */

@@ -1,7 +1,7 @@
 import { FOLDER_LIMITS, pastLimit } from "../campus/limits.js";
 import { quoted } from "../campus/problems.js";
 import { readFields } from "./fields.js";
-import { checkHeader, findHeader, neededColumns } from "./header.js";
+import { checkHeader, findHeader, isTitle } from "./header.js";
 
 const isFilled = cell => Boolean(cell.text.trim() || cell.refusal);
 const repeatsHeader = ({ cells }, { names }) => names.every((name, index) => name === cells[index]?.text.trim());
@@ -19,6 +19,9 @@ function overflowTest(rows, header) {
 const overflowText = (row, header, delimiter) =>
   `The row has ${row.cells.length} cells and the header has ${header.names.length}. Put quotes around any cell that ` +
   `holds ${JSON.stringify(delimiter)}, such as a number with a decimal comma, or remove the extra cells.`;
+
+const misplacedText = header =>
+  `This row is above the header, which is row ${header.number}, so it is not read. Move the header to the top.`;
 
 function adviseOnUnheaded(rows, { names }, origin) {
   const unheaded = row => row.cells.find((cell, index) => !names[index] && isFilled(cell));
@@ -55,7 +58,12 @@ export function readTable({ rows: written, delimiter, whole, origin }, columns, 
   const filled = written.filter(row => row.cells.some(isFilled));
   if (!filled.length) return { rows: [], whole, origin };
   const header = findHeader(filled, columns);
-  if (!header) return unread(`No row names the columns. Start with a row such as: ${neededColumns(columns).join(",")}`);
+  if (!header) {
+    return unread(`No row names the columns. Start with a row of headings: ${Object.keys(columns).join(", ")}.`);
+  }
+
+  const misplaced = filled.slice(0, header.index).filter(row => !isTitle(row, header, columns, settings));
+  for (const row of misplaced) origin.atRow(row.number).error(null, misplacedText(header));
 
   const hasColumns = checkHeader(header, columns, origin.atRow(header.number));
   const body = filled.slice(header.index + 1).filter(row => !repeatsHeader(row, header));
@@ -73,5 +81,5 @@ export function readTable({ rows: written, delimiter, whole, origin }, columns, 
     };
   });
   checkIds(rows);
-  return { rows, whole: whole && hasColumns && aligned.length === body.length, origin };
+  return { rows, whole: whole && hasColumns && !misplaced.length && aligned.length === body.length, origin };
 }

@@ -58,6 +58,16 @@ test.each([
   expect(content.places.filter(place => place.id !== "b")).toEqual([]);
 });
 
+test.each(["places", "entrances", "doors", "alerts", "contacts", "transport", "videos"])(
+  "a row of %s that was sorted above the header is not taken for a title",
+  async table => {
+    const [header, first, ...others] = parse(FULL[`${table}.csv`]);
+    const rows = [["Riverside", "Saved by Sam", "Draft"], first, header, ...others];
+    const { said } = await readFiles({ ...FULL, [`${table}.csv`]: stringify(rows) });
+    expect(said).toEqual(saying(`error: ${table}.csv, row 2: This row is above the header, which is row 3`));
+  }
+);
+
 test("rows may stop short, all end in a delimiter, or hold a lone quote", async () => {
   const short = await withPlaces('id,name,category,building,floor\na,The 6" Shop,shop,3\n');
   const long = await withPlaces("id,name,category,building\na,A,shop,3,\nb,B,shop,3,\n");
@@ -82,7 +92,7 @@ test.each([
   ["id,name,category,building,buildingId", "The column building is given twice"],
   ["id,name,floor,building", "error: places.csv, row 1, column category: The column category is missing"],
   ["id,name,category,building,room", 'advice: places.csv, row 1, column room: "room" is not a column of the guide'],
-  ["a,b,c,d", "error: places.csv: No row names the columns"],
+  ["a,b,c,d", "error: places.csv: No row names the columns. Start with a row of headings: id, name, category,"],
 ])("the header %s is reported", async (header, words) => {
   expect((await withPlaces(`${header}\neye,Eye Clinic,clinic,3\n`)).said).toEqual(saying(words));
 });
