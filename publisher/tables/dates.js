@@ -5,6 +5,7 @@ import { Refusal } from "../refusal.js";
 const MONTHS = "january february march april may june july august september october november december".split(" ");
 const WEEKDAYS = "Monday Tuesday Wednesday Thursday Friday Saturday Sunday".split(" ");
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+const BETWEEN_PARTS = /[ ,./-]+/g;
 const ZONE = /(?<=:\d\d(?:[.,]\d{1,9})?|[ap]m) ?(?:z|utc|gmt|(?:utc|gmt)?([+-][01]\d):?([0-5]\d)?)$/;
 const TIME = /(?:,? (?:at )?|t)(\d\d?)(?:[:.]([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?|(?= ?[ap]))(?: ?([ap])\.?m\.?)?$/;
 
@@ -37,13 +38,16 @@ function checkWeekday(day, written, text) {
   throw new Refusal(`${quoted(text)} cannot be right, since ${day} is a ${weekday}. Correct the date or the weekday.`);
 }
 
+/** With no year in full, marks that differ show two days and a month: "March 14-16" is no day of 2016. */
+const isOneDay = date => /\d{4}/.test(date) || new Set(date.match(BETWEEN_PARTS)).size === 1;
+
 function readDay(written, text, dateOrder) {
-  const parts = written
+  const date = written
     .replace(WEEKDAY, "")
     .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
-    .replace(/(?<=\d)(st|nd|rd|th)\b/, "")
-    .split(/[ ,./-]+/);
-  const orders = parts.length === 3 ? possibleOrders(parts, dateOrder) : [];
+    .replace(/(?<=\d)(st|nd|rd|th)\b/, "");
+  const parts = date.split(BETWEEN_PARTS);
+  const orders = parts.length === 3 && isOneDay(date) ? possibleOrders(parts, dateOrder) : [];
   const days = [...new Set(orders.map(order => dayInOrder(parts, order)))].filter(Boolean);
   if (days.length === 1) return days[0];
   if (!days.length) throw notADate(text, orders.includes(dateOrder) && dateOrder);
