@@ -69,6 +69,8 @@ function hasLostItsStart(text, { timeZone }) {
 /** A sum (+44-1632-960114 is one), a decimal, or thousands. */
 const ARITHMETIC = /^(-\d+|0|\d+[.,]\d\d?|[1-9]\d{0,2}([.,]\d{3})+)$/;
 
+const NUMBER_ON_A_NEW_LINE = /\n *[(+\d]/;
+
 export function phone(cell, { settings }) {
   const text = line(cell).replace(/^tel: ?/i, "");
   if (ARITHMETIC.test(text) || hasLostItsStart(text, settings)) {
@@ -77,8 +79,8 @@ export function phone(cell, { settings }) {
         `at its start. ${AS_TEXT} with a space, such as 01632 960114.`
     );
   }
-  if (readPhone(text)) return text;
-  throw new Refusal(`${quoted(text)} cannot be dialled. Write one number, such as 01632 960114 ext. 22.`);
+  if (readPhone(text) && !NUMBER_ON_A_NEW_LINE.test(cell.text)) return text;
+  throw new Refusal(`${quoted(text)} cannot be dialled. Write one number on one line, such as 01632 960114 ext. 22.`);
 }
 
 /** A mail program copies an address as "Name <address>". */
