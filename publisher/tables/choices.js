@@ -1,7 +1,7 @@
 import { CATEGORIES, MODES } from "../../core/content/categories.js";
 import { quoted } from "../campus/problems.js";
 import { Refusal } from "../refusal.js";
-import { bareName, didYouMean, nearestName } from "./names.js";
+import { bareName, didYouMean, nearestName, slipOf } from "./names.js";
 
 // Readers of the cells that hold one of a few words.
 
@@ -59,8 +59,8 @@ const knownCategory = choiceFinder(CATEGORY_NAMES, {
 
 /** The app shows a category that it does not know, so the team may have its own. One much like ours is a mistake. */
 function ownCategory(text, { origin, column }) {
-  const meant =
-    nearestName(text, CATEGORY_NAMES) ?? CATEGORY_NAMES.find(name => bareName(text).includes(singular(name)));
+  const words = text.split(/\P{L}+/u).map(singular);
+  const meant = CATEGORY_NAMES.find(name => words.includes(singular(name)) || slipOf(singular(text), [singular(name)]));
   if (meant || !/\p{L}{2}/u.test(text)) refuse(text, CATEGORY_NAMES, meant);
   origin.advise(
     column,

@@ -84,6 +84,9 @@ test.each([
   ["timeZone", "BST", "not a time zone"],
   ["category", "clinc", 'Did you mean "clinic"?'],
   ["category", "Emergency room for children", 'Did you mean "emergency"?'],
+  ["category", "Farmacy", 'Did you mean "pharmacy"?'],
+  ["category", "Clincs", 'Did you mean "clinic"?'],
+  ["category", "Toliets", 'Did you mean "toilets"?'],
   ["category", "3", "Use one of"],
   ["email", "A <a@example.org>; B <b@example.org>", "Write one address"],
   ["active", "maybe", "Write yes or no"],
@@ -111,6 +114,10 @@ test.each([
   ["startsAt", "46460", "count of days"],
 ])("%s %#: a doubtful value is refused", (column, text, words) => {
   expect(read(column, text)).toEqual({ value: undefined, said: expect.stringContaining(words) });
+});
+
+test.each(["Therapy", "Garden", "Training", "Workshop"])("%s is a category of the team's own, and no slip", text => {
+  expect(read("category", text)).toEqual({ value: text.toLowerCase(), said: expect.stringContaining("plain icon") });
 });
 
 test("the setting dateOrder settles a date, and is never overruled", () => {
