@@ -36,7 +36,7 @@ function unpack(bytes) {
 function checkCounts(parts) {
   const { rows, workbookElements } = FOLDER_LIMITS;
   const texts = parts.map(([, xml]) => xml);
-  if (texts.some(xml => occursOver(rows, /<\/row>/g, xml))) throw pastLimit(`${rows} rows in a sheet`);
+  if (texts.some(xml => occursOver(rows, /<\/row>/g, xml))) throw pastLimit(`${rows} rows in a sheet, empty or not`);
   if (occursOver(workbookElements, /<[^/]/g, texts.join(""))) throw pastLimit(`about ${workbookElements / 2} cells`);
 }
 
@@ -72,10 +72,28 @@ const tidied = xml =>
     .replace(DROPPED_PART_LINK, "")
     .replace(EMPTY_RESULT, "$1<v> </v>");
 
+const attribute = (tag, name) => new RegExp(`\\s${name}="([^"]*)"`).exec(tag)?.[1];
+
+/** What follows the # of a link is kept in the sheet, and exceljs reads only the address in the sheet's _rels part. */
+function withWholeLinks(parts) {
+  const xmlOf = new Map(parts);
+  return parts.map(([name, xml]) => {
+    const sheet = xmlOf.get(name.replace(/_rels\/(.+)\.rels$/, "$1"));
+    const links = sheet?.match(/<hyperlink\s[^<>]*>/g) ?? [];
+    const fragments = new Map(links.map(tag => [attribute(tag, "r:id"), attribute(tag, "location")]));
+    const whole = tag => {
+      const fragment = fragments.get(attribute(tag, "Id"));
+      return fragment ? tag.replace(/\sTarget="[^"#]*(?=")/, target => `${target}#${fragment}`) : tag;
+    };
+    return [name, xml.replace(/<Relationship\s[^<>]*>/g, whole)];
+  });
+}
+
 /** The bytes of a workbook that has the same cells as this one and nothing else. */
 export function cellsOnly(bytes) {
   const parts = unpack(bytes);
   checkCounts(parts);
   checkMerges(parts);
-  return zipSync(Object.fromEntries(parts.map(([name, xml]) => [name, strToU8(tidied(xml))])), { level: 0 });
+  const files = withWholeLinks(parts).map(([name, xml]) => [name, strToU8(tidied(xml))]);
+  return zipSync(Object.fromEntries(files), { level: 0 });
 }

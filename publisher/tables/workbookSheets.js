@@ -15,10 +15,11 @@ const DAY_ZEROS = ["1899-12-30", "1904-01-01"].map(Date.parse);
 const NO_RESULT = "The formula has no saved result. Open the workbook in a spreadsheet program and save it again.";
 const UNREADABLE = 'It cannot be read as a workbook. Save it again as "Excel Workbook (.xlsx)", with no password.';
 
-const shown = (number, pattern) =>
-  !pattern || /^(general|@)$/i.test(pattern)
-    ? String(Number(number.toPrecision(15)))
-    : format(pattern, number, { throws: false });
+/** A number as its cell shows it, unless the format hides it, as those that show 0 as a dash do. */
+function shown(number, pattern) {
+  const text = !pattern || /^(general|@)$/i.test(pattern) ? "" : format(pattern, number, { throws: false });
+  return /[\p{L}\d]/u.test(text) ? text : String(Number(number.toPrecision(15)));
+}
 
 /**
  * A real date is written year first, so it is never ambiguous. A time alone is stored as a part of day zero, and a

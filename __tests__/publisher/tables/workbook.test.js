@@ -74,6 +74,17 @@ test("dates counted from 1904, as LibreOffice marks them, are not four years out
   expect(content.holidays).toEqual(["2027-12-25"]);
 });
 
+test("a link keeps what follows its #, which Excel and LibreOffice save apart", async () => {
+  const bytes = await withCells(["places!L2", { text: "Book here", hyperlink: "https://example.org/" }]);
+  const { content } = await readWorkbook(withXml(bytes, PLACES_PART, "<hyperlink ", '$&location="/book?a&amp;b" '));
+  expect(content.places[0].bookingUrl).toBe("https://example.org/#/book?a&b");
+});
+
+test("floor 0 survives a format that shows zero as a dash", async () => {
+  const { content } = await readWorkbook(await withCells(["places!E2", 0, '0;-0;"-"']));
+  expect(content.places[0].floor).toBe("0");
+});
+
 test("a drop-down list and a name that cover a whole sheet do not hold up the reading", async () => {
   const rule = '<dataValidations><dataValidation type="list" sqref="A1:XFD1048576"/></dataValidations>';
   const name = '<definedNames><definedName name="all">places!A1:XFD1048576</definedName></definedNames>';
