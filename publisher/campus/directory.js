@@ -7,7 +7,7 @@ const MOST_SUGGESTIONS = 100;
 /** A list with more mistakes than this is one mistake: the wrong thing was pasted. */
 const MOST_IN_A_LIST = 10;
 
-const folded = name => name.normalize("NFC").toLowerCase().replace(/[‘’]/g, "'");
+const folded = name => name.normalize("NFKC").toLowerCase().replace(/[‘’]/g, "'");
 
 /** The things of one kind that a cell may name: buildings, places, doors, files. */
 export class Directory {

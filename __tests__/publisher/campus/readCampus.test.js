@@ -115,6 +115,16 @@ test("every problem of a row is given at once, and only that row is left out", a
   expect(content.places.map(place => place.id)).toEqual(["eye", "04", "car-park"]);
 });
 
+test("a photo is found by a name with a narrow space, as a Mac gives its screenshots", async () => {
+  const name = "Screenshot at 9.30\u202FAM.png";
+  const { content, said } = await readFiles({
+    ...FULL,
+    "places.csv": FULL["places.csv"].replace("eye.png", name),
+    [`images/${name}`]: FULL["images/eye.png"],
+  });
+  expect([said, content.places[0].photo]).toEqual([[], `images/${name}`]);
+});
+
 test("a place in a category of the team's own is kept, with advice", async () => {
   const { content, said } = await withEdit("places.csv", "food,1", "Chapel,1");
   expect(said).toEqual(saying(/^advice: places.csv, row 4, column category: "Chapel" is not a category/));
