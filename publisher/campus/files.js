@@ -12,6 +12,11 @@ export const namesIn = folder =>
     .filter(name => !/^[.~]/.test(name))
     .sort();
 
+export const MAP_FILE = "map.geojson";
+
+/** The name that a folder's map has, in whatever letter case. Having one is what makes it a campus folder. */
+export const mapFileIn = folder => namesIn(folder).find(name => name.toLowerCase() === MAP_FILE);
+
 /** The paths of all that lies below a folder, if there is one. Links are listed, and not followed. */
 export function filesUnder(folder) {
   if (!isFolder(folder)) return [];

@@ -7,7 +7,7 @@ import { findSheets } from "../tables/findSheets.js";
 import { readTable } from "../tables/readTable.js";
 import { readBuildings } from "./buildings.js";
 import { readDoors } from "./doors.js";
-import { isFolder } from "./files.js";
+import { isFolder, mapFileIn } from "./files.js";
 import { readListings } from "./listings.js";
 import { groundOf, pathsOf } from "./map/drawn.js";
 import { readMap } from "./map/readMap.js";
@@ -22,11 +22,10 @@ const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
 
 function requireCampusFolder(dir) {
-  const holds = name => existsSync(path.join(dir, name));
   if (!existsSync(dir))
     throw new Refusal(`There is no folder ${dir}. Correct the name, or start one with campus-guide init.`);
   if (!isFolder(dir)) throw new Refusal(`${dir} is a file. Give the folder that holds the tables and the map.`);
-  if (holds("manifest.json") && !holds("map.geojson")) {
+  if (existsSync(path.join(dir, "manifest.json")) && !mapFileIn(dir)) {
     throw new Refusal(`${dir} is a host folder. Give the campus folder that is published to it.`);
   }
 }

@@ -1,5 +1,6 @@
-import { existsSync, realpathSync, statSync } from "node:fs";
+import { existsSync, realpathSync } from "node:fs";
 import path from "node:path";
+import { isFolder, mapFileIn } from "../campus/files.js";
 import { errorsIn, problemText } from "../campus/problems.js";
 import { readCampus } from "../campus/readCampus.js";
 import { Refusal } from "../refusal.js";
@@ -8,8 +9,8 @@ import { writeRelease } from "./writeRelease.js";
 
 function checkHostFolder(host, dir) {
   if (!existsSync(host)) return;
-  if (!statSync(host).isDirectory()) throw new Refusal(`${host} is a file. Give --to a folder.`);
-  if (path.join(realpathSync(dir), path.sep).startsWith(path.join(realpathSync(host), path.sep))) {
+  if (!isFolder(host)) throw new Refusal(`${host} is a file. Give --to a folder.`);
+  if (mapFileIn(host) || path.join(realpathSync(dir), path.sep).startsWith(path.join(realpathSync(host), path.sep))) {
     throw new Refusal(`${host} holds your spreadsheets, and a host is public. Give --to a folder of its own.`);
   }
 }

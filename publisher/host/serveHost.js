@@ -1,6 +1,4 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
-import { isFolder } from "../campus/files.js";
+import { isFolder, mapFileIn } from "../campus/files.js";
 import { Refusal } from "../refusal.js";
 import { listenWith, sendText } from "./listen.js";
 import { sendFile } from "./sendFile.js";
@@ -22,7 +20,7 @@ export async function serveHost(host, where = {}) {
   if (!isFolder(host)) {
     throw new Refusal(`There is no folder ${host}. Make it with: campus-guide publish CAMPUS --to ${host}`);
   }
-  if (existsSync(path.join(host, "map.geojson"))) {
+  if (mapFileIn(host)) {
     throw new Refusal(`${host} is a campus folder, with your own notes in it. Serve the folder that you publish to.`);
   }
   return listenWith((request, response) => {

@@ -79,8 +79,10 @@ describe("nothing is written", () => {
     expect(existsSync(campus.host)).toBe(false);
   });
 
-  test("into the campus folder itself", async () => {
-    await expect(publishCampus(campus.dir, campus.dir, {})).rejects.toThrow("holds your spreadsheets");
+  test("into the campus folder, the one around it or a copy of it", async () => {
+    for (const host of [campus.dir, path.dirname(campus.dir), (await campusToPublish()).dir]) {
+      await expect(publishCampus(campus.dir, host, {})).rejects.toThrow("holds your spreadsheets");
+    }
   });
 
   test.each(["", '{"version": 7', '{"name": "A web app"}'])("over the manifest %j with no history", async text => {

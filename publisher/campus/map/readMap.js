@@ -1,6 +1,6 @@
 import { Refusal } from "../../refusal.js";
 import { checkIds } from "../../tables/readTable.js";
-import { fileInside, namesIn, readJson } from "../files.js";
+import { fileInside, MAP_FILE, mapFileIn, readJson } from "../files.js";
 import { FOLDER_LIMITS, pastLimit } from "../limits.js";
 import { checkNearby, middleOf, REACH } from "../positions.js";
 import { Origin, quoted } from "../problems.js";
@@ -8,10 +8,8 @@ import { withIds } from "./featureIds.js";
 import { readFeature } from "./readFeature.js";
 import { IN_DEGREES, pointCount } from "./readShape.js";
 
-const MAP_FILE = "map.geojson";
-
 function writtenFeatures(dir) {
-  const file = namesIn(dir).find(name => name.toLowerCase() === MAP_FILE);
+  const file = mapFileIn(dir);
   if (!file) throw new Refusal("The map is missing. Start one with campus-guide import-osm or campus-guide init.");
   const map = readJson(fileInside(dir, file), FOLDER_LIMITS.mapBytes);
 
