@@ -38,6 +38,7 @@ export function readRecord(host, hostPath) {
 /**
  * What a host has published. `records` are the versions that can still be read, newest first. `highestVersion` counts
  * damaged records too, because a phone may hold that version and would ignore another of the same number.
+ * `offeredVersion` is the manifest's, which is behind the others when a publish was killed before its last step.
  */
 export function readHistory(host) {
   const manifest = readRecord(host, MANIFEST);
@@ -54,5 +55,9 @@ export function readHistory(host) {
     );
   }
   records.sort((a, b) => b.version - a.version);
-  return { records, highestVersion: Math.max(records[0]?.version ?? 0, ...versions) };
+  return {
+    records,
+    offeredVersion: manifest?.version,
+    highestVersion: Math.max(records[0]?.version ?? 0, ...versions),
+  };
 }

@@ -31,7 +31,7 @@ function unchangedBundle(latest, before, content) {
  * host would then offer, which is the one that it has unless `isNew`.
  */
 export async function planRelease(campus, { dir, host, at, onProgress }) {
-  const { records, highestVersion } = readHistory(host);
+  const { records, offeredVersion, highestVersion } = readHistory(host);
   const latest = records[0] ?? null;
   const before = latest && (await readBundle(host, latest));
   const findMade = finderOfMade(host, records);
@@ -46,7 +46,7 @@ export async function planRelease(campus, { dir, host, at, onProgress }) {
   holdTo("manifestBytes", manifestFile(record).bytes);
 
   const release = { record, follows: highestVersion, campusName: content.campusName };
-  if (unchanged) return { ...release, isNew: false, changes: [], doubts: [] };
+  if (unchanged) return { ...release, isNew: offeredVersion < version, changes: [], doubts: [] };
   if (!latest) return { ...release, isNew: true, changes: everythingIn(content), doubts: [] };
   return {
     ...release,

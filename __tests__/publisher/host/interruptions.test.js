@@ -20,7 +20,7 @@ test.each([1, 2, 3, 4])("killed at step %i, a publish leaves a whole host and ho
   expect(readAsPhone(campus.host).content).toEqual(before);
 
   const onProgress = jest.fn();
-  await campus.publish({ onProgress });
+  expect(await campus.publish({ onProgress })).toMatchObject({ isNew: true });
   expect(onProgress).not.toHaveBeenCalledWith(expect.stringContaining("Waiting"));
   expect(readAsPhone(campus.host).content.version).toBe(2);
   expect(readdirSync(workFolder(campus.host))).toEqual([]);
