@@ -52,10 +52,9 @@ export function readBytes(file, limit) {
 const NOT_UTF8 =
   'The file is not UTF-8 text, so its letters could be misread. Save it again as UTF-8: in Excel, as "CSV UTF-8".';
 
-/** UTF-8, or the UTF-16 that Excel saves as "Unicode Text", which names itself in its first byte. */
 function decoded(bytes) {
   try {
-    return new TextDecoder({ 0xff: "utf-16le", 0xfe: "utf-16be" }[bytes[0]], { fatal: true }).decode(bytes);
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
     throw new Refusal(NOT_UTF8);
   }
