@@ -33,6 +33,7 @@ function describePlace(place, add, content) {
   add("building", building && labelOfBuilding(building));
   add("floor", place.floor);
   add("serves", place.serves);
+  if (place.visitingHours) add("category", "Visiting hours, times");
   // A clinic's accessible toilet is for its own patients.
   if (place.category === "toilets" || place.category === "parking") place.access.forEach(note => add("access", note));
 }

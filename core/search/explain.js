@@ -12,7 +12,7 @@ function reasonOfMatch({ label, sense, step, inNameOnly }) {
   if (label.field === FIELDS.access) return { lead: "Access:", words: label.text };
   if (!sense || inNameOnly || sense.service.section === "audience") return reasonOfLabel(label);
   // An everyday word may be any part of speech, as "hungry" and "pay for parking" are, so it is quoted.
-  if (!sense.isName) return { lead: step > 0 ? "May help with" : "For", words: `“${sense.text}”` };
+  if (!sense.isName) return { lead: step > 0 || !label.field.own ? "May help with" : "For", words: `“${sense.text}”` };
   if (step > 0) return { lead: "Try here for", words: sense.text };
   return { lead: label.field.own ? "Also called" : "For", words: sense.text };
 }

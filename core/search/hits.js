@@ -138,5 +138,8 @@ export function partialHits(index, question) {
   for (const { leads, matches } of needed) {
     matches.forEach((match, entry) => (leads || match.bits !== 0) && candidates.add(entry));
   }
-  return [...candidates].map(entry => hitOf(index, question, entry)).filter(hit => hit.sure && mayBeAnswer(hit));
+  const hits = [...candidates].map(entry => hitOf(index, question, entry)).filter(hit => hit.sure && mayBeAnswer(hit));
+  // A building named after a place that is not in it is a wrong address, and not a second answer.
+  const isAddress = ({ entry }) => entry.kind === "building" && !needed[0].matches.has(entry);
+  return hits.some(({ entry }) => entry.kind === "place") ? hits.filter(hit => !isAddress(hit)) : hits;
 }

@@ -16,9 +16,16 @@ function readServices(sections, keyOfPhrase) {
   }
 
   for (const [section, services] of Object.entries(sections)) {
-    for (const { partOf, otherwise = partOf, ...lists } of services) {
+    for (const { partOf, madeOf, otherwise = madeOf ?? partOf, byReferral, ...lists } of services) {
       const isClinical = section === "care" || section === "test";
-      const service = { section, isClinical, partOf: listed(partOf), otherwise: listed(otherwise) };
+      const service = {
+        section,
+        isClinical,
+        byReferral,
+        partOf: listed(partOf),
+        madeOf: listed(madeOf),
+        otherwise: listed(otherwise),
+      };
       const ownNames = listed(lists.names);
       ownNames.forEach(text => addSense({ service, text, isName: true }));
       listed(lists.words).forEach(text => addSense({ service, text, isName: false }));

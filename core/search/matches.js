@@ -82,14 +82,19 @@ function fallBacks(index, service) {
   return service.section === "support" ? postings?.filter(isOwn) : postings;
 }
 
-function servesEveryone(index, { label, sense }) {
-  const isForEveryone = entry =>
-    entry.kind === "place" && !index.facts.get(entry).audience?.field.own && mayOffer(index, entry, sense.service);
-  return (label.field.own || label.field === FIELDS.access) && label.entries.some(isForEveryone);
+/** Whether a posting has a place for everyone who would want the `asked` service. */
+function servesAll(index, { label, sense }, asked) {
+  function suits(entry) {
+    const { audience } = index.facts.get(entry);
+    const isForFew = audience?.field.own && !asked.partOf.includes(audience.audience);
+    return entry.kind === "place" && !isForFew && mayOffer(index, entry, sense.service);
+  }
+  return (label.field.own || label.field === FIELDS.access) && label.entries.some(suits);
 }
 
 /**
  * The entries that offer the service of any of these senses, and then its fall-backs until one is a place for everyone.
+ * A service that is `madeOf` its fall-backs gives them all.
  *
  * @example serviceMatches(index, [mri]) // MRI Suite, or where there is none, Radiology
  */
@@ -106,7 +111,8 @@ export function serviceMatches(index, senses, unfinished = false) {
     if (sense.isName) choices.push(index.byEverydayWord.get(sense.service));
     choices.some((postings = [], step) => {
       postings.forEach(posting => add(matches, matchOf(posting, step)));
-      return postings.some(posting => servesEveryone(index, posting));
+      if (step > 0 && step < sense.service.madeOf.length) return false;
+      return postings.some(posting => servesAll(index, posting, sense.service));
     });
   }
   return matches;

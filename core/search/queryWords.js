@@ -80,6 +80,11 @@ function readWord(word, index, isLast) {
   const begun = mayBeCutShort
     ? [...new Set(startingWith(campus.keyBySpelling, spelling))].filter(other => other !== key)
     : [];
+  // "neuros" is on its way to Neurosurgery, and no plural of "neuro".
+  const isCutAtS =
+    spelling === `${key}s` && begun.length > 0 && !campus.keys.has(key) && !lexicon.keyBySpelling.has(spelling);
+  if (isCutAtS) return asTyped({ ...word, key: spelling }, begun);
+
   const initials = namesWithInitials(index, word, begun);
   const meansSomething = campus.keys.has(key) || senses.has(key) || filler.has(key) || general.has(key);
   if (meansSomething || initials.length > 0) return { ...asTyped(word, begun), initials };

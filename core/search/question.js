@@ -15,6 +15,6 @@ export function questionOf(index, query) {
   // Someone who types "want to die" is not on the way to typing Dietetics.
   const meant = urgency.urgent.length > 0 ? words.map(word => ({ ...word, begun: [], guesses: [] })) : words;
   const terms = termsOf(meant, index).map(term => ({ ...term, matches: matchesOf(index, term) }));
-  const services = new Set(terms.flatMap(term => term.senses.map(sense => sense.service)));
+  const services = new Set(terms.flatMap(term => term.senses.flatMap(({ service }) => [service, ...service.partOf])));
   return { query, terms, needed: terms.filter(term => term.needed), services, ...urgency };
 }

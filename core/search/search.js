@@ -5,7 +5,7 @@ import { inOrder, rankByMeaning, soleTerm } from "./order.js";
 import { plainRanks } from "./plainRule.js";
 import { questionOf } from "./question.js";
 import { searchIndex } from "./searchIndex.js";
-import { emergencyPlaces, hasNowhereToGo, isPlea, walkInPlaces } from "./urgentPlaces.js";
+import { emergencyPlaces, hasNowhereToGo, isPlea, mayNameService, walkInPlaces } from "./urgentPlaces.js";
 
 /** The groups of results and their headings, in the order in which they are shown. */
 export const GROUPS = {
@@ -34,14 +34,14 @@ function keep(index, question, hits, { entry, score }) {
   return hit;
 }
 
-/** The hits that answer all of a query: by its terms, by the plain rule, or as where to go in an emergency. */
+/** The hits that answer all of a query: by its terms, by the plain rule, or as where to go or ring in an emergency. */
 function answersTo(index, question) {
-  // Taken one by one, the words of "chest pain" would find the Pain Clinic in the Chest Centre.
-  const hits = byEntry(isPlea(question) && question.needed.length > 1 ? [] : completeHits(index, question));
+  const hits = byEntry(isPlea(question) && !mayNameService(question) ? [] : completeHits(index, question));
   plainRanks(index, question.query).forEach((rank, entry) => {
     keep(index, question, hits, { entry, score: 0 }).rank = rank;
   });
   emergencyPlaces(index, question).forEach(place => keep(index, question, hits, place));
+  if (isPlea(question)) index.urgentLines.forEach(entry => keep(index, question, hits, { entry, score: 0 }));
   return hits;
 }
 

@@ -61,6 +61,7 @@ export const searchIndex = oncePer(content => {
     byService: new Map(),
     byEverydayWord: new Map(),
     facts: new Map(),
+    urgentLines: entriesOf(content).filter(({ kind, item }) => kind === "contact" && item.urgent),
   };
   const labels = Object.fromEntries(Object.keys(FIELDS).map(field => [field, new Map()]));
 

@@ -88,9 +88,10 @@ export function termsOf(typed, index) {
     from += term.words.length + term.code.length;
   }
 
-  // In "main building" or "I need help" the small words are all there is.
+  // In "main building", "I need help" or "grab n go" the small words are all there is.
   if (terms.some(term => term.needed)) return terms;
   const saysSomething = ({ senses, isFiller, words: [first] }) =>
     senses.length > 0 || first.initials.length > 0 || first.slips > 0 || !(isFiller || isLetter(first));
-  return terms.map(term => ({ ...term, needed: saysSomething(term) }));
+  const isName = terms.length > 1 && !terms.some(saysSomething) && words.every(({ key }) => index.campus.keys.has(key));
+  return terms.map(term => ({ ...term, needed: isName || saysSomething(term) }));
 }

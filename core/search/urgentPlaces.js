@@ -31,6 +31,15 @@ export const isPlea = ({ urgent, needed }) =>
   urgent.length > 0 && !(urgent.every(mayBePlace) && needed.some(namesDepartment));
 
 /**
+ * Whether a plea's words may lead anywhere but the emergency department, as "stroke" and "in labour" do. Taken one by
+ * one, those of "pain in my chest" would find the Pain Clinic in the Chest Centre.
+ *
+ * @example mayNameService(questionOf(index, "chest pain")) // false: the Chest Pain Clinic is by referral
+ */
+export const mayNameService = ({ needed }) =>
+  needed.length <= 1 && !needed[0]?.senses.some(({ service }) => service.byReferral);
+
+/**
  * Whether a question asks for an emergency department, or for somewhere to be seen today, on a campus that lists none.
  *
  * @example hasNowhereToGo(dayHospital, questionOf(dayHospital, "casualty"), false) // true
@@ -46,16 +55,14 @@ export function hasNowhereToGo(index, { needed, ailment }, isAnswered) {
 }
 
 /**
- * Where to go for a plea, each with its least score. A query that names just one service, such as "stroke" or "in
- * labour", has that service first and these after it.
+ * Where to go for a plea, each with its least score. These come after the service that it names, if any.
  *
  * @example emergencyPlaces(index, questionOf(index, "chest pain"))[0].entry.name // "Emergency Department"
  */
 export function emergencyPlaces(index, question) {
   if (!isPlea(question)) return [];
   const { emergencyService: service } = knowledge();
-  const namesOneService = question.urgent.every(mayBePlace) && question.needed.length === 1;
-  const head = namesOneService ? 0 : BEFORE_ALL_OTHERS;
+  const head = question.urgent.every(mayBePlace) && mayNameService(question) ? 0 : BEFORE_ALL_OTHERS;
   return [...serviceMatches(index, [{ service }])]
     .filter(([entry]) => entry.kind === "place" && mayOffer(index, entry, service))
     .map(([entry, match]) => ({ entry, score: head + suitability(index, question, entry) * match.quality }));

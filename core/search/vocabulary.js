@@ -14,6 +14,8 @@
 //              this place too, after the general one.
 //   otherwise  Where to send people when the hospital has no such place, best first, each by its first name. If it is
 //              left out, partOf is used. With neither, search finds nothing, which is better than the wrong door.
+//   madeOf     In place of otherwise, for a service whose parts may each have their own sign. All of them are listed.
+//   byReferral True for a clinic that is named for an emergency and does not take one.
 
 // ---------------------------------------------------------------------------------------------------------------------
 // Emergencies
@@ -97,7 +99,8 @@ export const EMERGENCY_PHRASES = {
     stung/suddenly not swallow`,
   sepsis: `
     rash fade/fading/blanch/blanching/glass/purple, stiff neck fever/rash/temperature/light, mottled, septic shock,
-    fever/temperature confused/confusion/drowsy/delirious/floppy, cold/pale/sweaty clammy`,
+    fever/temperature confused/confusion/drowsy/delirious/floppy, cold/pale/sweaty clammy,
+    chemo/chemotherapy/neutropenic fever/feverish/temperature/shivering/shivery/unwell`,
   pregnancyAndBabies: `
     baby not/stopped/less moving/moved/kicking/kicked, not feel/felt baby, no/reduced/fewer baby/fetal movements/kicks,
     pregnant/pregnancy bleeding/bleed/bled, pregnant fell/fallen/cramps/cramping, miscarrying, having miscarriage,
@@ -114,7 +117,7 @@ export const EMERGENCY_PHRASES = {
 
 /** These raise the card too, unless one of the CALM_WORDS stands beside them, as in "stroke ward". */
 export const EMERGENCY_OR_PLACE = `
-  emergency, 999, 911, 112, 000, stroke, chest pain, seizure, sepsis, meningitis, anaphylaxis, epipen,
+  emergency, 999, 911, 112, 000, stroke, chest pain/pains, seizure, sepsis, meningitis, anaphylaxis, epipen,
   head injury, poison, suicide, self harm/harming/harmed, in/into labour, waters broken/gone/breaking, baby coming, cpr,
   defibrillator/defib/aed, narcan/naloxone, fainting`;
 
@@ -303,7 +306,7 @@ export const CARE = [
     partOf: `cardiology`,
     otherwise: `electrophysiology, cardiac investigations, cardiology`,
   },
-  { names: `rapid access chest pain, RACPC`, partOf: `cardiology` },
+  { names: `rapid access chest pain, RACPC, chest pain clinic`, partOf: `cardiology`, byReferral: true },
   { names: `congenital heart, congenital heart disease, ACHD`, words: `hole in the heart`, partOf: `cardiology` },
   {
     names: `coronary care, CCU, cardiac care, acute cardiac unit, telemetry`,
@@ -429,7 +432,7 @@ export const CARE = [
   { names: `diabetic eye screening, retinal screening`, otherwise: `ophthalmology, diabetes` },
   {
     names: `optometry, optician, optical`,
-    words: `glasses, spectacles, contact lenses, eye test, eye exam, sight test, low vision`,
+    words: `glasses, eyeglasses, spectacles, specs, contact lenses, eye test, eye exam, sight test, low vision`,
     otherwise: `ophthalmology`,
   },
   { names: `orthoptics, orthoptist`, words: `squint, lazy eye, double vision`, otherwise: `ophthalmology` },
@@ -506,6 +509,7 @@ export const CARE = [
     words: `prostate, kidney stones, urine, urinary, waterworks, catheter, vasectomy, cystoscopy, testicle,
       circumcision, erectile dysfunction, UTI, urodynamics, lithotripsy, TWOC, penis, prostate biopsy, flow test,
       blood in urine, TURP, water infection, urine infection`,
+    otherwise: `continence`,
   },
   { names: `urogynaecology, urogynae, urogyn`, words: `prolapse, pessary`, partOf: `gynaecology, continence` },
   {
@@ -608,7 +612,7 @@ export const CARE = [
       heme onc`,
     words: `tumour, carcinoma, sarcoma, cancer treatment, lung cancer, bowel cancer, prostate cancer, mesothelioma,
       metastatic`,
-    otherwise: `chemotherapy, radiotherapy, cancer support`,
+    madeOf: `chemotherapy, radiotherapy, cancer support`,
   },
   {
     names: `chemotherapy, chemo, SACT, cancer day unit, oncology day unit, day oncology, oncology infusion,
@@ -707,7 +711,7 @@ export const CARE = [
     names: `maternity, obstetrics, OB, obs, midwifery, obstetrics and gynaecology, having a baby, pregnancy and birth,
       women and babies, women and newborn`,
     words: `baby, new baby`,
-    otherwise: `labour ward, antenatal, birth centre, postnatal`,
+    madeOf: `labour ward, antenatal, birth centre, postnatal`,
   },
   {
     names: `antenatal, prenatal, pregnancy clinic, ANC, antenatal care, prenatal care, maternity outpatients,
@@ -726,7 +730,7 @@ export const CARE = [
     names: `labour ward, delivery suite, labour and delivery, L&D, delivery room, birth suite, birthing suite,
       birthing unit, labour and birth, birthplace, family birth centre, LDR`,
     words: `labour, in labour, giving birth, give birth, childbirth, contractions, caesarean, c-section, induction,
-      waters broken, having a baby, epidural, being induced`,
+      waters broken, waters have broken, having a baby, having baby, epidural, being induced`,
     otherwise: `birth centre, maternity`,
   },
   {
@@ -909,7 +913,7 @@ export const TESTS = [
     names: `radiology, imaging, medical imaging, diagnostic imaging, clinical imaging, diagnostic radiology,
       scans and x-rays, x-ray and scans, x-ray and imaging`,
     words: `scan, diagnostics, fluoroscopy, barium, barium swallow, barium meal`,
-    otherwise: `X-ray, CT, MRI, ultrasound`,
+    madeOf: `X-ray, CT, MRI, ultrasound`,
   },
   {
     names: `X-ray, radiography, plain film`,
@@ -1033,14 +1037,15 @@ export const AMENITIES = [
     otherwise: `accessible toilet, toilets`,
   },
   {
-    names: `baby changing, baby change, nappy changing, diaper changing, parents' room, parenting room`,
+    names: `baby changing, baby change, nappy changing, diaper changing`,
     words: `nappy, diaper, change nappy, change diaper, changing table`,
     otherwise: `baby feeding, toilets`,
   },
   {
-    names: `baby feeding, breastfeeding, infant feeding, lactation, feeding room, nursing room, parents' room`,
+    names: `baby feeding, breastfeeding, infant feeding, lactation, feeding room, nursing room`,
     words: `breastfeed, feed baby, breast pump`,
   },
+  { names: `parents' room, parenting room`, partOf: `baby changing, baby feeding` },
   {
     names: `food, food and drink, refreshments, catering`,
     words: `eat, eating, hungry, starving, drink, thirsty, snack, sandwich, bite to eat, café, coffee, lunch, vegan,
@@ -1110,12 +1115,16 @@ export const AMENITIES = [
   },
   { names: `taxi rank, taxi, cab, taxi stand, rideshare`, words: `Uber, minicab`, otherwise: `drop-off` },
   {
-    names: `chapel, prayer room, multi-faith, multi-faith room, chaplaincy, spiritual care, pastoral care, faith centre,
-      sanctuary, interfaith, meditation room, reflection room, sacred space, prayer, quiet room, quiet space,
-      contemplation room, spiritual centre`,
-    words: `pray, praying, church, mosque, synagogue, temple, chaplain, priest, imam, rabbi, vicar, worship, mass,
-      communion, religion, religious, Muslim, Christian, Jewish, Hindu, Sikh, wudu, padre, minister, last rites,
-      Friday prayers`,
+    names: `chapel, prayer room, multi-faith, multi-faith room, faith centre, sanctuary, interfaith, meditation room,
+      reflection room, sacred space, prayer, quiet room, quiet space, contemplation room, spiritual centre`,
+    words: `pray, praying, church, mosque, synagogue, temple, worship, mass, communion, religion, religious, Muslim,
+      Christian, Jewish, Hindu, Sikh, wudu, Friday prayers`,
+    otherwise: `chaplaincy`,
+  },
+  {
+    names: `chaplaincy, spiritual care, pastoral care`,
+    words: `chaplain, priest, imam, rabbi, vicar, padre, minister, last rites`,
+    otherwise: `chapel`,
   },
   {
     names: `wheelchairs, wheelchair hire, wheelchair loan, shopmobility`,

@@ -70,3 +70,11 @@ test("places that would read the same are told apart by what they are near", () 
     "Building 1 · Ground floor",
   ]);
 });
+
+test("a place asked for in the wrong building is found alone, and the building is reported", () => {
+  const { groups, ignored } = ask("Dermatology, Beech Tower", {
+    ...directoryOf([{ name: "Dermatology" }]),
+    buildings: riverside().buildings.map(each => (each.id === "b3" ? { ...each, name: "Beech Tower" } : each)),
+  });
+  expect([groups.places.map(({ name }) => name), ignored]).toEqual([["Dermatology"], ["Beech Tower"]]);
+});

@@ -166,3 +166,22 @@ test("the clinic comes before the ward of the same speciality", () => {
   const placesFor = hospitalOf({ name: "Renal Ward", category: "ward" }, "Renal Outpatients");
   expect(placesFor("kidney doctor")).toEqual(["Renal Outpatients", "Renal Ward"]);
 });
+
+test("a branch for children, asked for in other words, comes before the adults' place", () => {
+  const placesFor = hospitalOf("Adult Critical Care", "Paediatric Intensive Care Unit");
+  expect(placesFor("pediatric intensive care")).toEqual(["Paediatric Intensive Care Unit"]);
+});
+
+test("a service that is signed only by its parts lists them all", () => {
+  expect(hospitalOf("Ultrasound", "MRI Suite", "X-ray")("imaging")).toEqual(["X-ray", "MRI Suite", "Ultrasound"]);
+});
+
+test.each([
+  ["neuros", "Neurosurgery"],
+  ["endos", "Endoscopy"],
+  ["visitor checkin", "Visitor Check-In"],
+  ["grab n go", "Grab-n-Go Market"],
+])("the name that %j spells comes before what it could mean", (query, name) => {
+  const placesFor = hospitalOf("Neurology", "Endocrinology", "Information Desk", name);
+  expect(placesFor(query)[0]).toBe(name);
+});

@@ -66,3 +66,17 @@ describe("a fresh injury or a sudden illness", () => {
     ["physio for my swollen knee", "Physiotherapy"],
   ])("%j gives %s first", (query, name) => expect(placesFor(query)[0]).toBe(name));
 });
+
+test("chest pain leads to the emergency department, and its clinic to cardiology", () => {
+  const content = directoryOf([
+    { name: "A&E", category: "emergency" },
+    { name: "Pain Clinic" },
+    { name: "Cardiology" },
+  ]);
+  expect(outcomeOf("chest pain", content)).toEqual({ card: true, places: ["A&E"] });
+  expect(outcomeOf("chest pain clinic", content)).toEqual({ card: false, places: ["Cardiology"] });
+});
+
+test.each(["I want to die", "fever on chemo"])("%j lists the hospital's urgent lines", query => {
+  expect(foundIds(ask(query)).contacts).toEqual(["crisis"]);
+});

@@ -18,7 +18,7 @@ test("--json prints a line of ids for each query", async () => {
       .map(line => JSON.parse(line))
   ).toEqual([
     { ...nothing, query: "eyes", places: ["eye"], videos: ["to-eye"] },
-    { ...nothing, query: "chest pain", emergency: true, places: ["ed"] },
+    { ...nothing, query: "chest pain", emergency: true, places: ["ed"], contacts: ["crisis"] },
     { ...nothing, query: "main gate" },
   ]);
 });

@@ -17,7 +17,7 @@ export const Results = memo(function Results({ results }) {
       header={<ResultNotes results={results} sections={sections} />}
       footer={
         <>
-          {sections.length === 0 && <NoMatch query={results.query} />}
+          {sections.length === 0 && !results.emergency && <NoMatch query={results.query} />}
           <UrgentHelpLink />
         </>
       }
