@@ -5,6 +5,7 @@ const UNCOMPILED = [
   "@react-navigation",
   "standard-navigation",
   "@?expo.*",
+  "@exodus",
   "polylabel",
   "tinyqueue",
   "rbush",

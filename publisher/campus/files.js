@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, realpathSync, statSync } from "node:fs";
 import path from "node:path";
+import { legacyHookDecode as decode } from "@exodus/bytes/encoding-lite.js";
 import { Refusal } from "../refusal.js";
 import { FOLDER_LIMITS, MB, pastLimit } from "./limits.js";
 import { quoted } from "./problems.js";
@@ -52,17 +53,10 @@ export function readBytes(file, limit) {
 const NOT_UTF8 =
   'The file is not UTF-8 text, so its letters could be misread. Save it again as UTF-8: in Excel, as "CSV UTF-8".';
 
-function decoded(bytes) {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    throw new Refusal(NOT_UTF8);
-  }
-}
-
+/** UTF-8, or what a byte-order mark names. Bytes that are neither come out as replacement marks or nulls. */
 export function readText(file, limit) {
-  const text = decoded(readBytes(file, limit));
-  if (text.includes("\0")) throw new Refusal(NOT_UTF8);
+  const text = decode(readBytes(file, limit));
+  if (/[\0\uFFFD]/.test(text)) throw new Refusal(NOT_UTF8);
   return text;
 }
 

@@ -23,12 +23,12 @@ const wayOfSaving = fc.record({
   delimiter: fc.constantFrom(",", ";", "\t"),
   record_delimiter: fc.constantFrom("\n", "\r\n", "\r"),
   quoted: fc.boolean(),
-  bom: fc.boolean(),
+  encoding: fc.constantFrom(["", "utf8"], ["\uFEFF", "utf8"], ["\uFEFF", "utf16le"]),
 });
 
-function savedAgain(text, { habits, ...options }) {
+function savedAgain(text, { habits, encoding: [mark, encoding], ...options }) {
   const rows = habits.reduce((changed, habit) => HABITS[habit](changed), parse(text));
-  return stringify(rows, { ...options, quoted_match: "\n" });
+  return Buffer.from(mark + stringify(rows, { ...options, quoted_match: "\n" }), encoding);
 }
 
 test("every table gives the same content, however it was saved", async () => {
@@ -99,7 +99,6 @@ test.each([
 
 test.each([
   ["Windows-1252", Buffer.from(TABLE_FILES["places.csv"], "latin1"), 'in Excel, as "CSV UTF-8"'],
-  ["Excel's Unicode Text", Buffer.from(`\uFEFF${SMALLEST["places.csv"]}`, "utf16le"), 'in Excel, as "CSV UTF-8"'],
   ["UTF-16 that does not say so", Buffer.from(SMALLEST["places.csv"], "utf16le"), "not UTF-8 text"],
   ["an empty file", "", "The file is empty"],
   ["too many bytes", Buffer.alloc(FOLDER_LIMITS.tableBytes + 1, "a"), "past the limit of 16 MB"],
@@ -110,7 +109,7 @@ test.each([
   expect((await readFiles({ ...FULL, "places.csv": bytes })).said).toEqual(saying(words));
 });
 
-test("a table is found in any letter case, or as a .txt file", async () => {
+test("a table is found in any letter case, or as Excel's Unicode Text", async () => {
   const { said, content } = await readFiles({ ...SMALLEST, "places.csv": null, "Places.TXT": SMALLEST["places.csv"] });
   expect([said, content.places.length]).toEqual([[], 1]);
 });
