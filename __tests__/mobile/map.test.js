@@ -259,3 +259,8 @@ describe("my position", () => {
     expect(location.isWatched()).toBe(false);
   });
 });
+
+test("a link to show a place that has gone says so", async () => {
+  await openMap("site plan", { link: "/map?show=old-shop" });
+  expect(screen.getByText("That place is not in the guide now")).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
-import { floorLevel } from "./floors.js";
+import { dotted } from "../words/phrases.js";
+import { floorLabel, floorLevel } from "./floors.js";
 import { buildingOf, listedPlace } from "./lookup.js";
 import { buildingLabel } from "./whereabouts.js";
 
@@ -29,3 +30,6 @@ export function whatBecameOf(content, then) {
   const sameFloor = !now.floor || !then.floor || storey(now.floor) === storey(then.floor);
   return { place, moved: !sameBuilding || !sameFloor };
 }
+
+/** @example formerWhereabouts(favourite) // "Building 3, Outpatients · Floor 1" */
+export const formerWhereabouts = ({ building, floor }) => dotted(building, floorLabel(floor));

@@ -45,8 +45,8 @@ export function pointSpot(content, { lat, lng }, name = "Point on the map") {
  * @example fullName(infirmaryRoad) // "Infirmary Road bus stop"
  */
 export function fullName({ kind, name, category }) {
-  if (kind !== "stop" || /\b(stop|station|stand)\b/i.test(name)) return name;
-  if (category === "train") return `${name} station`;
+  if (kind !== "stop" || /\b(stop|stand|(bus|coach) station)\b/i.test(name)) return name;
+  if (category === "train") return /\bstation\b/i.test(name) ? name : `${name} station`;
   const lacksMode = Object.hasOwn(MODES, category) && !name.toLowerCase().split(/\W/).includes(category);
   return lacksMode ? `${name} ${category} stop` : `${name} stop`;
 }

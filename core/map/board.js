@@ -1,5 +1,6 @@
 import RBush from "rbush";
 import { oncePer } from "../content/oncePer.js";
+import { pointSpot } from "../content/spots.js";
 import { isInside } from "../geometry/outlines.js";
 import { boxAround } from "./boxes.js";
 import { typeset } from "./typeset.js";
@@ -23,6 +24,8 @@ const ring = radius => COMPASS.map(angle => [radius * Math.sin(angle), -radius *
  * @example nudges(10).length // 9
  */
 export const nudges = (...distances) => [[0, 0], ...distances.flatMap(ring)];
+
+const ASIDE = nudges(12, 24, 36, 48, 60);
 
 /** @example isButton(buildingNumberMark) // true */
 export const isButton = mark => Boolean(mark.label && mark.opens);
@@ -69,9 +72,9 @@ export function emptyBoard(sheet, scale, textScale) {
     return null;
   }
 
-  /** Puts a mark that must show in the nearest free room, with a line back to where it belongs. */
-  function insist(mark) {
-    let placed = put(mark);
+  /** Puts a mark that must show in the nearest free room, `preferred` if close, with a line back to where it belongs. */
+  function insist(mark, preferred) {
+    let placed = put(mark, ASIDE, preferred);
     for (let distance = 12; !placed; distance += 12) placed = put(mark, ring(distance));
     if (Math.hypot(placed.x - mark.x, placed.y - mark.y) > mark.height / 2) leaders.push([mark, placed]);
     return placed;
@@ -94,10 +97,27 @@ export function emptyBoard(sheet, scale, textScale) {
     return typesets.get(key);
   }
 
-  const within = building => point => {
-    const [lat, lng] = sheet.toLatLng(point.x / scale, point.y / scale);
-    return isInside({ lat, lng }, building);
-  };
+  function groundAt({ x, y }) {
+    const [lat, lng] = sheet.toLatLng(x / scale, y / scale);
+    return { lat, lng };
+  }
+  const within = building => point => isInside(groundAt(point), building);
+  const offOtherRoofs = spot => point =>
+    [null, spot.buildingId].includes(pointSpot(sheet.content, groundAt(point)).buildingId);
 
-  return { sheet, scale, marks, leaders, put, insist, shrink, isClear, keepClear, pointOf, words, within };
+  return {
+    sheet,
+    scale,
+    marks,
+    leaders,
+    put,
+    insist,
+    shrink,
+    isClear,
+    keepClear,
+    pointOf,
+    words,
+    within,
+    offOtherRoofs,
+  };
 }

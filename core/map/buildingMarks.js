@@ -31,7 +31,10 @@ export const signedBuildings = oncePer(sheet => {
 
 function putSign(board, spot, sign, mustShow) {
   const mark = { key: spot.ref, label: spot.name, opens: { spots: [spot] }, ...board.pointOf(spot), ...sign };
-  return board.put(mark, NUDGES, board.within(spot.item)) ?? (mustShow ? board.insist(mark) : null);
+  return (
+    board.put(mark, NUDGES, board.within(spot.item)) ??
+    (mustShow ? board.insist(mark, board.offOtherRoofs(spot)) : null)
+  );
 }
 
 const carriesName = (board, { item, breadth }) =>

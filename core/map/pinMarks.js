@@ -61,7 +61,8 @@ function putNear(board, mark, spot) {
  */
 export function putCrowd(board, crowd, options) {
   const mark = markFor(board, crowd, options);
-  return putNear(board, mark, crowd.members[0]) ?? (options.mustShow ? board.insist(mark) : null);
+  const [spot] = crowd.members;
+  return putNear(board, mark, spot) ?? (options.mustShow ? board.insist(mark, board.offOtherRoofs(spot)) : null);
 }
 
 /**
@@ -86,7 +87,7 @@ export function putIndoors(board, crowds, { favourites, mustShow }) {
   const seats = crowds.map(({ x, y, members }) => putNear(board, { ...largest, x, y }, members[0]));
   const seated = new Map(seats.filter(Boolean).map(seat => [seat, []]));
   if (seated.size === 0) {
-    if (mustShow) board.insist(largest);
+    if (mustShow) board.insist(largest, board.offOtherRoofs(everyone.members[0]));
     return;
   }
 

@@ -22,7 +22,8 @@ function sortedCrowds(board, { only, chosen, walk, favourites }) {
   const { content } = board.sheet;
   const [prominent, outdoors, indoors] = [[], [], new Map()];
   // A walk, or a place seen from afar, would be lost among the pins of the buildings around it.
-  const showsIndoors = !walk && (board.scale >= EVERYTHING_FROM || chosen.every(spot => spot.kind === "building"));
+  const indoorsFrom = chosen.every(spot => spot.kind === "building") ? OVERVIEW_UNTIL : EVERYTHING_FROM;
+  const showsIndoors = !walk && board.scale >= indoorsFrom;
 
   for (const spot of only ?? mapSpots(content)) {
     if (chosen.some(({ ref }) => ref === spot.ref)) continue;

@@ -3,8 +3,11 @@ import { visitInstant } from "./visitTime.js";
 
 const TYPED_TIME = /^(\d\d??)(?:[:.,h ]?(\d\d))? ?(?:([ap])\.?m?\.?)?$/;
 
-/** Clinics run by day, so "7" is more likely the morning, and "6" the evening. */
-const EARLIEST_LIKELY = 7 * 60;
+/** Clinics run by day, so "7" is the morning and "4" the afternoon. Between them lie both admissions and visiting. */
+function likelierHalf(typed, morning) {
+  if (morning < 5 * 60) return 1;
+  return morning >= 7 * 60 || typed.startsWith("0") ? 0 : null;
+}
 
 function meaningsOf(typed) {
   const [, hour, minute = 0, letter] = TYPED_TIME.exec(typed) ?? [];
@@ -16,15 +19,16 @@ function meaningsOf(typed) {
 
 /**
  * What a typed time can mean, and the meaning that stands: the one in the chosen `half` of the day (0 for the morning,
- * 1 for after noon), or else the likelier. A phone's number pad has no colon, so none is needed.
+ * 1 for after noon), or else any likelier one. A phone's number pad has no colon, so none is needed.
  *
  * @example readTypedTime("230") // { meanings: [150, 870], minutes: 870 }
  * @example readTypedTime("25:00") // { meanings: [], minutes: null }
  */
 export function readTypedTime(typed, half) {
-  const meanings = meaningsOf(typed.normalize("NFKC").trim().toLowerCase());
-  const likelierHalf = meanings[0] < EARLIEST_LIKELY ? 1 : 0;
-  return { meanings, minutes: meanings[half ?? likelierHalf] ?? meanings[0] ?? null };
+  const plain = typed.normalize("NFKC").trim().toLowerCase();
+  const meanings = meaningsOf(plain);
+  const standing = meanings.length > 1 ? (half ?? likelierHalf(plain, meanings[0])) : 0;
+  return { meanings, minutes: meanings[standing] ?? null };
 }
 
 /**
@@ -42,13 +46,15 @@ export function typedTimeOf(minutes) {
  *
  * @example visitErrors(content, { day: null, minutes: 630 }, now) // { day: "Choose the day of your visit" }
  */
-export function visitErrors(content, { day, minutes }, at) {
+export function visitErrors(content, { day, minutes, meanings = [] }, at) {
   if (day && minutes !== null) {
     return isOver(content, { day, minutes }, at) ? { time: "That time has passed. Check the day and time" } : {};
   }
   return {
     ...(!day && { day: "Choose the day of your visit" }),
-    ...(minutes === null && { time: "Type the time, such as 10:30 or 1030" }),
+    ...(minutes === null && {
+      time: meanings.length ? "Choose morning or evening" : "Type the time, such as 10:30 or 1030",
+    }),
   };
 }
 

@@ -1,18 +1,17 @@
 import { alertsFor } from "../alerts/activeAlerts.js";
-import { floorLabel } from "../content/floors.js";
+import { formerWhereabouts } from "../content/remembered.js";
 import { whereabouts } from "../content/whereabouts.js";
 import { isKnownShut } from "../hours/openState.js";
 import { holidayCastsDoubt } from "../hours/openWords.js";
 import { readHours } from "../hours/readHours.js";
 import { DAY_MINUTES } from "../hours/spans.js";
 import { needsParking, spotsToArriveBy } from "../places/arrivals.js";
-import { dotted } from "../words/phrases.js";
 import { visitInstant } from "./visitTime.js";
 
 function moveWarning(content, { visit, place, moved }) {
   if (!moved) return null;
   const now = whereabouts(content, place) || "another part of the campus";
-  const before = dotted(visit.building, floorLabel(visit.floor));
+  const before = formerWhereabouts(visit);
   return { key: "moved", title: `${place.name} has moved`, text: `Now: ${now}.${before && ` Before: ${before}.`}` };
 }
 

@@ -5,6 +5,7 @@ import { mapFilters } from "../../core/map/mapSpots.js";
 import { useContent } from "./useContent.js";
 import { useStarredIds } from "./useMapScene.js";
 import { useMapSurface } from "./useMapSurface.js";
+import { useMessages } from "./useMessages.js";
 import { useMyPosition } from "./useMyPosition.js";
 
 export function useMapFilters() {
@@ -42,6 +43,12 @@ export function useCampusMap(params) {
   useEffect(() => {
     if (spot) leavePicture();
   }, [spot, leavePicture]);
+
+  const { tell } = useMessages();
+  const isGone = Boolean(params?.show) && !spot;
+  useEffect(() => {
+    if (isGone) tell("That place is not in the guide now");
+  }, [isGone, tell]);
 
   function showMe() {
     if (found) return frameMe();

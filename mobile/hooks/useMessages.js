@@ -12,9 +12,11 @@ export function useMessages() {
   const { messages } = useLaunched();
   return useMemo(
     () => ({
-      tell: (text, choice) => messages.setState({ toast: { text, choice } }),
+      tell: (text, choice) =>
+        messages.setState(({ toast }) => ({ toast: { text, choice, earlier: toast?.choice ? toast : null } })),
       ask: question => messages.setState({ question }),
       closeToast: () => messages.setState({ toast: null }),
+      showEarlierToast: () => messages.setState(({ toast }) => ({ toast: toast?.earlier ?? null })),
       closeQuestion: () => messages.setState({ question: null }),
     }),
     [messages]

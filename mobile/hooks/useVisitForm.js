@@ -25,7 +25,7 @@ export function useVisitForm(place, id) {
   const { meanings, minutes } = readTypedTime(typed, half);
   const arrival = arrivals.includes(chosen.arrival) ? chosen.arrival : arrivals[0];
   const visit = { ...chosen, ...rememberPlace(content, place), minutes, arrival };
-  const errors = visitErrors(content, visit, now);
+  const errors = visitErrors(content, { ...visit, meanings }, now);
 
   /** Resolves to whether the visit was kept. */
   async function submit() {

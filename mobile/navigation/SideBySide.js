@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { EmptyState } from "../components/common/EmptyState.js";
-import { Beside } from "../hooks/useBeside.js";
+import { Beside, OpenBeside } from "../hooks/useBeside.js";
 import { colours } from "../styles/theme.js";
 import { SCREENS } from "./screens.js";
 
@@ -20,7 +20,9 @@ export function SideBySide({ state: { routes }, descriptors }) {
     <View style={styles.panes}>
       {routes.map(route => (
         <View key={route.key} style={styleOf(route)}>
-          <Beside value={route === detail ? leading.name : null}>{descriptors[route.key].render()}</Beside>
+          <Beside value={route === detail ? leading.name : null}>
+            <OpenBeside value={route === leading ? detail : null}>{descriptors[route.key].render()}</OpenBeside>
+          </Beside>
         </View>
       ))}
       {prompt && !detail && (

@@ -42,3 +42,7 @@ test.each([
 ])("the stop %s, by %s, is called %s", (name, category, called) => {
   expect(fullName({ kind: "stop", name, category })).toBe(called);
 });
+
+test("a bus stop named for a police station is still called a bus stop", () => {
+  expect(fullName({ kind: "stop", name: "Police Station", category: "bus" })).toBe("Police Station bus stop");
+});

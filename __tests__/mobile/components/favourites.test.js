@@ -29,6 +29,13 @@ test("a full swipe removes a favourite, and Undo puts it back where it was", asy
   expect(favouriteNames()).toEqual(["Eye Clinic", "Pharmacy", "Café"]);
 });
 
+test("two favourites removed in a row can both be had back", async () => {
+  keepFavourites("eye", "pharmacy", "cafe");
+  await launchApp({ link });
+  for (const name of ["Edit", "Remove: Eye Clinic", "Remove: Pharmacy", "Undo", "Undo", "Done"]) await tap(name);
+  expect(favouriteNames()).toEqual(["Eye Clinic", "Pharmacy", "Café"]);
+});
+
 test("buttons and screen-reader actions do what the gestures do", async () => {
   keepFavourites("eye", "pharmacy", "cafe");
   await launchApp({ link });
@@ -65,6 +72,7 @@ test("a favourite that has moved says so until it is opened", async () => {
   keepFavourites("eye");
   await launchApp({ link, content: withPlace(riverside(), "eye", { floor: "2" }) });
   await tap(/^Eye Clinic, Moved, Building 3, Outpatients · Floor 2/);
+  expect(screen.getByText("Before: Building 3, Outpatients · Floor 1")).toBeOnTheScreen();
   await tap("Back");
   expect(screen.queryByText("Moved")).toBeNull();
 });

@@ -52,6 +52,16 @@ test("the form says what is missing, and a double tap saves one visit", async ()
   expect(screen.getAllByRole("button", { name: /^Eye Clinic, Monday,? 1 February, 14:30/ })).toHaveLength(1);
 });
 
+test("a time that is as likely morning as evening has to be chosen", async () => {
+  await launchApp({ link: "/plan-visit?place=eye" });
+  await fillIn(/^Thursday,? 7 January/, "645");
+  await tap("Save visit");
+  sees("Choose morning or evening");
+  await tap("06:45 morning", "radio");
+  await tap("Save visit");
+  sees("Tomorrow, 06:45");
+});
+
 test("a time that has just gone is cautioned against", async () => {
   await launchApp({ link: "/plan-visit?place=eye" });
   await fillIn(/today/, "930");

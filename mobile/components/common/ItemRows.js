@@ -18,7 +18,16 @@ function ItemRow({ screen, id, name, title = name, lines, onUse, ...rest }) {
     onUse?.();
     open(screen, { id });
   }
-  return <Row title={title} lines={lines} label={withCommas(name, ...lines)} onPress={openItem} {...rest} />;
+  return (
+    <Row
+      title={title}
+      lines={lines}
+      label={withCommas(name, ...lines)}
+      opens={[screen, id]}
+      onPress={openItem}
+      {...rest}
+    />
+  );
 }
 
 export function VideoRow({ video, ...rest }) {

@@ -55,6 +55,7 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
             ]
           : told,
       ]}
+      opens={["Place", place.id]}
       onPress={using(() => open("Place", { id: place.id }))}
       {...rest}
     >

@@ -13,7 +13,7 @@ const READING_TIME = 8000;
 /** The latest short message. One with a choice, such as Undo, waits for as long as the user needs. */
 export function Toast() {
   const toast = useToast();
-  const { closeToast } = useMessages();
+  const { closeToast, showEarlierToast } = useMessages();
   const { tight } = useRoom();
 
   useEffect(() => {
@@ -25,8 +25,9 @@ export function Toast() {
   if (!toast) return null;
   const { text, choice } = toast;
 
+  // A double tap can remove two things, so one Undo uncovers the one before it.
   function choose() {
-    closeToast();
+    showEarlierToast();
     choice.onPress();
   }
 

@@ -25,6 +25,7 @@ export function ContactsPage() {
           lines={[department, hours]}
           label={withCommas(name, department, hours)}
           mark="chevron-right"
+          opens={["Contact", id]}
           onPress={() => open("Contact", { id })}
         />
         {Boolean(phone || email) && <ContactLinks contact={contact} />}

@@ -7,6 +7,7 @@ import { GonePage } from "../common/GonePage.js";
 import { GuideAge } from "../common/GuideAge.js";
 import { Notice } from "../common/Notice.js";
 import { Words } from "../common/Words.js";
+import { MovedNotice } from "./elements/MovedNotice.js";
 import { PlaceAlerts } from "./elements/PlaceAlerts.js";
 import { GetInTouch } from "./sections/GetInTouch.js";
 import { GettingThere } from "./sections/GettingThere.js";
@@ -28,6 +29,7 @@ function PlaceDetails({ place }) {
     <PlaceFrame place={place}>
       <PlaceTitle place={place} />
       {place.staffOnly && <Notice icon="badge-account-outline" title="Staff only" />}
+      <MovedNotice place={place} />
       <PlaceActions place={place} />
       <PlaceAlerts place={place} />
       <GuideAge />

@@ -32,6 +32,7 @@ export function MySuggestionsPage() {
           STATUS_LABELS[suggestion.status],
         ]}
         mark="chevron-right"
+        opens={["Suggest", suggestion.id]}
         onPress={() => open("Suggest", { id: suggestion.id })}
       />
     </RowCard>

@@ -3,9 +3,15 @@ import { useContent } from "../../hooks/useContent.js";
 import { useOpen } from "../../hooks/useOpen.js";
 import { Section } from "../common/Card.js";
 import { ListPage } from "../common/ListPage.js";
+import { SwitchboardButton } from "../common/SwitchboardButton.js";
 import { StopCard } from "./elements/StopCard.js";
 
-const EMPTY = { icon: "bus", title: "No stops are listed", text: "Getting Here has the entrances and car parks." };
+const EMPTY = {
+  icon: "bus",
+  title: "No stops are listed",
+  text: "Ask the hospital which services stop nearby.",
+  children: <SwitchboardButton />,
+};
 const HEADINGS = [...Object.values(MODES), modeLabel("")];
 const rankOf = stop => HEADINGS.indexOf(modeLabel(stop.mode));
 

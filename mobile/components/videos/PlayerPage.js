@@ -20,7 +20,7 @@ export function PlayerPage({ route }) {
     <Page title={video.title}>
       <Playback video={video} />
       {ends.length === 2 && hasWalks(content) && (
-        <Button icon="walk" label="This walk, step by step" onPress={() => open("Directions", { from, to })} />
+        <Button icon="walk" label="Directions between these places" onPress={() => open("Directions", { from, to })} />
       )}
       <PlaceRows title="From and to" places={ends} />
     </Page>

@@ -17,12 +17,14 @@ import { VisitWarnings } from "./elements/VisitWarnings.js";
 import { VisitWay } from "./elements/VisitWay.js";
 import { Timetable } from "./sections/Timetable.js";
 import { VisitActions } from "./sections/VisitActions.js";
+import { VisitsPage } from "./VisitsPage.js";
 
-/** One visit. Its link does not say which, so a link opens the next. */
+/** One visit. Its link does not say which, so where there are several, a link lists them. */
 export function VisitPage({ route }) {
-  const { visits, next } = useVisits();
+  const { visits } = useVisits();
   const id = route.params?.id;
-  const visit = id ? visits.find(each => each.id === id) : next;
+  if (!id && visits.length > 1) return <VisitsPage />;
+  const visit = visits.find(each => !id || each.id === id);
   return <Page title="Your visit">{visit ? <VisitDetails visit={visit} /> : <NoVisits />}</Page>;
 }
 

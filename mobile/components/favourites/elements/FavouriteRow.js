@@ -1,7 +1,5 @@
-import { floorLabel } from "../../../../core/content/floors.js";
-import { whatBecameOf } from "../../../../core/content/remembered.js";
+import { formerWhereabouts, whatBecameOf } from "../../../../core/content/remembered.js";
 import { whereabouts } from "../../../../core/content/whereabouts.js";
-import { dotted } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { Button, IconButton } from "../../common/Button.js";
 import { PlaceRow } from "../../common/PlaceRow.js";
@@ -29,7 +27,7 @@ export function FavouriteRow({ favourite, editing, moves }) {
   }
 
   if (!place) {
-    const was = dotted(favourite.building, floorLabel(favourite.floor));
+    const was = formerWhereabouts(favourite);
     return (
       <Row title={name} lines={[GONE, was && `Was in ${was}`]}>
         <Button kind="quiet" label="Remove" spoken={`Remove: ${name}`} onPress={moveNamed("remove").act} />

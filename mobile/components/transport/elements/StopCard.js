@@ -26,6 +26,7 @@ export function StopCard({ stop, onPress }) {
         lines={lines}
         label={[stopName, ...lines].join(", ")}
         mark={onPress && "chevron-right"}
+        opens={["Stop", stop.id]}
         onPress={onPress}
       />
       <Button

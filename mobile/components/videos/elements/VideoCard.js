@@ -22,7 +22,7 @@ export function VideoCard({ video }) {
       style={styles.card}
     >
       <Picture path={video.thumbnail} style={styles.thumbnail} />
-      <Row category="video" title={<Strong>{video.title}</Strong>} lines={lines} />
+      <Row category="video" title={<Strong>{video.title}</Strong>} lines={lines} opens={["Video", video.id]} />
     </Tappable>
   );
 }

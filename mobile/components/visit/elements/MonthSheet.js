@@ -5,8 +5,9 @@ import { letterDayText } from "../../../../core/visits/visitTime.js";
 import { dayText } from "../../../../core/words/measures.js";
 import { withCommas } from "../../../../core/words/phrases.js";
 import { useLocale } from "../../../hooks/useLocale.js";
-import { useRoom } from "../../../hooks/useRoom.js";
-import { colours, radius, space } from "../../../styles/theme.js";
+import { useMeasured } from "../../../hooks/useMeasured.js";
+import { useTextScale } from "../../../styles/textSize";
+import { colours, radius, size, space } from "../../../styles/theme.js";
 import { IconButton } from "../../common/Button.js";
 import { Spoken } from "../../common/Spoken.js";
 import { Tappable } from "../../common/Tappable.js";
@@ -16,6 +17,7 @@ const [MONDAY, SUNDAY] = [0, 6];
 
 /** Where seven days in a line would be too small to tap or to read, there are four, each with its weekday. */
 const COLUMNS = { week: 7, folded: 4 };
+const TWO_DIGITS = 28;
 
 function Day({ day, today, chosen, folded, isWayIn, onChoose }) {
   const locale = useLocale();
@@ -48,13 +50,15 @@ export function MonthSheet({ today, chosen, onChoose }) {
   const first = month > today ? month : today;
   const nextMonth = monthStart(first, 1);
   const weeks = weeksFrom(first, locale.units === "us" ? SUNDAY : MONDAY);
-  const folded = useRoom().narrow;
+  const [room, measuring] = useMeasured();
+  const leastDay = Math.max(size.target, TWO_DIGITS * useTextScale());
+  const folded = room?.width < COLUMNS.week * leastDay;
   const isOffered = day => first <= day && day < nextMonth;
   const wayIn = chosen && isOffered(chosen) ? chosen : first;
   const title = dayText(first, locale, "month");
 
   return (
-    <View>
+    <View {...measuring}>
       <View style={styles.line}>
         <IconButton
           label="Earlier month"

@@ -26,6 +26,7 @@ export function VisitRow({ visit, warnings = [] }) {
       lines={[when, ...shownWarnings]}
       label={[name, when, ...warnings.map(warning => warning.title)].join(", ")}
       mark="chevron-right"
+      opens={["Visit", visit.id]}
       onPress={() => open("Visit", { id: visit.id })}
     />
   );

@@ -37,7 +37,7 @@ export function DayQuestion({ day, error, onChoose }) {
           <Icon name="calendar-edit" />
         </Tappable>
       ) : (
-        <View role="group" aria-label="Day" style={styles.box}>
+        <View role="group" aria-label="Day" style={[styles.box, styles.wide]}>
           <MonthSheet today={today} chosen={day} onChoose={choose} />
         </View>
       )}
@@ -50,5 +50,7 @@ const styles = StyleSheet.create({
   question: { gap: space.xs },
   box: { borderRadius: radius.field, borderWidth: 1.5, borderColor: colours.fieldLine, backgroundColor: colours.card },
   answer: { flexDirection: "row", alignItems: "center", gap: space.s, padding: space.m },
+  // So that a week fits a phone that is 360 wide.
+  wide: { marginHorizontal: -space.s },
   words: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { Field } from "../../common/Field.js";
 const PARTS_OF_DAY = [
   [5, "night"],
   [12, "morning"],
-  [18, "afternoon"],
+  [17, "afternoon"],
   [24, "evening"],
 ];
 const partOfDay = minutes => PARTS_OF_DAY.find(([hour]) => minutes < hour * 60)[1];
