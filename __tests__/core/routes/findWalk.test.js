@@ -1,23 +1,11 @@
 import { riverside } from "../../support/riverside.js";
-import {
-  GATE,
-  STREET,
-  block,
-  closing,
-  doorOf,
-  endOf,
-  placeAt,
-  sketch,
-  textsOf,
-  walkOn,
-  way,
-} from "../../support/walks.js";
+import { GATE, STREET, closing, doorOf, endOf, placeAt, sketch, textsOf, walkOn, way } from "../../support/walks.js";
 
 describe("a walk across Riverside", () => {
   test("takes the steps when they are shorter, and says so", () => {
     const walk = walkOn(riverside(), "car-park-a", "eye");
     expect(walk).toMatchObject({ metres: 148, access: "hasSteps" });
-    expect(textsOf(walk)[0]).toContain("take the steps");
+    expect(textsOf(walk)[1]).toBe("Turn left, towards Outpatients. On the way, take the steps");
   });
 
   test("goes round when steps are avoided, in a few steps that name landmarks", () => {
@@ -99,44 +87,6 @@ test("a path that nobody has marked is not called step-free", () => {
   expect(walkOn(sketch({ paths: [{ ...STREET, wheelchair: null }] }), "gate", [300, 100]).access).toBe(
     "avoidsKnownSteps"
   );
-});
-
-test("forty wiggles past as many side paths are one step", () => {
-  const points = Array.from({ length: 41 }, (_, index) => `${index * 10},${100 + (index % 2) * 4}`);
-  const sides = points.map((point, index) => way(`side-${index}`, `${point} ${index * 10},130`));
-  const walk = walkOn(sketch({ paths: [way("wiggly", points.join(" ")), ...sides] }), "gate", [400, 100]);
-  expect(textsOf(walk)).toEqual(["Set off with A Block ahead on your left", "You have reached the spot"]);
-});
-
-describe("the first step", () => {
-  const firstStep = (buildings, paths = [{ ...STREET, name: "High Street" }]) =>
-    textsOf(walkOn(sketch({ buildings, paths, places: [GATE] }), "gate", [100, 100]))[0];
-
-  test.each([
-    [[120, 90], "Head along High Street towards B Block"],
-    [[40, 110], "Set off along High Street with B Block on your right"],
-    [[-10, 20], "Set off along High Street with B Block on your left"],
-    [[70, 160], "Set off along High Street with B Block ahead on your right"],
-    [[-60, 90], "Set off along High Street with B Block behind you"],
-  ])("goes by a building at %j", (corner, text) => {
-    expect(firstStep([block("B", [...corner, 20, 20])])).toBe(text);
-  });
-
-  test("names nothing that is hidden, and no compass point", () => {
-    const screen = block("wall", [-30, 50, 10, 100], { name: "" });
-    expect(firstStep([screen, block("B", [-60, 90, 20, 20])])).toBe("Follow the line on the map along High Street");
-  });
-
-  test("from a building with no door mapped puts the walker's back to it", () => {
-    expect(textsOf(walkOn(sketch(), "clinic", "gate"))[1]).toBe(
-      "Set off with A Block behind you, to reach the path (line approximate)"
-    );
-  });
-});
-
-test("a turn that keeps to one street does not go onto it", () => {
-  const paths = [way("high", "0,100 200,100 200,300", { name: "High Street" }), way("on", "200,100 300,100")];
-  expect(textsOf(walkOn(sketch({ paths }), "gate", [200, 300]))[1]).toBe("Turn right to stay on High Street");
 });
 
 test("a door with a path to it beats a slightly nearer one across the grass", () => {

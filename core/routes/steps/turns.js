@@ -1,8 +1,10 @@
 import simplify from "simplify-js";
 import { apart, lengthOf, pointsOf, segmentsOf, turnBetween } from "../../geometry/plane.js";
+import { runsOf } from "../legs.js";
 
-/** Wiggles narrower than these many metres are ironed out. The wider are tried while a walk has too many steps. */
-const WIGGLES = [5, 8, 12, 18];
+/** Wiggles narrower than this many metres are ironed out, and wide ones too when a walk has many steps. */
+const WIGGLE = 5;
+const WIDE_WIGGLE = 8;
 const METRES_A_STEP = 75;
 const LEAST_TURN = 35;
 const LEAST_BEND = 60;
@@ -10,6 +12,9 @@ const LEAST_BEND = 60;
 /** Two turns closer than this are told in one breath, and a last turn this close to the end is not told at all. */
 const ONE_BREATH = 25;
 const FEW_PACES = 6;
+
+/** A way that is entered without a turn gets a step of its own when it is followed for this many metres. */
+const WORTH_NAMING = 40;
 
 const TURN_WORDS = {
   straight: "Go straight ahead",
@@ -23,10 +28,14 @@ const TURN_WORDS = {
 
 const isJunction = node => node.links?.length > 2;
 
-/** A bend where no other path leaves needs no step of its own: there is nowhere else to go. */
+/**
+ * A bend within one path, where no other leaves, needs no step of its own: there is nowhere else to go. Where one path
+ * gives way to another there may be a junction that the map leaves out, as it does on the streets to a stop.
+ */
 function turnsAlong(legs, wiggle) {
   const points = pointsOf(legs);
-  const choices = legs.filter(leg => isJunction(leg.b) || !leg.path).map(leg => leg.b);
+  const endsAtChoice = ({ b, path }, index) => isJunction(b) || !path || path !== legs[index + 1]?.path;
+  const choices = legs.filter(endsAtChoice).map(leg => leg.b);
   const headings = segmentsOf(simplify(points, wiggle, true));
   const corners = headings
     .slice(1)
@@ -36,6 +45,17 @@ function turnsAlong(legs, wiggle) {
   const turns = corners.filter(({ heading }) => choices.some(choice => apart(choice, heading.a) <= 2 * wiggle));
   const bends = corners.filter(corner => !turns.includes(corner) && Math.abs(corner.angle) >= LEAST_BEND);
   return { firstHeading: headings[0], turns, bends };
+}
+
+/** Where a walk goes straight on into a way with a new name, well away from any turn. */
+function newNames(legs, turns) {
+  const nameOf = leg => leg.path?.name;
+  const metresBetween = (one, other) => lengthOf(legs.slice(Math.min(one, other), Math.max(one, other)));
+  return runsOf(legs, nameOf)
+    .filter(run => nameOf(run[0]) && lengthOf(run) > WORTH_NAMING)
+    .map(([heading]) => ({ heading, angle: 0, at: legs.indexOf(heading) }))
+    .filter(({ heading, at }) => legs.findIndex(leg => nameOf(leg) === nameOf(heading)) === at)
+    .filter(({ at }) => [{ at: 0 }, ...turns].every(turn => metresBetween(turn.at, at) > ONE_BREATH));
 }
 
 function splitAt(legs, { firstHeading, turns, bends }) {
@@ -52,19 +72,17 @@ function splitAt(legs, { firstHeading, turns, bends }) {
 }
 
 /**
- * Splits an outdoor run at the turns worth telling. Each piece starts with the turns in its `angles` (none for the
- * first, and two for a quick left and right), sets off along its `heading`, and perhaps `bends`.
+ * Splits a run at the turns and the new names worth telling. Each piece starts with the turns in its `angles` (none for
+ * the first, and two for a quick left and right), sets off along its `heading`, and perhaps `bends`.
  *
  * @example splitAtTurns(legs).map(piece => piece.angles) // [[], [90], [-90, 85]]
  */
 export function splitAtTurns(legs) {
-  const enough = 2 + lengthOf(legs) / METRES_A_STEP;
-  let pieces;
-  for (const wiggle of WIGGLES) {
-    pieces = splitAt(legs, turnsAlong(legs, wiggle));
-    if (pieces.length <= enough) break;
-  }
-  return pieces;
+  const fine = turnsAlong(legs, WIGGLE);
+  const isBrief = splitAt(legs, fine).length <= 2 + lengthOf(legs) / METRES_A_STEP;
+  const shape = isBrief ? fine : turnsAlong(legs, WIDE_WIGGLE);
+  const turns = [...shape.turns, ...newNames(legs, shape.turns)].sort((one, other) => one.at - other.at);
+  return splitAt(legs, { ...shape, turns });
 }
 
 /**

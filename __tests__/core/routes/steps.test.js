@@ -1,0 +1,72 @@
+import { GATE, STREET, block, sketch, textsOf, walkOn, way } from "../../support/walks.js";
+
+/** The steps from the gate after the first and before the last, on a campus that has only these parts. */
+const turnsTo = (end, parts) =>
+  textsOf(walkOn(sketch({ buildings: [], places: [GATE], ...parts }), "gate", end)).slice(1, -1);
+
+test("forty wiggles past as many side paths are one step", () => {
+  const points = Array.from({ length: 41 }, (_, index) => `${index * 10},${100 + (index % 2) * 4}`);
+  const sides = points.map((point, index) => way(`side-${index}`, `${point} ${index * 10},130`));
+  const walk = walkOn(sketch({ paths: [way("wiggly", points.join(" ")), ...sides] }), "gate", [400, 100]);
+  expect(textsOf(walk)).toEqual(["Set off with A Block ahead on your left", "You have reached the spot"]);
+});
+
+describe("the first step", () => {
+  const firstStep = (buildings, paths = [{ ...STREET, name: "High Street" }]) =>
+    textsOf(walkOn(sketch({ buildings, paths, places: [GATE] }), "gate", [100, 100]))[0];
+
+  test.each([
+    [[120, 90], "Head along High Street towards B Block"],
+    [[40, 110], "Set off along High Street with B Block on your right"],
+    [[-10, 20], "Set off along High Street with B Block on your left"],
+    [[70, 160], "Set off along High Street with B Block ahead on your right"],
+    [[-60, 90], "Set off along High Street with B Block behind you"],
+  ])("goes by a building at %j", (corner, text) => {
+    expect(firstStep([block("B", [...corner, 20, 20])])).toBe(text);
+  });
+
+  test("names nothing that is hidden, and no compass point", () => {
+    const screen = block("wall", [-30, 50, 10, 100], { name: "" });
+    expect(firstStep([screen, block("B", [-60, 90, 20, 20])])).toBe("Follow the line on the map along High Street");
+  });
+
+  test("from a building with no door mapped puts the walker's back to it", () => {
+    expect(textsOf(walkOn(sketch(), "clinic", "gate"))[1]).toBe(
+      "Set off with A Block behind you, to reach the path (line approximate)"
+    );
+  });
+});
+
+test("a turn that keeps to one street does not go onto it", () => {
+  const paths = [way("high", "0,100 200,100 200,300", { name: "High Street" }), way("on", "200,100 300,100")];
+  expect(textsOf(walkOn(sketch({ paths }), "gate", [200, 300]))[1]).toBe("Turn right to stay on High Street");
+});
+
+test("a turn from one street into another is told, though the map shows no third", () => {
+  const paths = [way("high", "0,100 200,100"), way("mill", "200,100 200,300", { name: "Mill Lane" })];
+  expect(turnsTo([200, 300], { paths })).toEqual(["Turn right onto Mill Lane"]);
+});
+
+test("a street is named where it starts, also when that takes no turn", () => {
+  const paths = [
+    STREET,
+    way("mill", "100,100 100,200", { name: "Mill Lane" }),
+    way("park", "100,200 110,500", { name: "Park Road" }),
+  ];
+  expect(turnsTo([110, 500], { paths })).toEqual([
+    "Turn right onto Mill Lane, as far as Park Road",
+    "Go straight ahead along Park Road",
+  ]);
+});
+
+test("corners 15 m apart are told, however many steps that makes", () => {
+  const corners = "0,100 40,100 40,115 80,115 80,100 120,100 120,115 160,115 160,100 200,100 200,115 240,115".split(
+    " "
+  );
+  const paths = corners.slice(1).map((corner, index) => way(`way-${index}`, `${corners[index]} ${corner}`));
+  expect(
+    turnsTo([240, 115], { paths })
+      .join()
+      .match(/left|right/g)
+  ).toHaveLength(10);
+});
