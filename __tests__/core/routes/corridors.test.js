@@ -71,6 +71,14 @@ describe("corridors", () => {
     ]);
   });
 
+  test("come out facing away from the last building, not the first", () => {
+    const buildings = [A_BLOCK, block("B", [150, 20, 40, 60])];
+    expect(textsOf(walkOn(linked(allTheWay, { buildings }), "ward", "gate")).slice(-3, -1)).toEqual([
+      "Go straight ahead",
+      "Turn right, towards gate",
+    ]);
+  });
+
   test("behind a staff door are not used", () => {
     const doors = [frontDoor, doorOf("A", "staff", [120, 40], { kind: "staff" }), doorOf("B", "b", [160, 60])];
     expect(endOf(walkOn(linked(wallToWall, { doors }), "clinic", "ward"))).toEqual([160, 60]);

@@ -47,7 +47,7 @@ function stepsBetweenEnds(content, { from, to, wayOut }, runs) {
     if (run[0].indoors) return corridorSteps(run, { entering: isOutdoors(before), leaving: isOutdoors(next) });
     if (run.every(isGap)) return before && !next ? [] : gapStep(content, run, next, ends[0]);
 
-    const behind = before ? before[0].building : leftByDoor;
+    const behind = before ? before.at(-1).building : leftByDoor;
     const facing = behind ? facingOut(siteOf(content), behind, run[0].a) : before?.at(-1);
     const goal = next?.[0].indoors ? next[0].building && landmarkName(next[0].building) : endName(to);
     return outdoorSteps(content, run, { facing, goal, ends });
