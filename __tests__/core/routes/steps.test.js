@@ -1,4 +1,5 @@
-import { GATE, STREET, block, sketch, textsOf, walkOn, way } from "../../support/walks.js";
+import { pointAt } from "../../support/riverside.js";
+import { GATE, STREET, block, placeAt, sketch, textsOf, walkOn, way } from "../../support/walks.js";
 
 /** The steps from the gate after the first and before the last, on a campus that has only these parts. */
 const turnsTo = (end, parts) =>
@@ -28,6 +29,31 @@ describe("the first step", () => {
   test("names nothing that is hidden, and no compass point", () => {
     const screen = block("wall", [-30, 50, 10, 100], { name: "" });
     expect(firstStep([screen, block("B", [-60, 90, 20, 20])])).toBe("Follow the line on the map along High Street");
+  });
+
+  test("names nothing that is too far along the way to make out", () => {
+    const buildings = [
+      block("Beside", [140, 110, 20, 20]),
+      block("End", [320, 90, 20, 20]),
+      block("Near", [-60, 90, 20, 20]),
+    ];
+    expect(textsOf(walkOn(sketch({ buildings, places: [GATE] }), "gate", [300, 100]))[0]).toBe(
+      "Set off with Near Block behind you"
+    );
+  });
+
+  test.each(["Car Park A", "Car park by A Block"])("from %s does not go by the car park itself", name => {
+    const places = [placeAt("cars", [200, 105], { name, category: "parking" })];
+    expect(textsOf(walkOn(sketch({ places }), "cars", [240, 100]))[0]).toBe("Set off with A Block behind you");
+  });
+
+  test.each([
+    [0, "right"],
+    [300, "left"],
+  ])("from a stop to %i m east keeps the road on the %s", (x, side) => {
+    const transport = [{ id: "mill", mode: "bus", stopName: "Mill", ...pointAt(150, 104) }];
+    const content = sketch({ transport, places: [GATE], paths: [{ ...STREET, kind: "road" }] });
+    expect(textsOf(walkOn(content, "stop:mill", [x, 100]))[0]).toBe(`Set off with the road on your ${side}`);
   });
 
   test("from a building with no door mapped puts the walker's back to it", () => {

@@ -1,9 +1,10 @@
 import { listedPlaces } from "../../content/lookup.js";
 import { oncePer } from "../../content/oncePer.js";
+import { placeSpot, stopSpot } from "../../content/spots.js";
 import { around, nearbyIndex } from "../../geometry/nearby.js";
 import { TOUCH, apart, leastBy, lengthOf, partWay, segmentsOf, turnBetween } from "../../geometry/plane.js";
 import { siteOf } from "../ground/site.js";
-import { landmarkName } from "./names.js";
+import { landmarkName, sightName } from "./names.js";
 
 /** How far away, in metres, something can be and still be "at" a turn, beside the path, or seen ahead. */
 const AT_TURN = 18;
@@ -14,18 +15,12 @@ const AHEAD = 90;
 const UNDERFOOT = 4;
 const FAR_OFF = 150;
 
-/** A name such as "Car park by Fry Hall" is a description, which no sign shows. */
-const signName = ({ name }) => (/^car park by /i.test(name) ? "the car park" : name);
-
 const outdoorLandmarksNear = oncePer(content => {
   const { pointOf } = siteOf(content);
-  const landmark = (item, name) => ({ ...around(pointOf(item)), name });
   const places = listedPlaces(content).filter(place => !place.buildingId);
   const stops = content.transport.filter(({ mode }) => mode === "bus" || mode === "tram");
-  return nearbyIndex([
-    ...places.map(place => landmark(place, signName(place))),
-    ...stops.map(stop => landmark(stop, `the ${stop.mode} stop`)),
-  ]);
+  const spots = [...places.map(placeSpot), ...stops.map(stopSpot)];
+  return nearbyIndex(spots.map(spot => ({ ...around(pointOf(spot)), name: sightName(spot) })));
 });
 
 /** Named buildings, outdoor places and stops that no building hides from a point, nearest first. */
@@ -50,8 +45,8 @@ function inSight(content, point, reach) {
 export const landmarkAt = (content, point, isWanted) =>
   inSight(content, point, AT_TURN).find(({ name }) => isWanted(name))?.name ?? null;
 
-function pointAlong(legs, share) {
-  let left = lengthOf(legs) * share;
+function pointAlong(legs, distance) {
+  let left = distance;
   for (const leg of legs) {
     const metres = apart(leg.a, leg.b);
     if (left <= metres) return { leg, point: partWay(leg.a, leg.b, left / metres) };
@@ -60,13 +55,13 @@ function pointAlong(legs, share) {
 }
 
 /**
- * Something that stands to one side of some legs, or null.
+ * Something that stands to one side of some legs, or of their first `metres`. Or null.
  *
  * @example landmarkBeside(content, legs, () => true) // { name: "Outpatients", side: "left" }
  */
-export function landmarkBeside(content, legs, isWanted) {
+export function landmarkBeside(content, legs, isWanted, metres = Infinity) {
   const sights = [0.5, 0.25, 0.75].flatMap(share => {
-    const { leg, point } = pointAlong(legs, share);
+    const { leg, point } = pointAlong(legs, Math.min(metres, lengthOf(legs)) * share);
     return inSight(content, point, BESIDE).map(sight => ({ ...sight, angle: turnBetween(leg, sight) }));
   });
   const abreast = sights.filter(({ name, angle }) => isWanted(name) && Math.abs(Math.abs(angle) - 90) < 40);
@@ -82,18 +77,18 @@ export function landmarkBeside(content, legs, isWanted) {
 export function landmarkAhead(content, { a, b }) {
   const sight = { a: partWay(a, b, 0.5), b: partWay(a, b, 1 + AHEAD / apart(a, b)) };
   const first = siteOf(content).wallCrossings(sight)[0];
-  return (first && landmarkName(first.building)) || null;
+  return (first && apart(a, first.point) <= FAR_OFF && landmarkName(first.building)) || null;
 }
 
 /**
  * The nearest thing in sight from the start of a leg, in any direction, with its angle from a heading. Or null.
  *
- * @example landmarkAround(content, firstLeg, upTheDrive) // { name: "Gatehouse", angle: 170 }
+ * @example landmarkAround(content, firstLeg, upTheDrive, () => true) // { name: "Gatehouse", angle: 170 }
  */
-export function landmarkAround(content, { a, b }, heading) {
+export function landmarkAround(content, { a, b }, heading, isWanted) {
   const onePaceOn = partWay(a, b, Math.min(1, 1 / apart(a, b)));
-  const nearestWithin = reach =>
-    inSight(content, onePaceOn, reach).find(sight => !sight.outdoors || apart(a, sight.b) > UNDERFOOT);
+  const isOfUse = sight => isWanted(sight.name) && (!sight.outdoors || apart(a, sight.b) > UNDERFOOT);
+  const nearestWithin = reach => inSight(content, onePaceOn, reach).find(isOfUse);
   const sight = nearestWithin(BESIDE) ?? nearestWithin(FAR_OFF);
   return sight ? { name: sight.name, angle: turnBetween(heading, sight) } : null;
 }

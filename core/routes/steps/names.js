@@ -56,5 +56,15 @@ export function endName({ spot, wing }) {
   return spot.kind === "point" ? "" : fullName(spot);
 }
 
+/**
+ * An outdoor spot as it looks from a distance. "Car park by Fry Hall" is a description, which no sign shows.
+ *
+ * @example sightName(infirmaryRoad) // "the bus stop"
+ */
+export function sightName(spot) {
+  if (["bus", "tram"].includes(spot.category)) return `the ${spot.category} stop`;
+  return /^car park (by|near) /i.test(spot.name) ? "the car park" : fullName(spot);
+}
+
 /** @example wayWord(serviceRoad) // "road" */
 export const wayWord = path => (path?.kind === "road" ? "road" : "path");

@@ -1,7 +1,7 @@
 import { leastBy, lengthOf, turnBetween } from "../../geometry/plane.js";
 import { runsOf } from "../legs.js";
 import { buildingOver, landmarkAt, landmarkBeside } from "./landmarks.js";
-import { landmarkName, spoken, wayWord } from "./names.js";
+import { endName, landmarkName, sightName, spoken, wayWord } from "./names.js";
 import { settingOff } from "./settingOff.js";
 import { splitAtTurns, turnName, turnWords } from "./turns.js";
 
@@ -52,13 +52,13 @@ function namesAround(pieces, index) {
 
 /**
  * The steps of an outdoor run. `facing` is the heading of someone who has just come out of a door, `goal` names what
- * the run ends at, and `ends` are names that would confuse as landmarks.
+ * the run ends at, and the walk's ends, `from` and `to`, would confuse as landmarks.
  *
- * @example outdoorSteps(content, legs, { facing: null, goal: "Outpatients", ends: [] }).map(step => step.text)
+ * @example outdoorSteps(content, legs, { facing: null, goal: "Outpatients", from, to }).map(step => step.text)
  * // ["Head towards Main Building", "Turn right onto Main Walk", "Turn left, towards Outpatients"]
  */
-export function outdoorSteps(content, legs, { facing, goal, ends }) {
-  const told = new Set([...ends, goal]);
+export function outdoorSteps(content, legs, { facing, goal, from, to }) {
+  const told = new Set([goal, ...[from, to].flatMap(end => [endName(end), sightName(end.spot)])]);
   const isFresh = name => !told.has(name);
 
   return splitAtTurns(legs).map((piece, index, pieces) => {
@@ -67,7 +67,7 @@ export function outdoorSteps(content, legs, { facing, goal, ends }) {
     const names = namesAround(pieces, index);
     const { text, landmark } = angles.length
       ? turning(angles, names, landmarkWords(content, piece, sights))
-      : settingOff(content, piece, { start: ends[0], along: names.along });
+      : settingOff(content, piece, { from, along: names.along });
     told.add(landmark);
     const turn = angles.length ? turnName(angles[0]) : "start";
     return { text: text + onTheWay(content, piece, landmark ? "" : names.target), turn, legs: piece.legs };

@@ -30,27 +30,26 @@ function facingOut(site, building, door) {
   return site.holds(building, b) ? { a: b, b: a } : { a, b };
 }
 
-function gapStep(content, legs, next, start) {
+function gapStep(content, legs, next, from) {
   const path = next && !next[0].indoors && next[0].path;
   const target = path ? `, to reach ${path.name ? spoken(path.name) : `the ${wayWord(path)}`}` : "";
-  const { text } = settingOff(content, { legs, heading: legs[0] }, { start, along: "" });
+  const { text } = settingOff(content, { legs, heading: legs[0] }, { from, along: "" });
   return { text: `${text}${target} (line approximate)`, turn: "gap", legs };
 }
 
 function stepsBetweenEnds(content, { from, to, wayOut }, runs) {
-  const ends = [from, to].map(endName);
   const leftByDoor = wayOut.kind !== "wall" && from.building;
   const isOutdoors = run => Boolean(run) && !run[0].indoors;
 
   return runs.flatMap((run, index) => {
     const [before, next] = [runs[index - 1], runs[index + 1]];
     if (run[0].indoors) return corridorSteps(run, { entering: isOutdoors(before), leaving: isOutdoors(next) });
-    if (run.every(isGap)) return before && !next ? [] : gapStep(content, run, next, ends[0]);
+    if (run.every(isGap)) return before && !next ? [] : gapStep(content, run, next, from);
 
     const behind = before ? before.at(-1).building : leftByDoor;
     const facing = behind ? facingOut(siteOf(content), behind, run[0].a) : before?.at(-1);
     const goal = next?.[0].indoors ? next[0].building && landmarkName(next[0].building) : endName(to);
-    return outdoorSteps(content, run, { facing, goal, ends });
+    return outdoorSteps(content, run, { facing, goal, from, to });
   });
 }
 
