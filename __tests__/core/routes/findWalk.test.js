@@ -23,8 +23,8 @@ describe("a walk across Riverside", () => {
     expect(textsOf(walkOn(riverside(), "eye", "stop:infirmary-road", { avoidSteps: true }))).toEqual([
       "Take the lift down and leave Outpatients by the Outpatients Entrance",
       "Go straight ahead, as far as Main Walk",
-      "Turn right onto Main Walk, past Main Building",
-      "Turn left, towards Infirmary Road bus stop",
+      "Turn right onto Main Walk and go past Main Building",
+      "Turn left, towards the bus stop",
       "Look for Infirmary Road bus stop on your left (line approximate)",
     ]);
   });

@@ -96,3 +96,35 @@ test("corners 15 m apart are told, however many steps that makes", () => {
       .match(/left|right/g)
   ).toHaveLength(10);
 });
+
+describe("a turn's landmarks", () => {
+  const lane = (points, ...buildings) => ({ paths: [STREET, way("lane", `100,100 ${points}`)], buildings });
+  const [corner, side] = [block("Corner", [105, 105, 10, 10]), block("Side", [105, 240, 20, 20])];
+
+  test("tell what it is at from what comes after it", () => {
+    expect(turnsTo([100, 400], lane("100,400", side))).toEqual(["Turn right and go past Side Block"]);
+    expect(turnsTo([100, 400], lane("100,400", corner, side, block("First", [30, 80, 20, 10])))).toEqual([
+      "Turn right at Corner Block and go past Side Block",
+    ]);
+  });
+
+  test("fall back on what lies ahead", () => {
+    expect(turnsTo([100, 180], lane("100,180", block("End", [90, 230, 20, 20])))).toEqual([
+      "Turn right, towards End Block",
+    ]);
+  });
+
+  test("belong to the first of two quick turns, each told as sharp as it is", () => {
+    const { paths, buildings } = lane("100,120", corner, block("First", [30, 80, 20, 10]));
+    expect(turnsTo([60, 160], { buildings, paths: [...paths, way("fork", "100,120 60,160")] })).toEqual([
+      "Turn right at Corner Block, then bear right",
+    ]);
+  });
+
+  test("call no other car park by the words that the walk's own end goes by", () => {
+    const cars = (id, at) => placeAt(id, at, { name: `Car park by ${id}`, category: "parking" });
+    const places = [GATE, cars("other", [108, 108]), cars("ours", [160, 200])];
+    const paths = [STREET, way("lane", "100,100 100,200"), way("aisle", "100,200 160,200")];
+    expect(turnsTo("ours", { places, paths })).toEqual(["Turn right", "Turn left, towards the car park"]);
+  });
+});

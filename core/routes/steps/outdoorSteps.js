@@ -1,12 +1,15 @@
 import { leastBy, lengthOf, turnBetween } from "../../geometry/plane.js";
 import { runsOf } from "../legs.js";
-import { buildingOver, landmarkAt, landmarkBeside } from "./landmarks.js";
+import { buildingOver, landmarkAhead, landmarkAt, landmarkBeside } from "./landmarks.js";
 import { endName, landmarkName, sightName, spoken, wayWord } from "./names.js";
 import { settingOff } from "./settingOff.js";
 import { splitAtTurns, turnName, turnWords } from "./turns.js";
 
 /** From farther than this many metres, something on the way is a better guide than the end itself. */
 const GOAL_IN_SIGHT = 120;
+
+/** On a stretch longer than this, a walker wants to know that it is still the right way. */
+const LONG_STRETCH = 200;
 
 /** The name of the path that most of some legs follow, or "". */
 function pathName(legs) {
@@ -25,23 +28,30 @@ function metOn(content, leg) {
 /** How far to go, and what the walker will meet on the way, in order, and should not be surprised by. */
 function onTheWay(content, { legs, bends }, target) {
   const things = [...new Set(legs.map(leg => metOn(content, leg)))].filter(Boolean);
-  if (bends && !things.length) return `, and follow the ${wayWord(legs.at(-1).path)} round${target && ` to ${target}`}`;
+  if (bends && !things.length) return `. Follow the ${wayWord(legs.at(-1).path)} round${target && ` to ${target}`}`;
   return (target && `, as far as ${target}`) + (things.length ? `. On the way, ${things.join(", then ")}` : "");
 }
 
-function landmarkWords(content, { legs, angles }, { isFresh, goal }) {
-  if (goal) return { after: `, towards ${goal}` };
-  const at = angles.length === 1 && landmarkAt(content, legs[0].a, isFresh);
-  if (at) return { at: ` at ${at}`, landmark: at };
-  const beside = landmarkBeside(content, legs, isFresh);
-  return beside ? { after: `, past ${beside.name}`, landmark: beside.name } : {};
+/** What a piece starts `at`, goes `past` and leads `towards`. What lies ahead is named only when nothing else is. */
+function landmarksOf(content, { legs, angles, heading, bends }, { isFresh, goal, along, target }) {
+  if (goal) return { towards: goal };
+  const at = turnName(angles[0]) !== "straight" && landmarkAt(content, legs[0].a, isFresh);
+  const isAnother = name => isFresh(name) && name !== at;
+  const past = (!at || lengthOf(legs) > LONG_STRETCH) && landmarkBeside(content, legs, isAnother)?.name;
+  return at || past || along || target || bends ? { at, past } : { towards: landmarkAhead(content, heading) };
 }
 
-function turning(angles, { before, along }, { at = "", after = "", landmark }) {
-  const isStraight = turnName(angles[0]) === "straight";
+/** "Turn left, past the chapel" would be read as a turn that comes after the chapel. */
+function turning([first, second], { before, along }, { at, past, towards }) {
+  const isStraight = turnName(first) === "straight";
   const onto = along === before ? "to stay on" : "onto";
-  const path = along && ` ${isStraight ? "along" : onto} ${along}`;
-  return { text: `${turnWords(...angles)}${at}${path}${after}`, landmark };
+  const parts = [
+    turnWords(first, second, at),
+    along && ` ${isStraight ? "along" : onto} ${along}`,
+    past && `${isStraight ? "," : " and go"} past ${past}`,
+    towards && `, towards ${towards}`,
+  ];
+  return { text: parts.filter(Boolean).join(""), landmark: at || past };
 }
 
 /** The names of the path before a piece, of its own, and of another that starts where it ends. */
@@ -66,7 +76,7 @@ export function outdoorSteps(content, legs, { facing, goal, from, to }) {
     const sights = { isFresh, goal: index === pieces.length - 1 && lengthOf(piece.legs) <= GOAL_IN_SIGHT && goal };
     const names = namesAround(pieces, index);
     const { text, landmark } = angles.length
-      ? turning(angles, names, landmarkWords(content, piece, sights))
+      ? turning(angles, names, landmarksOf(content, piece, { ...sights, ...names }))
       : settingOff(content, piece, { from, along: names.along });
     told.add(landmark);
     const turn = angles.length ? turnName(angles[0]) : "start";

@@ -62,7 +62,8 @@ function splitAt(legs, { firstHeading, turns, bends }) {
   const starts = [{ at: 0, angles: [], heading: firstHeading }];
   for (const { at, angle, heading } of turns) {
     const last = starts.at(-1);
-    if (last.angles.length === 1 && lengthOf(legs.slice(last.at, at)) < ONE_BREATH) last.angles.push(angle);
+    const comesQuickly = last.angles.length === 1 && lengthOf(legs.slice(last.at, at)) < ONE_BREATH;
+    if (comesQuickly) Object.assign(last, { angles: [...last.angles, angle], heading });
     else starts.push({ at, angles: [angle], heading });
   }
   return starts.map(({ at, ...start }, index) => {
@@ -73,7 +74,7 @@ function splitAt(legs, { firstHeading, turns, bends }) {
 
 /**
  * Splits a run at the turns and the new names worth telling. Each piece starts with the turns in its `angles` (none for
- * the first, and two for a quick left and right), sets off along its `heading`, and perhaps `bends`.
+ * the first, and two for a quick left and right), goes on along its `heading`, and perhaps `bends`.
  *
  * @example splitAtTurns(legs).map(piece => piece.angles) // [[], [90], [-90, 85]]
  */
@@ -99,11 +100,13 @@ export function turnName(angle) {
 }
 
 /**
- * One turn in words, or two that are told in one breath.
+ * One turn in words, perhaps `at` a landmark, or two that are told in one breath.
  *
- * @example turnWords(-90, -80) // "Turn left, then left again"
+ * @example turnWords(-90, -80, "Gatehouse") // "Turn left at Gatehouse, then left again"
  */
-export function turnWords(first, second) {
-  const then = second ? `, then ${second < 0 ? "left" : "right"}${first * second > 0 ? " again" : ""}` : "";
-  return TURN_WORDS[turnName(first)] + then;
+export function turnWords(first, second, at) {
+  const words = TURN_WORDS[turnName(first)] + (at ? ` at ${at}` : "");
+  if (!second) return words;
+  const then = TURN_WORDS[turnName(second)].replace("Turn ", "").toLowerCase();
+  return `${words}, then ${then}${turnName(first) === turnName(second) ? " again" : ""}`;
 }

@@ -3,7 +3,7 @@ import { siteOf } from "../ground/site.js";
 import { runsOf } from "../legs.js";
 import { corridorSteps } from "./corridorSteps.js";
 import { enteringStep, leavingStep, stayingStep } from "./indoorSteps.js";
-import { endName, landmarkName, spoken, wayWord } from "./names.js";
+import { endName, landmarkName, sightName, spoken, wayWord } from "./names.js";
 import { outdoorSteps } from "./outdoorSteps.js";
 import { settingOff } from "./settingOff.js";
 import { turnName } from "./turns.js";
@@ -38,6 +38,7 @@ function gapStep(content, legs, next, from) {
 }
 
 function stepsBetweenEnds(content, { from, to, wayOut }, runs) {
+  const end = to.building || to.spot.kind === "point" ? endName(to) : sightName(to.spot);
   const leftByDoor = wayOut.kind !== "wall" && from.building;
   const isOutdoors = run => Boolean(run) && !run[0].indoors;
 
@@ -48,7 +49,7 @@ function stepsBetweenEnds(content, { from, to, wayOut }, runs) {
 
     const behind = before ? before.at(-1).building : leftByDoor;
     const facing = behind ? facingOut(siteOf(content), behind, run[0].a) : before?.at(-1);
-    const goal = next?.[0].indoors ? next[0].building && landmarkName(next[0].building) : endName(to);
+    const goal = next?.[0].indoors ? next[0].building && landmarkName(next[0].building) : end;
     return outdoorSteps(content, run, { facing, goal, from, to });
   });
 }
