@@ -24,8 +24,9 @@ function toPaths(links) {
 }
 
 /**
- * The paths on and around the grounds, with the streets that join their parts and lead to the stops, by the shortest
- * way and by the shortest without steps. `metresFrom` gives each stop's walk to its nearest entrance, where it has one.
+ * The paths on and around the grounds, with the streets that join their parts and entrances and lead to the stops, by
+ * the shortest way and by the shortest without steps. `metresFrom` gives each stop's walk to its nearest entrance, where
+ * it has one.
  */
 export function choosePaths(links, { grounds, stops, entrances }) {
   const isClose = oncePer(node => grounds.metresAway(node, SURROUNDS_METRES) < Infinity);
@@ -49,6 +50,9 @@ export function choosePaths(links, { grounds, stops, entrances }) {
   }
 
   for (const part of ownParts) keepWalk(innermost(part), hub);
+  for (const entrance of entrances) {
+    for (const { node } of nearestTo(entrance, entrances).slice(1, 1 + ENTRANCES_TRIED)) keepWalk(entrance.node, node);
+  }
 
   const nearestLink = linkFinder(network);
   for (const stop of stops) {

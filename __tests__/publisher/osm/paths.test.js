@@ -74,6 +74,13 @@ describe("paths", () => {
     expect(paths.map(path => path.id)).toEqual(needed.map(each => each.id));
     expect(scenery.filter(item => item.kind === "street")).toHaveLength(1);
   });
+
+  test("a street is kept where it is the short way between two entrances", async () => {
+    const [a, b, c, d] = [node([50, 40]), node([50, -40]), node([150, -40]), node([150, 40])];
+    const street = link(b, c, { highway: "residential", name: "Mill Lane" });
+    const drive = way([b, a, [10, 190], [190, 190], d, c], { highway: "service" });
+    expect((await onMeadow(street, drive)).paths.map(path => path.id)).toEqual([street.id, drive.id]);
+  });
 });
 
 describe("doors", () => {
