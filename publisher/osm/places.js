@@ -6,6 +6,7 @@ import { describeCarPark, isAdjoiningCarPark } from "./carParks.js";
 import { cornersOf, positionOf, shapesOf } from "./elementShapes.js";
 import { groupBy } from "./groupBy.js";
 import { categoryByName, placeKind, specialitiesOf } from "./placeKinds.js";
+import { nearestTo } from "./streetNetwork.js";
 import { emailOf, floorOf, isRestricted, nameOf, otherNames, phoneOf, valuesOf } from "./tags.js";
 import { tellApart } from "./tellApart.js";
 
@@ -37,14 +38,20 @@ function placeName(element, kind, itself, buildings) {
   return element.tags.brand ?? kind?.plainName ?? buildingShortLabel(itself);
 }
 
+/** A building may overhang a car park, and a pin beneath it would send the walk through that building's doors. */
+function openAirPosition(element, buildings) {
+  const heart = positionOf(element);
+  return [heart, ...nearestTo(heart, cornersOf(element))].find(point => !buildings.at(point)) ?? heart;
+}
+
 /** `itself` is the building that the element is, if it is one. */
 function toPlace(element, itself, buildings) {
   const { id, tags } = element;
   const kind = placeKind(tags);
   const name = placeName(element, kind, itself, buildings);
   const category = kind?.category ?? categoryByName(name) ?? "building";
-  const position = positionOf(element);
-  const isOutdoors = category === "parking" && element.type !== "node" && OPEN_AIR.has(tags.parking);
+  const isOutdoors = !itself && category === "parking" && element.type !== "node" && OPEN_AIR.has(tags.parking);
+  const position = isOutdoors ? openAirPosition(element, buildings) : positionOf(element);
   const keywords = [...otherNames(tags), ...specialitiesOf(tags), kind?.plainName, ...(itself?.rivals ?? [])];
   const unsaid = keywords.filter(word => word && !name.toLowerCase().includes(word.toLowerCase()));
   return {

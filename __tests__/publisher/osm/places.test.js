@@ -144,3 +144,9 @@ test.each([
   );
   expect(places.filter(place => place.category === "parking")).toMatchObject([expected]);
 });
+
+test("an open-air car park that a building partly covers stands in the open", async () => {
+  const { places, buildings } = await onMeadow(main, box([30, 40, 40, 30], { amenity: "parking" }));
+  const carPark = places.find(place => place.category === "parking");
+  expect(isInside(carPark, buildings[0].shapes[0])).toBe(false);
+});
