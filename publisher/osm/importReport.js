@@ -1,4 +1,4 @@
-import { counted } from "../../core/words/phrases.js";
+import { counted, listed } from "../../core/words/phrases.js";
 import { soundsLikeEmergency } from "./placeKinds.js";
 
 function settingsGaps({ hospital }, { email, emergency }) {
@@ -52,6 +52,7 @@ function placeGaps({ places }) {
 
 function wayGaps({ doors, paths, entrances, stops }) {
   const hasDoor = doors.some(door => ["main", "public"].includes(door.type));
+  const cutOff = stops.filter(stop => stop.walkMetres === undefined).map(stop => `"${stop.name}"`);
   return [
     !paths.length && "map.geojson: paths. None is mapped, so the app can give no directions.",
     !hasDoor && "doors.csv: public doors. None is mapped, so the end of each walk is approximate.",
@@ -60,6 +61,7 @@ function wayGaps({ doors, paths, entrances, stops }) {
       ? "entrances.csv: the names on your signs. Remove any entrance that visitors should not use."
       : "entrances.csv: the ways into the campus. None is mapped.",
     !stops.length && "transport.csv: stops. None is mapped nearby.",
+    entrances.length && cutOff.length && `map.geojson: paths from ${listed(cutOff, "and")} to an entrance.`,
     "contacts.csv: who to call.",
   ];
 }

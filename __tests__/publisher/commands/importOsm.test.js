@@ -70,6 +70,17 @@ describe("a small hospital", () => {
   });
 });
 
+test("a stop that no path leads to is pointed out", () => {
+  const gate = node([50, -10]);
+  const stop = (position, name) => node(position, { highway: "bus_stop", name });
+  const streets = [
+    link([-20, -10], gate, { highway: "residential", name: "Mill Lane" }),
+    link(gate, [50, 40], { highway: "service" }),
+  ];
+  const { stdout } = importOsm([MEADOW, ...streets, stop([-20, -14], "Mill"), stop([50, -150], "Moor")], newFolder());
+  expect(stdout).toContain('map.geojson: paths from "Moor" to an entrance.');
+});
+
 test("a hospital that is one node becomes a campus that lacks only the two settings", async () => {
   const folder = scratchFolder();
   const { stdout } = importOsm([node([0, 0], MEADOW.tags)], folder);
