@@ -1,5 +1,5 @@
 import { pointAt } from "../../support/riverside.js";
-import { GATE, STREET, block, placeAt, sketch, textsOf, walkOn, way } from "../../support/walks.js";
+import { A_BLOCK, GATE, STREET, block, doorOf, placeAt, sketch, textsOf, walkOn, way } from "../../support/walks.js";
 
 /** The steps from the gate after the first and before the last, on a campus that has only these parts. */
 const turnsTo = (end, parts) =>
@@ -106,6 +106,13 @@ describe("a turn's landmarks", () => {
     expect(turnsTo([100, 400], lane("100,400", corner, side, block("First", [30, 80, 20, 10])))).toEqual([
       "Turn right at Corner Block and go past Side Block",
     ]);
+  });
+
+  test("are passed, where the way out of a door is straight ahead", () => {
+    const buildings = [A_BLOCK, block("B", [110, 65, 20, 30])];
+    const paths = [STREET, way("front-path", "100,60 100,100")];
+    const content = sketch({ buildings, paths, doors: [doorOf("A", "front", [100, 60])] });
+    expect(textsOf(walkOn(content, "clinic", "gate"))[1]).toBe("Go straight ahead, past B Block");
   });
 
   test("fall back on what lies ahead", () => {

@@ -76,7 +76,7 @@ export function outdoorSteps(content, legs, { facing, goal, from, to }) {
     const sights = { isFresh, goal: index === pieces.length - 1 && lengthOf(piece.legs) <= GOAL_IN_SIGHT && goal };
     const names = namesAround(pieces, index);
     const { text, landmark } = angles.length
-      ? turning(angles, names, landmarksOf(content, piece, { ...sights, ...names }))
+      ? turning(angles, names, landmarksOf(content, { ...piece, angles }, { ...sights, ...names }))
       : settingOff(content, piece, { from, along: names.along });
     told.add(landmark);
     const turn = angles.length ? turnName(angles[0]) : "start";
