@@ -25,8 +25,8 @@ function toPaths(links) {
 
 /**
  * The paths on and around the grounds, with the streets that join their parts and entrances and lead to the stops, by
- * the shortest way and by the shortest without steps. `metresFrom` gives each stop's walk to its nearest entrance, where
- * it has one.
+ * the shortest way and by the shortest without steps. `metresFrom` gives each stop's walk to its nearest entrance,
+ * where it has one.
  */
 export function choosePaths(links, { grounds, stops, entrances }) {
   const isClose = oncePer(node => grounds.metresAway(node, SURROUNDS_METRES) < Infinity);

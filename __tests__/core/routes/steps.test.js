@@ -121,6 +121,12 @@ describe("a turn's landmarks", () => {
     ]);
   });
 
+  test("do not repeat a building that an earlier step named", () => {
+    const buildings = [block("Long", [120, 90, 20, 110])];
+    const paths = [way("one", "0,100 80,100"), way("two", "80,100 80,190"), way("three", "80,190 88,190")];
+    expect(turnsTo([88, 190], { buildings, paths })).toEqual(["Turn right", "Turn left"]);
+  });
+
   test("belong to the first of two quick turns, each told as sharp as it is", () => {
     const { paths, buildings } = lane("100,120", corner, block("First", [30, 80, 20, 10]));
     expect(turnsTo([60, 160], { buildings, paths: [...paths, way("fork", "100,120 60,160")] })).toEqual([

@@ -38,7 +38,9 @@ function landmarksOf(content, { legs, angles, heading, bends }, { isFresh, goal,
   const at = turnName(angles[0]) !== "straight" && landmarkAt(content, legs[0].a, isFresh);
   const isAnother = name => isFresh(name) && name !== at;
   const past = (!at || lengthOf(legs) > LONG_STRETCH) && landmarkBeside(content, legs, isAnother)?.name;
-  return at || past || along || target || bends ? { at, past } : { towards: landmarkAhead(content, heading) };
+  if (at || past || along || target || bends) return { at, past };
+  const ahead = landmarkAhead(content, heading);
+  return { towards: isFresh(ahead) && ahead };
 }
 
 /** "Turn left, past the chapel" would be read as a turn that comes after the chapel. */
