@@ -51,3 +51,11 @@ export function imagePaths(content) {
  */
 export const placesNamedBy = (content, { placeIds }) =>
   [...new Set(placeIds)].map(id => listedPlace(content, id)).filter(Boolean);
+
+/**
+ * The places of a category that visitors may use.
+ *
+ * @example publicPlaces(content, "parking") // [carParkA], and not the staff car park
+ */
+export const publicPlaces = (content, category) =>
+  listedPlaces(content).filter(place => place.category === category && !place.staffOnly);

@@ -1,6 +1,6 @@
 import { putBuilding, signedBuildings } from "./buildingMarks.js";
 import { keepWalkClear } from "./lines.js";
-import { namePin, putChosen } from "./pinMarks.js";
+import { namePin, nameWalkEnd, putChosen } from "./pinMarks.js";
 
 const DOT = 22;
 const RING = 18;
@@ -30,5 +30,6 @@ export function putAskedFor(board, { position, chosen, lit, walk, favourites }) 
 
   const isOnPlate = ({ item }) => !item.number && pins.some(pin => pin.opens.spots[0].name === item.name);
   for (const building of signed) if (!isOnPlate(building)) putBuilding(board, building, true);
-  pins.forEach(pin => namePin(board, pin));
+  const isGoal = pin => pin.opens.spots[0] === chosen.at(-1);
+  pins.forEach(pin => (hasLine ? nameWalkEnd(board, pin, isGoal(pin)) : namePin(board, pin)));
 }

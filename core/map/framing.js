@@ -3,7 +3,8 @@ import { flatGround } from "../geometry/flatGround.js";
 import { boxOf, grown, holds, middleOfBox } from "./boxes.js";
 import { lookingAt } from "./camera.js";
 
-// A view here also has the `insets` that cards cover, and the size of the `buttons` in its lower right corner.
+// A view here also has the `insets` that cards cover, the size of the `buttons` in its lower right corner, and the
+// height of any `credit` along its foot.
 
 /** Room for a pin at the edge of what is framed, and for one with a short name beside the buttons. */
 export const MARGIN = 20;
@@ -25,6 +26,9 @@ export const clearBox = ({ width, height, insets }) => ({
   maxX: width - insets.right,
   maxY: height - insets.bottom,
 });
+
+/** @example framingBox({ ...view, credit: 18 }).maxY // clearBox(view).maxY - 18 */
+export const framingBox = view => ({ ...clearBox(view), maxY: clearBox(view).maxY - (view.credit ?? 0) });
 
 /** @example buttonsBox(view).maxX // 390 */
 export function buttonsBox(view) {
@@ -55,7 +59,7 @@ export const showsAny = (camera, points, box) =>
  * @example framing(sheet.campus, view) // { x: 30, y: 280, scale: 1.5 }
  */
 export function framing(points, view) {
-  const [box, clear, buttons] = [boxOf(points), clearBox(view), grown(buttonsBox(view), BUTTONS_MARGIN)];
+  const [box, clear, buttons] = [boxOf(points), framingBox(view), grown(buttonsBox(view), BUTTONS_MARGIN)];
 
   function givingWay(edge, buttonsEdge) {
     const most = clear[edge] - buttonsEdge - MARGIN;

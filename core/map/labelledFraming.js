@@ -1,5 +1,5 @@
 import { boxAround, boxOf, cornersOf, grown, holds } from "./boxes.js";
-import { buttonsBox, clearBox, framing, MARGIN, showsAny } from "./framing.js";
+import { buttonsBox, framing, framingBox, MARGIN, showsAny } from "./framing.js";
 import { askedMarks } from "./scene.js";
 import { traced } from "./shapes.js";
 
@@ -23,7 +23,7 @@ function labelBoxes(sheet, scale, box, shown) {
 const cornersOnSheet = (boxes, { scale }) => boxes.flatMap(cornersOf).map(([x, y]) => [x / scale, y / scale]);
 
 const showsAll = (camera, points, view) =>
-  points.every(point => showsAny(camera, [point], clearBox(view))) && !showsAny(camera, points, buttonsBox(view));
+  points.every(point => showsAny(camera, [point], framingBox(view))) && !showsAny(camera, points, buttonsBox(view));
 
 /**
  * The camera for the ground that some [lat, lng] points span. Of what the view has `shown`, as a scene has, the pins

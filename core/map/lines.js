@@ -1,4 +1,5 @@
 import { oncePer } from "../content/oncePer.js";
+import { metresFrom, segmentsOf } from "../geometry/plane.js";
 import { boxAround } from "./boxes.js";
 import { closedLines } from "./closures.js";
 import { pacedAlong, traced } from "./shapes.js";
@@ -59,5 +60,20 @@ export function linesOf({ sheet, scale, leaders }, { walk, stretch, closures, po
     arrows: walked.flatMap(line => arrowsAlong(line, scale)),
     leaders: leaders.map(ends => ends.map(({ x, y }) => [x / scale, y / scale])),
     cross: pointed ? crossAt(sheet.toSheet(pointed.lat, pointed.lng), scale) : [],
+  };
+}
+
+const WAYSIDE_METRES = 25;
+
+/**
+ * Gives a test of whether a walk passes close to a spot, or to a building of some `breadth`.
+ *
+ * @example passedBy(sheet, walkToEyeClinic)(mainBuildingSpot) // true
+ */
+export function passedBy(sheet, walk) {
+  const segments = segmentsOf(traced(sheet, walk.line).map(([x, y]) => ({ x, y })));
+  return ({ lat, lng, breadth = 0 }) => {
+    const [x, y] = sheet.toSheet(lat, lng);
+    return segments.some(segment => metresFrom(segment, { x, y }) <= WAYSIDE_METRES + breadth / 2);
   };
 }

@@ -16,6 +16,7 @@ const CHOSEN_CAPTION_SIZE = 15;
 /** Below this scale the buildings are the story, so only pins with short names are named. */
 export const OVERVIEW_UNTIL = 1.2;
 const SHORT_NAME = 20;
+const SHORT_GOAL = 12;
 
 /** Outdoors a pin must still touch its spot. Indoors it may move about, so long as it stays in its building. */
 const OUTDOOR_NUDGES = nudges(8, PIN / 2);
@@ -108,4 +109,15 @@ export function namePin(board, pin) {
   if (!pin.chosen && board.scale < OVERVIEW_UNTIL && (kind === "stop" || name.length > SHORT_NAME)) return;
   const text = item?.staffOnly && !/staff/i.test(name) ? `${name} (staff)` : name;
   putCaption(board, pin, text, pin.chosen ? CHOSEN_CAPTION_SIZE : CAPTION_SIZE);
+}
+
+/**
+ * Writes on the pin at an end of a walk. A long name would hide the line, and the screen gives both in full.
+ *
+ * @example nameWalkEnd(board, pin, false) // adds "Start" beneath it
+ */
+export function nameWalkEnd(board, pin, isGoal) {
+  const { name } = pin.opens.spots[0];
+  const goal = name.length <= SHORT_GOAL ? name : "Finish";
+  putCaption(board, pin, isGoal ? goal : "Start", CHOSEN_CAPTION_SIZE);
 }

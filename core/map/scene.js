@@ -6,7 +6,7 @@ import { nameBuilding, putBuilding, signedBuildings } from "./buildingMarks.js";
 import { nameClosure, putClosures } from "./closures.js";
 import { crowdsOf } from "./crowds.js";
 import { nameDoor, putDoors } from "./doorMarks.js";
-import { linesOf } from "./lines.js";
+import { linesOf, passedBy } from "./lines.js";
 import { isWholeBuilding, mapSpots } from "./mapSpots.js";
 import { namePin, OVERVIEW_UNTIL, putCrowd, putIndoors } from "./pinMarks.js";
 import { putRoadNames } from "./roadNames.js";
@@ -18,7 +18,7 @@ const EVERYTHING_FROM = 3;
 const marksOf = (board, kind) => board.marks.filter(mark => mark.kind === kind);
 
 /** Sorts the other spots into crowds: those that stand out, those out of doors, and those of each building. */
-function sortedCrowds(board, { only, chosen, walk, favourites }) {
+function sortedCrowds(board, { only, chosen, walk, favourites }, matters) {
   const { content } = board.sheet;
   const [prominent, outdoors, indoors] = [[], [], new Map()];
   // A walk, or a place seen from afar, would be lost among the pins of the buildings around it.
@@ -26,7 +26,7 @@ function sortedCrowds(board, { only, chosen, walk, favourites }) {
   const showsIndoors = !walk && board.scale >= indoorsFrom;
 
   for (const spot of only ?? mapSpots(content)) {
-    if (chosen.some(({ ref }) => ref === spot.ref)) continue;
+    if (!matters(spot) || chosen.some(({ ref }) => ref === spot.ref)) continue;
     const building = buildingOf(content, spot);
     if (only || (!walk && (spot.category === "emergency" || favourites.has(spot.ref)))) prominent.push(spot);
     else if (!building) outdoors.push(spot);
@@ -45,10 +45,12 @@ function sortedCrowds(board, { only, chosen, walk, favourites }) {
 
 /** Buildings and pins, in the order in which they get the room. */
 function putCampus(board, asked) {
-  const { only, lit, closures, favourites } = asked;
-  const crowds = sortedCrowds(board, asked);
+  const { only, lit, walk, closures, favourites } = asked;
+  // From afar, a walk has only its landmarks around it.
+  const matters = walk?.line.length > 1 && board.scale < OVERVIEW_UNTIL ? passedBy(board.sheet, walk) : () => true;
+  const crowds = sortedCrowds(board, asked, matters);
   const options = { favourites, mustShow: board.scale >= EVERYTHING_FROM };
-  const buildings = signedBuildings(board.sheet).filter(({ buildingId }) => !lit.has(buildingId));
+  const buildings = signedBuildings(board.sheet).filter(spot => !lit.has(spot.buildingId) && matters(spot));
   const putBuildings = wanted => buildings.filter(wanted).forEach(building => putBuilding(board, building));
 
   // With a chip on, only the numbers that say where its pins are may take their room.

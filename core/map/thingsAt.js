@@ -2,7 +2,7 @@ import { buildingOf } from "../content/lookup.js";
 import { pointSpot } from "../content/spots.js";
 import { buildingLabel } from "../content/whereabouts.js";
 import { flatGround, metresBetween } from "../geometry/flatGround.js";
-import { apart, nearestOn, segmentsOf } from "../geometry/plane.js";
+import { metresFrom, segmentsOf } from "../geometry/plane.js";
 import { dotted } from "../words/phrases.js";
 
 /** How far from a path or a door, in points on the screen, a click still means it. */
@@ -13,7 +13,7 @@ const ORIGIN = { x: 0, y: 0 };
 function metresToLine(point, line) {
   const { toMetres } = flatGround(point);
   const corners = line.map(([lat, lng]) => toMetres(lat, lng)).map(([x, y]) => ({ x, y }));
-  return Math.min(...segmentsOf(corners).map(segment => apart(nearestOn(segment, ORIGIN), ORIGIN)));
+  return Math.min(...segmentsOf(corners).map(segment => metresFrom(segment, ORIGIN)));
 }
 
 const nearest = (items, scale, metresTo) =>

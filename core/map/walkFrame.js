@@ -1,7 +1,7 @@
 import { boundsOf } from "../geometry/outlines.js";
 
-/** About 20 m, in degrees. */
-const SURROUNDINGS = 0.0002;
+/** About 10 m, in degrees. */
+const SURROUNDINGS = 0.0001;
 
 /** With no walk, the start may be miles away, and only the destination is worth seeing. */
 function pointsInView(walk, { from, to }) {
@@ -10,15 +10,15 @@ function pointsInView(walk, { from, to }) {
 }
 
 /**
- * The corners of a step or the whole walk, with room for what is around it and for the names beside its pins.
+ * The corners of a step or the whole walk, with room for what is around it.
  *
  * @example walkFrame(walk, { from: gate, to: eyeClinic }, null) // [[52.2001, -1.4997], [52.1981, -1.4974]]
  */
 export function walkFrame(walk, ends, step) {
   const { north, south, east, west } = boundsOf(step?.line ?? pointsInView(walk, ends));
-  const [tall, wide] = [north - south, east - west].map(span => Math.max(SURROUNDINGS, span / 6));
+  const room = step ? 2 * SURROUNDINGS : SURROUNDINGS;
   return [
-    [north + tall / 2, west - wide],
-    [south - tall, east + wide],
+    [north + room, west - room],
+    [south - room, east + room],
   ];
 }

@@ -1,4 +1,4 @@
-import { listedPlaces } from "../content/lookup.js";
+import { publicPlaces } from "../content/lookup.js";
 import { placeSpot } from "../content/spots.js";
 import { closestFirst } from "../geometry/flatGround.js";
 import { isKnownShut } from "../hours/openState.js";
@@ -17,9 +17,7 @@ const OBSTACLES = ["needsSteps", "closed", "shut"];
 
 function spotsOf(content, kind) {
   if (!AMENITIES.includes(kind)) return spotsToArriveBy(content, kind);
-  return listedPlaces(content)
-    .filter(place => place.category === kind && !place.staffOnly)
-    .map(placeSpot);
+  return publicPlaces(content, kind).map(placeSpot);
 }
 
 function closestCutOff(content, from, spots, options) {

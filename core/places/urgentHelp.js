@@ -1,4 +1,4 @@
-import { listedPlaces } from "../content/lookup.js";
+import { publicPlaces } from "../content/lookup.js";
 import { isKnownShut } from "../hours/openState.js";
 
 /**
@@ -9,9 +9,7 @@ import { isKnownShut } from "../hours/openState.js";
 export function urgentHelp(content, at) {
   const isShut = place => isKnownShut(content, place.schedule, at);
   return {
-    places: listedPlaces(content)
-      .filter(place => place.category === "emergency" && !place.staffOnly)
-      .sort((a, b) => isShut(a) - isShut(b)),
+    places: publicPlaces(content, "emergency").sort((a, b) => isShut(a) - isShut(b)),
     lines: content.contacts.filter(contact => contact.urgent),
   };
 }

@@ -1,4 +1,4 @@
-import { listedPlaces } from "../content/lookup.js";
+import { publicPlaces } from "../content/lookup.js";
 import { entranceSpot, placeSpot, stopSpot } from "../content/spots.js";
 import { closestFirst } from "../geometry/flatGround.js";
 import { walkEnd } from "./ends/walkEnd.js";
@@ -11,7 +11,7 @@ import { walkEnd } from "./ends/walkEnd.js";
  * // ["Entrances", "Car parks", "Stops"]
  */
 export function offeredEnds(content, { visited = [], favourites, other }) {
-  const carParks = listedPlaces(content).filter(place => place.category === "parking" && !place.staffOnly);
+  const carParks = publicPlaces(content, "parking");
   const ordered = spots => (other ? closestFirst(other, spots) : spots);
   const groups = {
     "Your visit today": visited.map(placeSpot),

@@ -13,3 +13,6 @@ export const listed = (parts, word) => [parts.slice(0, -1).join(", "), parts.at(
 
 /** @example withCommas("Eye Clinic", false, "Open") // "Eye Clinic, Open" */
 export const withCommas = (...parts) => parts.filter(Boolean).join(", ");
+
+/** @example capitalised("hearing loop") // "Hearing loop" */
+export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);

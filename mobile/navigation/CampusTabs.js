@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SaveTrouble } from "../components/common/SaveTrouble.js";
 import { Toast } from "../components/common/Toast.js";
@@ -14,6 +14,8 @@ import { TabStrip } from "./TabStrip.js";
 const Tabs = createBottomTabNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colours.brand, background: colours.page } };
+/** A browser's Back retraces every change of tab. Android's visits each tab once. */
+const BACK = Platform.OS === "web" ? "fullHistory" : "history";
 const OWN_HEADERS = { headerShown: false };
 
 // Messages take room of their own above the tabs, so they never cover anything. Past their share, they scroll.
@@ -43,7 +45,7 @@ export function CampusTabs() {
   const documentTitle = { formatter: options => [options?.title, campusName].filter(Boolean).join(" – ") };
   return (
     <NavigationContainer theme={THEME} linking={links} documentTitle={documentTitle}>
-      <Tabs.Navigator backBehavior="history" screenOptions={OWN_HEADERS} screenLayout={tabBody} tabBar={foot}>
+      <Tabs.Navigator backBehavior={BACK} screenOptions={OWN_HEADERS} screenLayout={tabBody} tabBar={foot}>
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} component={TabStack} />
         ))}

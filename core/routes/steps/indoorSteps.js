@@ -1,12 +1,11 @@
 import { liftsOf } from "../../content/doors.js";
 import { buildingLabel } from "../../content/whereabouts.js";
+import { capitalised } from "../../words/phrases.js";
 import { drawnInside } from "../course.js";
 import { byDoor, corridorName, doorName, endName, spokenFloor } from "./names.js";
 
 /** A corridor that is followed for fewer metres than this is only crossed. */
 const WORTH_NAMING = 15;
-
-const capitalised = text => text[0].toUpperCase() + text.slice(1);
 
 /** A lift is named only where there is another to mistake it for. */
 function climb(content, building, { by, lift }) {

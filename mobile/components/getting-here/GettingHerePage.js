@@ -1,4 +1,4 @@
-import { listedPlaces } from "../../../core/content/lookup.js";
+import { publicPlaces } from "../../../core/content/lookup.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useOpen } from "../../hooks/useOpen.js";
 import { Button } from "../common/Button.js";
@@ -15,7 +15,7 @@ export function GettingHerePage({ route }) {
   const { text, entrances } = content.gettingHere;
   const asked = entrances.find(entrance => entrance.id === route.params?.id);
   const others = entrances.filter(entrance => entrance !== asked);
-  const carParks = listedPlaces(content).filter(place => place.category === "parking" && !place.staffOnly);
+  const carParks = publicPlaces(content, "parking");
 
   return (
     <Page title="Getting Here">

@@ -7,7 +7,7 @@ import { useMapSurface } from "../../hooks/useMapSurface.js";
 import { useMeasured } from "../../hooks/useMeasured.js";
 import { mapColours } from "../../styles/theme.js";
 import { buttonsSize } from "./elements/MapButtons.js";
-import { MapWindow } from "./sections/MapWindow.js";
+import { CREDIT_HEIGHT, MapWindow } from "./sections/MapWindow.js";
 
 /** Stays as it was for as long as it is `covered`. */
 const RestingWindow = memo(MapWindow, (_, { covered }) => covered);
@@ -30,6 +30,7 @@ export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 
   const always = useAlwaysShown(sheet.content, ends);
   const { chosen, textScale } = always;
   const statusBar = useSafeAreaInsets().top;
+  const credit = sheet.content.credit ? CREDIT_HEIGHT : 0;
   const hasExtra = Boolean(rest.extraButton);
 
   const view = useMemo(
@@ -38,9 +39,10 @@ export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 
         ...size,
         insets: { top, bottom, left, right },
         buttons: buttonsSize(size.height - top - bottom, hasExtra),
+        credit,
         shown: { chosen, textScale, walk: rest.walk },
       },
-    [size, top, bottom, left, right, hasExtra, chosen, textScale, rest.walk]
+    [size, top, bottom, left, right, hasExtra, credit, chosen, textScale, rest.walk]
   );
 
   const drawn = useDeferredValue(

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { fullName } from "../../../../core/content/spots.js";
 import { useTextScale } from "../../../styles/textSize";
 import { ringRoom, space } from "../../../styles/theme.js";
 import { Tappable } from "../../common/Tappable.js";
@@ -6,16 +7,17 @@ import { Words } from "../../common/Words.js";
 
 const CAPTION_WIDTH = 38;
 
-/** One end of the walk, to tap and change. A name that does not fit beside its caption goes beneath it. */
-export function EndButton({ caption, spot, bold, onPress }) {
+/** One end of the walk, to tap and change. When `stacked`, a name that does not fit beside its caption goes beneath. */
+export function EndButton({ caption, spot, bold, stacked, onPress }) {
+  const name = fullName(spot);
   const width = CAPTION_WIDTH * useTextScale();
   return (
-    <Tappable label={`${caption} ${spot.name}, change`} onPress={onPress} style={styles.row}>
+    <Tappable label={`${caption} ${name}, change`} onPress={onPress} style={styles.row}>
       <Words size="small" tone="muted" style={{ minWidth: width }}>
         {caption}
       </Words>
-      <Words size="lead" bold={bold} style={styles.name}>
-        {spot.name}
+      <Words size="lead" bold={bold} style={stacked ? styles.beneath : styles.beside}>
+        {name}
       </Words>
     </Tappable>
   );
@@ -32,5 +34,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     ...ringRoom,
   },
-  name: { maxWidth: "100%" },
+  beside: { flex: 1 },
+  beneath: { maxWidth: "100%" },
 });

@@ -18,9 +18,9 @@ export function EndsCard({ ends, onChange, onSwap, style }) {
       <BackButton />
       {tight && swap}
       <View style={tight ? styles.endsBelow : styles.ends}>
-        <EndButton caption="From" spot={ends.from} onPress={() => onChange("from")} />
+        <EndButton caption="From" spot={ends.from} stacked={tight} onPress={() => onChange("from")} />
         <View style={styles.divider} />
-        <EndButton caption="To" spot={ends.to} bold onPress={() => onChange("to")} />
+        <EndButton caption="To" spot={ends.to} stacked={tight} bold onPress={() => onChange("to")} />
       </View>
       {!tight && swap}
     </View>

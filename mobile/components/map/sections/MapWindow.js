@@ -11,6 +11,8 @@ import { CrowdSheet } from "./CrowdSheet.js";
 /** How wide a low map must be for its foot to hold more than its row of buttons. */
 const ROOM_FOR_BOTH = 480;
 
+export const CREDIT_HEIGHT = 18;
+
 /** A CampusCanvas whose size is known: a surface, its buttons and the credit. */
 export function MapWindow({ surface, sheet, view, frame, extraButton, foot, onOpenSpot, onPoint, ...shown }) {
   const viewpoint = useViewpoint(sheet, view, frame, shown.only);

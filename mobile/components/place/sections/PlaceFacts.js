@@ -1,11 +1,9 @@
 import { hasLostItsLifts } from "../../../../core/alerts/activeAlerts.js";
-import { dotted } from "../../../../core/words/phrases.js";
+import { capitalised, dotted } from "../../../../core/words/phrases.js";
 import { useContent } from "../../../hooks/useContent.js";
 import { useNow } from "../../../hooks/useNow.js";
 import { RowCard } from "../../common/Card.js";
 import { Row } from "../../common/Row.js";
-
-const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** What the team says about using a place. What it does not say leaves no hole. */
 export function PlaceFacts({ place }) {
