@@ -4,6 +4,7 @@ import { openApp } from "./support/app.js";
 import { see, tap } from "./support/browser.js";
 
 const at = "2027-01-06T10:00Z";
+const geolocation = { latitude: 52.19961, longitude: -1.50003, accuracy: 8 };
 const CAR_TO_EYE = "/route?from=car-park-a&to=eye-clinic";
 
 const queryOf = page => Object.fromEntries(new URL(page.url()).searchParams);
@@ -32,7 +33,6 @@ test("from a place to its line, step-free and back again, with no network", asyn
 });
 
 test("my position starts a walk and stays out of the link and the records", async t => {
-  const geolocation = { latitude: 52.19961, longitude: -1.50003, accuracy: 8 };
   const page = await openApp(t, CAR_TO_EYE, { at, geolocation, permissions: ["geolocation"] });
   await tap(page, "From Car Park A, change");
   await tap(page, "My position");
@@ -56,3 +56,12 @@ for (const [size, textScale] of Object.entries({ small: 1, landscape: 1, tablet:
     await tap(page, "Zoom out");
   });
 }
+
+test("the map's position leads to the nearest toilets, and goes into no link", async t => {
+  const page = await openApp(t, "/map", { at, geolocation, permissions: ["geolocation"] });
+  await tap(page, "My position");
+  await tap(page, "Directions from here");
+  await tap(page, /Nearest toilets/);
+  await page.getByRole("button", { name: "From My position, change" }).waitFor();
+  await page.waitForURL(url => /^\?to=[a-z-]+$/.test(url.search));
+});

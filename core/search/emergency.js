@@ -57,10 +57,12 @@ export function urgencyOf(index, words) {
   const harmless = inARow(notEmergencies, words).flat();
   const telling = words.filter(word => !harmless.includes(word));
   const saidOf = phrases => inAnyOrder(phrases, telling).filter(said => !namesService(words, said));
+  const keys = telling.flatMap(readingsOf);
+  const isSaid = ({ phrases }) => keys.some(key => phrases.has(key)) && saidOf(phrases).length > 0;
   const doubtful = saidOf(emergenciesOrPlaces).filter(said => !standsByPlaceWord(index, words, said));
   const urgent = [
-    ...saidOf(emergencies).map(() => ({ mayBePlace: false })),
-    ...doubtful.map(() => ({ mayBePlace: true })),
+    ...emergencies.filter(isSaid).map(({ lineOf }) => ({ mayBePlace: false, lineOf })),
+    ...doubtful.map(() => ({ mayBePlace: true, lineOf: [] })),
   ];
   const ailment = (urgent.length > 0 ? [] : ailments)
     .map(({ phrases, seenAt }) => ({ words: saidOf(phrases).flat(), seenAt }))

@@ -77,7 +77,10 @@ const readVocabulary = oncePer(lists => {
     })),
     childPhrases: readPhrases(lists.CHILD_PHRASES, lexicon),
     unborn: keysIn(lists.UNBORN_WORDS),
-    emergencies: readPhrases(Object.values(lists.EMERGENCY_PHRASES).join(), lexicon),
+    emergencies: Object.entries(lists.EMERGENCY_PHRASES).map(([kind, phrases]) => ({
+      phrases: readPhrases(phrases, lexicon),
+      lineOf: listed(lists.LINE_FOR[kind]).map(serviceNamed),
+    })),
     emergenciesOrPlaces: readPhrases(lists.EMERGENCY_OR_PLACE, lexicon),
     notEmergencies: readPhrases(lists.NOT_EMERGENCIES, lexicon),
     silent,

@@ -5,7 +5,7 @@ import { inOrder, rankByMeaning, soleTerm } from "./order.js";
 import { plainRanks } from "./plainRule.js";
 import { questionOf } from "./question.js";
 import { searchIndex } from "./searchIndex.js";
-import { emergencyPlaces, hasNowhereToGo, isPlea, mayNameService, walkInPlaces } from "./urgentPlaces.js";
+import { emergencyPlaces, hasNowhereToGo, isPlea, mayNameService, urgentLines, walkInPlaces } from "./urgentPlaces.js";
 
 /** The groups of results and their headings, in the order in which they are shown. */
 export const GROUPS = {
@@ -41,7 +41,7 @@ function answersTo(index, question) {
     keep(index, question, hits, { entry, score: 0 }).rank = rank;
   });
   emergencyPlaces(index, question).forEach(place => keep(index, question, hits, place));
-  if (isPlea(question)) index.urgentLines.forEach(entry => keep(index, question, hits, { entry, score: 0 }));
+  urgentLines(index, question).forEach(line => keep(index, question, hits, line));
   return hits;
 }
 

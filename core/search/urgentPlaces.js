@@ -69,6 +69,18 @@ export function emergencyPlaces(index, question) {
 }
 
 /**
+ * The urgent phone lines to list for a plea, each with its least score.
+ *
+ * @example urgentLines(index, questionOf(index, "overdose")).map(({ entry }) => entry.name) // ["Crisis Line"]
+ */
+export function urgentLines(index, question) {
+  if (!isPlea(question)) return [];
+  const senses = question.urgent.flatMap(({ lineOf }) => lineOf.map(service => ({ service })));
+  const apt = serviceMatches(index, senses);
+  return index.urgentLines.map(entry => ({ entry, score: apt.has(entry) ? BEFORE_ALL_OTHERS : 0 }));
+}
+
+/**
  * Where to be seen for a fresh injury or a sudden illness, each with its least score. These come first, unless the
  * question `isAnswered` by another place, or asks for one besides, as "physio for a sprain" does.
  *

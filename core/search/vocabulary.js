@@ -99,8 +99,8 @@ export const EMERGENCY_PHRASES = {
     stung/suddenly not swallow`,
   sepsis: `
     rash fade/fading/blanch/blanching/glass/purple, stiff neck fever/rash/temperature/light, mottled, septic shock,
-    fever/temperature confused/confusion/drowsy/delirious/floppy, cold/pale/sweaty clammy,
-    chemo/chemotherapy/neutropenic fever/feverish/temperature/shivering/shivery/unwell`,
+    fever/temperature confused/confusion/drowsy/delirious/floppy, cold/pale/sweaty clammy`,
+  cancerTreatment: `chemo/chemotherapy/neutropenic fever/feverish/temperature/shivering/shivery/unwell`,
   pregnancyAndBabies: `
     baby not/stopped/less moving/moved/kicking/kicked, not feel/felt baby, no/reduced/fewer baby/fetal movements/kicks,
     pregnant/pregnancy bleeding/bleed/bled, pregnant fell/fallen/cramps/cramping, miscarrying, having miscarriage,
@@ -113,6 +113,13 @@ export const EMERGENCY_PHRASES = {
     cut/chopped/sliced/torn off finger/thumb/hand/toe/foot/arm/leg, crushed/trapped hand/arm/leg/foot/under,
     car/motorbike/motorcycle/bike crash/crashed, car/road/traffic/motorbike accident,
     hit/struck car/bus/truck/lorry/van/train, run/ran/knocked over`,
+};
+
+/** The services, each by its first name, whose urgent phone lines are listed first for a kind of phrase above. */
+export const LINE_FOR = {
+  selfHarm: `mental health`,
+  pregnancyAndBabies: `maternity, maternity assessment, labour ward`,
+  cancerTreatment: `oncology`,
 };
 
 /** These raise the card too, unless one of the CALM_WORDS stands beside them, as in "stroke ward". */

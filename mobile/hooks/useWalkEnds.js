@@ -9,8 +9,8 @@ const OTHER_END = { from: "to", to: "from" };
 /**
  * The two ends of a walk, and the ways to change them. There is a `question` while an end is being chosen.
  * Ends live in the screen's link, but for the user's own position, which lives only here. It is held as first found,
- * so that the steps do not change under the reader's eyes or vanish indoors. `fromHere`, which no link carries, starts
- * from it.
+ * so that the steps do not change under the reader's eyes or vanish indoors. A map that has found it hands it over as
+ * `here`, which no link carries.
  */
 export function useWalkEnds() {
   const content = useContent();
@@ -18,13 +18,13 @@ export function useWalkEnds() {
   const refs = useRoute().params ?? {};
   const mine = useMyPosition();
   const [changing, setChanging] = useState(null);
-  const [held, setHeld] = useState(null);
-  const [locating, setLocating] = useState(refs.fromHere ? "from" : null);
+  const [held, setHeld] = useState(refs.here && { end: "from", position: refs.here });
+  const [locating, setLocating] = useState(null);
 
   const { locate } = mine;
   useEffect(() => {
-    if (refs.fromHere) locate();
-  }, [refs.fromHere, locate]);
+    if (refs.here) locate();
+  }, [refs.here, locate]);
 
   useEffect(() => {
     if (!locating || !mine.position) return;

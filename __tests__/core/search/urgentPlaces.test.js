@@ -1,5 +1,6 @@
 import { foundIds } from "../../../core/search/foundIds.js";
 import { ask, directoryOf, hospitalOf } from "../../support/lakeside.js";
+import { riverside } from "../../support/riverside.js";
 
 function outcomeOf(query, content) {
   const results = ask(query, content);
@@ -77,6 +78,13 @@ test("chest pain leads to the emergency department, and its clinic to cardiology
   expect(outcomeOf("chest pain clinic", content)).toEqual({ card: false, places: ["Cardiology"] });
 });
 
-test.each(["I want to die", "fever on chemo"])("%j lists the hospital's urgent lines", query => {
-  expect(foundIds(ask(query)).contacts).toEqual(["crisis"]);
+test.each([
+  ["I want to die", "Mental health crisis line"],
+  ["fever on chemo", "Cancer treatment line"],
+  ["baby not moving", "Maternity triage line"],
+])("%j lists the hospital's urgent lines, with the %s first", (query, first) => {
+  const names = ["Nurse line", "Maternity triage line", "Cancer treatment line", "Mental health crisis line"];
+  const content = riverside({ contacts: names.map(name => ({ id: name, name, urgent: true })) });
+  const { contacts } = foundIds(ask(query, content));
+  expect([contacts[0], contacts.length]).toEqual([first, 4]);
 });

@@ -90,7 +90,7 @@ describe("with no destination", () => {
   });
 
   test("a link cannot ask for the position", async () => {
-    await launchApp({ link: "/route?fromHere=true" });
+    await launchApp({ link: "/route?here=true" });
     await see("Where are you starting?");
     expect(location.asked).toBe(0);
   });

@@ -2,8 +2,9 @@ import { entranceSpot } from "../../../../core/content/spots.js";
 import { useOnline } from "../../../hooks/useOnline.js";
 import { useOpen } from "../../../hooks/useOpen.js";
 import { useReachOut } from "../../../hooks/useReachOut.js";
+import { ActionTile } from "../../common/ActionTile.js";
 import { Card } from "../../common/Card.js";
-import { Chip, Wrap } from "../../common/Chip.js";
+import { Wrap } from "../../common/Chip.js";
 import { Heading, Words } from "../../common/Words.js";
 
 export function EntranceCard({ entrance, level }) {
@@ -23,14 +24,14 @@ export function EntranceCard({ entrance, level }) {
       </Words>
       <Wrap>
         {online && (
-          <Chip
+          <ActionTile
             icon="open-in-new"
             label="Open in maps"
             spoken={`Open in maps: ${name}`}
             onPress={() => openInMaps(entrance, address || coordinates)}
           />
         )}
-        <Chip
+        <ActionTile
           icon="map-outline"
           label="Show on map"
           spoken={`Show on map: ${name}`}

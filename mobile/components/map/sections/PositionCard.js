@@ -8,13 +8,13 @@ import { Words } from "../../common/Words.js";
 import { PanelCard } from "./MapPanel.js";
 
 /** Says where the user is, or why it cannot and what works without it. `to` is the ref of any spot being shown. */
-export function PositionCard({ mine: { status, message, accuracyText, stop, openPermissions }, to }) {
+export function PositionCard({ mine: { status, position, message, accuracyText, stop, openPermissions }, to }) {
   const content = useContent();
   const open = useOpen();
   const troubled = status !== "finding" && status !== "found";
 
-  const fromHere = status === "found" && hasWalks(content) && (
-    <Button label="Directions from here" icon="walk" onPress={() => open("Directions", { to, fromHere: true })} />
+  const fromHere = position && hasWalks(content) && (
+    <Button label="Directions from here" icon="walk" onPress={() => open("Directions", { to, here: position })} />
   );
   const otherWays = troubled && (
     <Wrap>

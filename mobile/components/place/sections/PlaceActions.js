@@ -4,8 +4,8 @@ import { useContent } from "../../../hooks/useContent.js";
 import { useOpen } from "../../../hooks/useOpen.js";
 import { useParkedCar } from "../../../hooks/useParkedCar.js";
 import { useReachOut } from "../../../hooks/useReachOut.js";
+import { ActionTile } from "../../common/ActionTile.js";
 import { Wrap } from "../../common/Chip.js";
-import { ActionTile } from "../elements/ActionTile.js";
 import { WayButton } from "../elements/WayButton.js";
 
 function ParkedHere({ place }) {

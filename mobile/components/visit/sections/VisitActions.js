@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useAddToCalendar } from "../../../hooks/useAddToCalendar.js";
 import { useOpen } from "../../../hooks/useOpen.js";
 import { useVisits } from "../../../hooks/useVisits.js";
+import { ActionTile } from "../../common/ActionTile.js";
 import { Wrap } from "../../common/Chip.js";
-import { ActionTile } from "../../place/elements/ActionTile.js";
 
 export function VisitActions({ plan }) {
   const navigation = useNavigation();

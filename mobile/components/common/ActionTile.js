@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
-import { useTextScale } from "../../../styles/textSize";
-import { carded, colours } from "../../../styles/theme.js";
-import { Icon } from "../../common/Icon.js";
-import { Tappable } from "../../common/Tappable.js";
-import { Words } from "../../common/Words.js";
+import { useTextScale } from "../../styles/textSize";
+import { carded, colours } from "../../styles/theme.js";
+import { Icon } from "./Icon.js";
+import { Tappable } from "./Tappable.js";
+import { Words } from "./Words.js";
 
 const NARROWEST = 88;
 
