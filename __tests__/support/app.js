@@ -15,8 +15,8 @@ export async function onDevice(action) {
     await action();
     await new Promise(resolve => setTimeout(resolve));
   });
-  // A change of tab finishes two frames later.
-  await act(async () => clock.jump(40));
+  // A change of tab, a screen's lower part and its map each follow a frame or two later.
+  for (let frame = 0; frame < 6; frame++) await act(async () => clock.jump(16));
 }
 
 /** Starts the whole app, with `content` shipped inside it. Storage and files are as the test has left them. */

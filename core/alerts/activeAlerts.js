@@ -1,4 +1,5 @@
 import { liftsTo } from "../content/doors.js";
+import { oncePer } from "../content/oncePer.js";
 
 /**
  * An alert is active from its start up to, but not at, its end.
@@ -8,13 +9,16 @@ import { liftsTo } from "../content/doors.js";
 export const isActive = ({ startsAt, endsAt }, at) =>
   Date.parse(startsAt) <= at && (endsAt === null || at < Date.parse(endsAt));
 
+const newestFirst = oncePer(({ alerts }) =>
+  [...alerts].sort((a, b) => Date.parse(b.startsAt) - Date.parse(a.startsAt))
+);
+
 /**
  * The alerts active at an instant, newest first.
  *
  * @example activeAlerts(content, now)[0].title // "Blood tests have moved"
  */
-export const activeAlerts = (content, at) =>
-  content.alerts.filter(alert => isActive(alert, at)).sort((a, b) => Date.parse(b.startsAt) - Date.parse(a.startsAt));
+export const activeAlerts = (content, at) => newestFirst(content).filter(alert => isActive(alert, at));
 
 /**
  * The active alerts that name a place, or close a door of its own or a lift to it.
@@ -23,9 +27,8 @@ export const activeAlerts = (content, at) =>
  */
 export function alertsFor(content, place, at) {
   const needed = [place.doorId, place.nightDoorId, ...liftsTo(content, place).map(lift => lift.id)];
-  return activeAlerts(content, at).filter(
-    ({ placeIds, closes }) => placeIds.includes(place.id) || closes.some(id => needed.includes(id))
-  );
+  const touchesPlace = ({ placeIds, closes }) => placeIds.includes(place.id) || closes.some(id => needed.includes(id));
+  return newestFirst(content).filter(alert => touchesPlace(alert) && isActive(alert, at));
 }
 
 /**

@@ -29,8 +29,14 @@ export const wordsOf = text => text.match(WORD) ?? [];
  *
  * @example placedWordsOf("Ward 4")[1] // { written: "4", start: 5, end: 6 }
  */
-export const placedWordsOf = text =>
-  [...text.matchAll(WORD)].map(({ 0: written, index }) => ({ written, start: index, end: index + written.length }));
+export function placedWordsOf(text) {
+  let end = 0;
+  return wordsOf(text).map(written => {
+    const start = text.indexOf(written, end);
+    end = start + written.length;
+    return { written, start, end };
+  });
+}
 
 /**
  * The ways of typing a word on a plain keyboard.

@@ -4,7 +4,7 @@ import { isTyping, moveFocus, watchFocus } from "../services/focus";
 export { letKeysScroll } from "../services/focus";
 
 /** Holds refs to a screen's `heading`, and to the control in it that was `lastPressed`. */
-export const FocusMarks = createContext({});
+export const FocusMarks = createContext({ isInFront: () => true });
 
 /** A view cannot take the focus until it has been drawn. A field that has it by then keeps it. */
 function focusSoon({ isInFront, heading }, preferred) {

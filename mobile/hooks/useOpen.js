@@ -1,7 +1,9 @@
-import { CommonActions, useNavigation, useRoute } from "@react-navigation/native";
-import { useCallback } from "react";
+import { CommonActions } from "@react-navigation/native";
+import { createContext, useCallback, useContext } from "react";
 import { Keyboard } from "react-native";
 import { tabRootedAt } from "../constants/tabs.js";
+
+export const Opener = createContext(null);
 
 /**
  * Opens a screen by its name, with ids for parameters. It goes directly above the calling screen, so that a list beside
@@ -9,10 +11,10 @@ import { tabRootedAt } from "../constants/tabs.js";
  *
  * @example open("Place", { id: "eye" });
  */
-export function useOpen() {
-  const navigation = useNavigation();
-  const { key } = useRoute();
+export const useOpen = () => useContext(Opener);
 
+/** A screen's Opener. It outlasts changes to the screen's parameters, so that they do not draw every row again. */
+export function useOpener(navigation, key) {
   return useCallback(
     (name, params) => {
       Keyboard.dismiss();

@@ -29,11 +29,14 @@ const foot = props => (
   </>
 );
 
-/** A browser keeps the other tabs behind the chosen one, where only `inert` keeps the keyboard out of them. */
+/** A browser keeps the other tabs behind the chosen one, where it would go on drawing them and let the keyboard in. */
 function TabBody({ children }) {
   const { left, right } = useSafeAreaInsets();
   return (
-    <View role="main" inert={!useIsFocused()} style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+    <View
+      role="main"
+      style={[styles.body, !useIsFocused() && styles.behind, { paddingLeft: left, paddingRight: right }]}
+    >
       {children}
     </View>
   );
@@ -56,5 +59,6 @@ export function CampusTabs() {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  behind: Platform.select({ web: { contentVisibility: "hidden" } }),
   messages: { flexGrow: 0, flexShrink: 0, maxHeight: "34%" },
 });

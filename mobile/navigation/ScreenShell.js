@@ -1,11 +1,14 @@
 import { FocusMarks, useFocusMarks } from "../hooks/useFocus.js";
+import { Opener, useOpener } from "../hooks/useOpen.js";
 import { CrashGuard } from "./CrashGuard.js";
 
 /** What every screen is wrapped in. */
 export function ScreenShell({ navigation, route, children }) {
   return (
     <FocusMarks value={useFocusMarks(navigation, route.key)}>
-      <CrashGuard params={route.params}>{children}</CrashGuard>
+      <Opener value={useOpener(navigation, route.key)}>
+        <CrashGuard params={route.params}>{children}</CrashGuard>
+      </Opener>
     </FocusMarks>
   );
 }

@@ -8,6 +8,7 @@ import { hasWalks } from "../../../core/routes/network.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useOpen } from "../../hooks/useOpen.js";
+import { useFirstFew } from "../../hooks/usePainted.js";
 import { radius } from "../../styles/theme.js";
 import { Button } from "../common/Button.js";
 import { RowCard, Section } from "../common/Card.js";
@@ -18,6 +19,17 @@ import { Page } from "../common/Page.js";
 import { Picture } from "../common/Picture.js";
 import { PlaceRow } from "../common/PlaceRow.js";
 import { Words } from "../common/Words.js";
+
+const Floors = ({ floors }) =>
+  useFirstFew(floors, 1).map(({ title, places }) => (
+    <Section key={title} title={title}>
+      <RowCard>
+        {places.map(place => (
+          <PlaceRow key={place.id} place={place} where={categoryLabel(place.category)} />
+        ))}
+      </RowCard>
+    </Section>
+  ));
 
 /** A building's directory, floor by floor, as on the board inside its door. */
 export function BuildingPage({ route }) {
@@ -53,15 +65,7 @@ export function BuildingPage({ route }) {
       {closuresIn(content, building, now).map(({ id, title }) => (
         <Notice key={id} tone="alert" title={title} onPress={() => open("Alert", { id })} />
       ))}
-      {floors.map(({ title, places }) => (
-        <Section key={title} title={title}>
-          <RowCard>
-            {places.map(place => (
-              <PlaceRow key={place.id} place={place} where={categoryLabel(place.category)} />
-            ))}
-          </RowCard>
-        </Section>
-      ))}
+      <Floors floors={floors} />
       {floors.length === 0 && (
         <>
           <Words tone="muted" centred>

@@ -1,4 +1,5 @@
 import { FlatList, StyleSheet, View } from "react-native";
+import { useFirstFew } from "../../hooks/usePainted.js";
 import { space } from "../../styles/theme.js";
 import { EmptyState } from "./EmptyState.js";
 import { PageFrame, scrollingColumn, useTitle } from "./Page.js";
@@ -16,7 +17,7 @@ export function ListPage({ title, items, show, header, empty }) {
     <PageFrame title={fixed}>
       <FlatList
         {...scrollingColumn}
-        data={items}
+        data={useFirstFew(items, 4)}
         renderItem={({ item, index }) => show(item, index)}
         ListHeaderComponent={top}
         ListEmptyComponent={<EmptyState {...empty} />}

@@ -1,6 +1,8 @@
 import { urgentHelp } from "../../../core/places/urgentHelp.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useFirstFew } from "../../hooks/usePainted.js";
+import { AfterPaint } from "../common/AfterPaint.js";
 import { RowCard, Section } from "../common/Card.js";
 import { GuideAge } from "../common/GuideAge.js";
 import { ContactRow } from "../common/ItemRows.js";
@@ -18,24 +20,27 @@ export function EmergencyPage() {
   return (
     <Page title="Emergency">
       <EmergencyCall />
-      {places.map(place => (
+      {useFirstFew(places, 2).map(place => (
         <EmergencyPlace key={place.id} place={place} />
       ))}
       {places.length === 0 && (
         <Notice tone="alert" icon="alert" title="This guide lists no emergency department here" text={note} />
       )}
       {places.length > 0 && note !== "" && <Notice text={note} />}
-      {lines.length > 0 && (
-        <Section title="Urgent phone lines">
-          <RowCard>
-            {lines.map(line => (
-              <ContactRow key={line.id} prose contact={line} />
-            ))}
-          </RowCard>
-        </Section>
-      )}
-      <SwitchboardButton />
-      <GuideAge />
+      <AfterPaint>
+        {" "}
+        {lines.length > 0 && (
+          <Section title="Urgent phone lines">
+            <RowCard>
+              {lines.map(line => (
+                <ContactRow key={line.id} prose contact={line} />
+              ))}
+            </RowCard>
+          </Section>
+        )}
+        <SwitchboardButton />
+        <GuideAge />
+      </AfterPaint>{" "}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { useRecord } from "../../hooks/useRecord.js";
 import { Button } from "../common/Button.js";
 import { EmptyState } from "../common/EmptyState.js";
 import { Page, PageFrame } from "../common/Page.js";
+import { Editing } from "./elements/FavouriteRow.js";
 import { FavouriteList } from "./sections/FavouriteList.js";
 
 export function FavouritesPage() {
@@ -25,7 +26,9 @@ export function FavouritesPage() {
   const edit = <Button kind="quiet" label={editing ? "Done" : "Edit"} onPress={() => setEditing(!editing)} />;
   return (
     <PageFrame title="Favourites" action={edit}>
-      <FavouriteList favourites={favourites} editing={editing} />
+      <Editing value={editing}>
+        <FavouriteList favourites={favourites} />
+      </Editing>
     </PageFrame>
   );
 }

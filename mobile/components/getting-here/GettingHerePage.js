@@ -1,6 +1,8 @@
 import { publicPlaces } from "../../../core/content/lookup.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useOpen } from "../../hooks/useOpen.js";
+import { useFirstFew } from "../../hooks/usePainted.js";
+import { AfterPaint } from "../common/AfterPaint.js";
 import { Button } from "../common/Button.js";
 import { Section } from "../common/Card.js";
 import { Page } from "../common/Page.js";
@@ -14,7 +16,10 @@ export function GettingHerePage({ route }) {
   const open = useOpen();
   const { text, entrances } = content.gettingHere;
   const asked = entrances.find(entrance => entrance.id === route.params?.id);
-  const others = entrances.filter(entrance => entrance !== asked);
+  const others = useFirstFew(
+    entrances.filter(entrance => entrance !== asked),
+    2
+  );
   const carParks = publicPlaces(content, "parking");
 
   return (
@@ -29,8 +34,10 @@ export function GettingHerePage({ route }) {
         </Section>
       )}
       {entrances.length === 0 && <Words tone="muted">No entrances are listed. The Campus Map shows the ways in.</Words>}
-      <PlaceRows title="Car parks" places={carParks} />
-      <Button icon="bus" label="Public Transport" onPress={() => open("Transport")} />
+      <AfterPaint>
+        <PlaceRows title="Car parks" places={carParks} />
+        <Button icon="bus" label="Public Transport" onPress={() => open("Transport")} />
+      </AfterPaint>
     </Page>
   );
 }

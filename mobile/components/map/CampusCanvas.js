@@ -1,13 +1,16 @@
-import { memo, useDeferredValue, useMemo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsCovered } from "../../hooks/useCovered.js";
 import { useAlwaysShown } from "../../hooks/useMapScene.js";
 import { useMapSurface } from "../../hooks/useMapSurface.js";
 import { useMeasured } from "../../hooks/useMeasured.js";
+import { useAfterPaint } from "../../hooks/usePainted.js";
 import { mapColours } from "../../styles/theme.js";
 import { buttonsSize } from "./elements/MapButtons.js";
 import { CREDIT_HEIGHT, MapWindow } from "./sections/MapWindow.js";
+
+const PaintBehind = ({ children }) => useAfterPaint(children);
 
 /** Stays as it was for as long as it is `covered`. */
 const RestingWindow = memo(MapWindow, (_, { covered }) => covered);
@@ -45,12 +48,11 @@ export function CampusCanvas({ insets: { top = 0, bottom = 0, left = 0, right = 
     [size, top, bottom, left, right, hasExtra, credit, chosen, textScale, rest.walk]
   );
 
-  const drawn = useDeferredValue(
-    view && <RestingWindow {...{ surface, sheet, view, covered }} {...always} {...rest} />
-  );
   return (
     <View style={[StyleSheet.absoluteFill, styles.paper]} {...measuring}>
-      {drawn}
+      <PaintBehind>
+        {view && <RestingWindow {...{ surface, sheet, view, covered }} {...always} {...rest} />}
+      </PaintBehind>
       <View style={[styles.underStatusBar, { height: statusBar }]} />
     </View>
   );

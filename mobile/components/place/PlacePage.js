@@ -2,6 +2,7 @@ import { listedPlace } from "../../../core/content/lookup.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useOpen } from "../../hooks/useOpen.js";
 import { useSurroundings } from "../../hooks/useSurroundings.js";
+import { AfterPaint } from "../common/AfterPaint.js";
 import { Button } from "../common/Button.js";
 import { GonePage } from "../common/GonePage.js";
 import { GuideAge } from "../common/GuideAge.js";
@@ -34,16 +35,18 @@ function PlaceDetails({ place }) {
       <PlaceAlerts place={place} />
       <GuideAge />
       {Boolean(place.description) && <Words size="lead">{place.description}</Words>}
-      <PlaceFacts place={place} />
-      <GetInTouch place={place} />
-      <GettingThere place={place} arrivals={around?.arrivals} />
-      <Nearby place={place} amenities={around?.amenities} />
-      <Button
-        kind="quiet"
-        icon="pencil-outline"
-        label="Suggest change"
-        onPress={() => open("Suggest", { place: place.id })}
-      />
+      <AfterPaint>
+        <PlaceFacts place={place} />
+        <GetInTouch place={place} />
+        <GettingThere place={place} arrivals={around?.arrivals} />
+        <Nearby place={place} amenities={around?.amenities} />
+        <Button
+          kind="quiet"
+          icon="pencil-outline"
+          label="Suggest change"
+          onPress={() => open("Suggest", { place: place.id })}
+        />
+      </AfterPaint>
     </PlaceFrame>
   );
 }

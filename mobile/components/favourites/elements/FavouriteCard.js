@@ -8,7 +8,7 @@ import { FavouriteRow } from "./FavouriteRow.js";
 import { SwipeAway } from "./SwipeAway.js";
 
 /** A favourite that can be dragged by its handle and swiped away. `moves` are the same things without a gesture. */
-export const FavouriteCard = memo(function FavouriteCard({ favourite, editing, isLast }) {
+export const FavouriteCard = memo(function FavouriteCard({ favourite, isLast }) {
   const { moveTo, remove } = useFavouriteChanges();
   const { tell } = useMessages();
   const { placeId, order } = favourite;
@@ -28,7 +28,7 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite, editing, i
     <View style={styles.card}>
       <DragHandle id={placeId} />
       <SwipeAway id={placeId} onSwiped={removeThis}>
-        <FavouriteRow favourite={favourite} editing={editing} moves={moves} />
+        <FavouriteRow favourite={favourite} moves={moves} />
       </SwipeAway>
     </View>
   );

@@ -1,3 +1,4 @@
+import { createContext, useContext } from "react";
 import { formerWhereabouts, whatBecameOf } from "../../../../core/content/remembered.js";
 import { whereabouts } from "../../../../core/content/whereabouts.js";
 import { useContent } from "../../../hooks/useContent.js";
@@ -9,9 +10,13 @@ import { Strong } from "../../common/Words.js";
 const MOVED = { text: "Moved", shown: <Strong tone="alert">Moved</Strong> };
 const GONE = <Strong tone="error">No longer listed</Strong>;
 
+/** Whether rows show the buttons that move and remove them. */
+export const Editing = createContext(false);
+
 /** What a favourite says: the place as it is now, or as it was if it has gone. */
-export function FavouriteRow({ favourite, editing, moves }) {
+export function FavouriteRow({ favourite, moves }) {
   const content = useContent();
+  const editing = useContext(Editing);
   const { place, moved } = whatBecameOf(content, favourite);
   const { name } = place ?? favourite;
   const moveNamed = wanted => moves.find(move => move.name === wanted);

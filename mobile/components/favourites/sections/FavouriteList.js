@@ -1,6 +1,7 @@
-import { useCallback, useMemo } from "react";
+import { memo, useCallback, useMemo } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useFavouriteChanges } from "../../../hooks/useFavourites.js";
+import { useFirstFew } from "../../../hooks/usePainted.js";
 import { useRowDrag } from "../../../hooks/useRowDrag.js";
 import { scrollingColumn } from "../../common/Page.js";
 import { Words } from "../../common/Words.js";
@@ -15,16 +16,13 @@ const HOW = (
   </Words>
 );
 
-export function FavouriteList({ favourites, editing }) {
+export const FavouriteList = memo(function FavouriteList({ favourites }) {
   const { moveTo } = useFavouriteChanges();
   const ids = useMemo(() => favourites.map(keyOf), [favourites]);
   const dragging = useRowDrag(ids, moveTo);
   const lastId = ids.at(-1);
 
-  const show = useCallback(
-    ({ item }) => <FavouriteCard favourite={item} editing={editing} isLast={item.placeId === lastId} />,
-    [editing, lastId]
-  );
+  const show = useCallback(({ item }) => <FavouriteCard favourite={item} isLast={item.placeId === lastId} />, [lastId]);
 
   return (
     <Dragging value={dragging}>
@@ -32,7 +30,7 @@ export function FavouriteList({ favourites, editing }) {
         <FlatList
           {...dragging.scrolling}
           contentContainerStyle={[scrollingColumn.contentContainerStyle, styles.column]}
-          data={favourites}
+          data={useFirstFew(favourites, 3)}
           keyExtractor={keyOf}
           renderItem={show}
           CellRendererComponent={MovingCell}
@@ -44,7 +42,7 @@ export function FavouriteList({ favourites, editing }) {
       </View>
     </Dragging>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, Keyboard, StyleSheet, View } from "react-native";
 import { listRows } from "../../../../core/search/listRows.js";
+import { useFirstFew } from "../../../hooks/usePainted.js";
 import { colours, radius, space } from "../../../styles/theme.js";
 import { Button } from "../../common/Button.js";
 import { scrollingColumn } from "../../common/Page.js";
@@ -20,8 +21,9 @@ export function EntryList({ subject, sections, header, footer, ...rowProps }) {
   const unfolded = opened.subject === subject ? opened.titles : NONE;
   const rows = useMemo(() => listRows(sections, unfolded), [sections, unfolded]);
 
+  const hasScrolled = useRef(false);
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    if (hasScrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
 
   function foldButton({ title, total, isOpen }) {
@@ -53,10 +55,11 @@ export function EntryList({ subject, sections, header, footer, ...rowProps }) {
     <FlatList
       {...scrollingColumn}
       ref={list}
-      data={rows}
+      data={useFirstFew(rows, 6, subject)}
       renderItem={show}
       initialNumToRender={14}
       windowSize={5}
+      onScroll={({ nativeEvent }) => (hasScrolled.current = nativeEvent.contentOffset.y > 0)}
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[scrollingColumn.contentContainerStyle, styles.gapless]}
       ListHeaderComponent={<View style={styles.edge}>{header}</View>}
