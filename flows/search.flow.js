@@ -62,3 +62,11 @@ test("on a tablet a result opens beside the list", async t => {
   const field = await fieldOf(page).boundingBox();
   assert.ok(field.x + field.width < title.x);
 });
+
+test("the browser's Back retraces each change of tab", async t => {
+  const page = await openApp(t, "/");
+  const paths = { Map: "/map", Favourites: "/favourites", Home: "/" };
+  const reach = path => page.waitForURL(url => url.pathname === path);
+  for (const [tab, path] of Object.entries(paths)) await Promise.all([tap(page, tab, "tab"), reach(path)]);
+  for (const path of [paths.Favourites, paths.Map]) await Promise.all([page.goBack(), reach(path)]);
+});

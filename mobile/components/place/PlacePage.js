@@ -1,7 +1,6 @@
 import { listedPlace } from "../../../core/content/lookup.js";
 import { useContent } from "../../hooks/useContent.js";
 import { useOpen } from "../../hooks/useOpen.js";
-import { useSurroundings } from "../../hooks/useSurroundings.js";
 import { AfterPaint } from "../common/AfterPaint.js";
 import { Button } from "../common/Button.js";
 import { GonePage } from "../common/GonePage.js";
@@ -11,12 +10,11 @@ import { Words } from "../common/Words.js";
 import { MovedNotice } from "./elements/MovedNotice.js";
 import { PlaceAlerts } from "./elements/PlaceAlerts.js";
 import { GetInTouch } from "./sections/GetInTouch.js";
-import { GettingThere } from "./sections/GettingThere.js";
-import { Nearby } from "./sections/Nearby.js";
 import { PlaceActions } from "./sections/PlaceActions.js";
 import { PlaceFacts } from "./sections/PlaceFacts.js";
 import { PlaceFrame } from "./sections/PlaceFrame.js";
 import { PlaceTitle } from "./sections/PlaceTitle.js";
+import { Surroundings } from "./sections/Surroundings.js";
 
 export function PlacePage({ route }) {
   const place = listedPlace(useContent(), route.params.id);
@@ -24,7 +22,6 @@ export function PlacePage({ route }) {
 }
 
 function PlaceDetails({ place }) {
-  const around = useSurroundings(place);
   const open = useOpen();
   return (
     <PlaceFrame place={place}>
@@ -38,8 +35,7 @@ function PlaceDetails({ place }) {
       <AfterPaint>
         <PlaceFacts place={place} />
         <GetInTouch place={place} />
-        <GettingThere place={place} arrivals={around?.arrivals} />
-        <Nearby place={place} amenities={around?.amenities} />
+        <Surroundings place={place} />
         <Button
           kind="quiet"
           icon="pencil-outline"
