@@ -76,7 +76,9 @@ function readWord(word, index, isLast) {
   if (isNumber(key)) return asTyped(word);
 
   const known = isKnown(key, campus);
-  const mayBeCutShort = isLast || (spelling.length > 1 ? !known : word.inCode);
+  // The "med" of "med surg" is a word of the vocabulary too.
+  const isWhole = () => known && (campus.keys.has(key) || spelling.length < 3 || isCommonEnglish(spelling));
+  const mayBeCutShort = isLast || (spelling.length > 1 ? !isWhole() : word.inCode);
   const begun = mayBeCutShort
     ? [...new Set(startingWith(campus.keyBySpelling, spelling))].filter(other => other !== key)
     : [];

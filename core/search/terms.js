@@ -42,7 +42,7 @@ function roleOf({ words, code, senses, unfinished, isAddress, isPerson }, index)
   const isIn = (...sections) => senses.some(({ service }) => sections.includes(service.section));
   if (isIn("audience")) return senses.some(sense => sense.isName) ? ROLES.narrowing : ROLES.broad;
   const telling = words.filter(({ key }) => !filler.has(key));
-  if (telling.length === 1 && broad.has(telling[0].key)) return ROLES.broad;
+  if (telling.length <= 1 && broad.has((telling[0] ?? first).key)) return ROLES.broad;
   if (unfinished) return ROLES.plain;
   if (isIn("test", "amenity")) return ROLES.decisive;
   return senses.length > 0 || isProperName(first, index) ? ROLES.leading : ROLES.plain;

@@ -104,7 +104,7 @@ export const EMERGENCY_PHRASES = {
   pregnancyAndBabies: `
     baby not/stopped/less moving/moved/kicking/kicked, not feel/felt baby, no/reduced/fewer baby/fetal movements/kicks,
     pregnant/pregnancy bleeding/bleed/bled, pregnant fell/fallen/cramps/cramping, miscarrying, having miscarriage,
-    crowning, cord prolapse/hanging, need/urge push, giving birth now, contractions apart/every/strong/started/having,
+    crowning, cord prolapse/hanging, need/urge push, giving birth now,
     baby/newborn/child/toddler/son/daughter floppy/limp/grunting, newborn fever/temperature, dropped/shaken baby`,
   injuries: `
     stabbed/stabbing/stab, gunshot, been/was/got shot, knife/bullet wound, impaled, deep cut/wound/gash,
@@ -126,7 +126,7 @@ export const LINE_FOR = {
 export const EMERGENCY_OR_PLACE = `
   emergency, 999, 911, 112, 000, stroke, chest pain/pains, seizure, sepsis, meningitis, anaphylaxis, epipen,
   head injury, poison, suicide, self harm/harming/harmed, in/into labour, waters broken/gone/breaking, baby coming, cpr,
-  defibrillator/defib/aed, narcan/naloxone, fainting`;
+  defibrillator/defib/aed, narcan/naloxone, fainting, contractions apart/every/strong/started/having`;
 
 /** These show that a place is meant. So do the PLACE_KINDS and the NUMBERED words. */
 export const CALM_WORDS = `
@@ -560,7 +560,7 @@ export const CARE = [
   },
   {
     names: `plaster room, cast room, casting`,
-    words: `plaster, cast, plaster cast, cast removal`,
+    words: `plaster, cast, plaster cast, cast removal, stookie`,
     otherwise: `fracture clinic, orthopaedics`,
   },
   {
@@ -735,8 +735,8 @@ export const CARE = [
   },
   {
     names: `labour ward, delivery suite, labour and delivery, L&D, delivery room, birth suite, birthing suite,
-      birthing unit, labour and birth, birthplace, family birth centre, LDR`,
-    words: `labour, in labour, giving birth, give birth, childbirth, contractions, caesarean, c-section, induction,
+      birthing unit, labour and birth, birthplace, family birth centre, LDR, labour suite`,
+    words: `in labour, giving birth, give birth, childbirth, contractions, caesarean, c-section, induction,
       waters broken, waters have broken, having a baby, having baby, epidural, being induced`,
     otherwise: `birth centre, maternity`,
   },
@@ -885,7 +885,7 @@ export const CARE = [
   },
   {
     names: `child development, developmental paediatrics, neurodevelopmental, community paediatrics`,
-    words: `developmental delay, autism assessment`,
+    words: `developmental delay, autism, autism assessment`,
     partOf: `children's`,
   },
   {
@@ -1062,7 +1062,7 @@ export const AMENITIES = [
   {
     names: `café, coffee shop, coffee, coffee bar, tea room, tea bar, espresso bar`,
     words: `tea, cup of tea, cup of coffee, cuppa, latte, cappuccino, flat white, cake, hot drink, Costa, Starbucks,
-      brew, muffin, pastry, hot chocolate`,
+      brew, muffin, pastry, hot chocolate, RVS, WRVS`,
     otherwise: `restaurant, food`,
   },
   {
@@ -1102,7 +1102,7 @@ export const AMENITIES = [
   { names: `valet parking, valet`, partOf: `car park` },
   {
     names: `accessible parking, disabled parking, blue badge, blue badge parking, handicap parking, handicapped parking,
-      disability parking, disabled car park, accessible car park, blue badge car park`,
+      disability parking, disabled car park, accessible car park, blue badge car park, mobility parking`,
     words: `disabled bay, disabled space, wheelchair parking`,
     otherwise: `car park`,
   },
@@ -1398,7 +1398,7 @@ export const SITE_WORDS = `hospital, general, campus, site, building, house, win
 export const BROAD_WORDS = `
   ward, outpatients, inpatients, room, office, desk, reception, entrance, door, lift, stairs, wing, block, house, zone,
   surgery, surgical, surgeon, medicine, medical, therapy, care, health, information, help, lost, appointment, booking,
-  north, south, east, west, car, water, pain, store, paper, broken, hand, drop`;
+  north, south, east, west, car, water, pain, store, paper, broken, hand, drop, pick`;
 
 /** The word before one of these makes another thing of it: a shoe shop is not the shop, nor a sleep lab the lab. */
 export const WORDS_WITH_SORTS = `shop, store, food, park, garage, laboratory, surgery, theatre, garden, hotel, bike`;

@@ -135,10 +135,11 @@ describe("a word that the one before it changes", () => {
 test.each([
   ["drop off a stool sample", "Phlebotomy"],
   ["my toddler broke her wrist", "Orthopaedics"],
+  ["pick up my script", "Retail Pharmacy"],
   ["change my baby", "Parents' Room"],
 ])("the errand in %j leads to %s", (query, name) => {
   const names = ["Drop-off Point", "Phlebotomy", "Paediatrics", "Orthopaedics", "Maternity", "Parents' Room"];
-  expect(hospitalOf(...names)(query)[0]).toBe(name);
+  expect(hospitalOf(...names, "Retail Pharmacy")(query)[0]).toBe(name);
 });
 
 describe("branches of a speciality", () => {
@@ -180,8 +181,9 @@ test.each([
   ["neuros", "Neurosurgery"],
   ["endos", "Endoscopy"],
   ["visitor checkin", "Visitor Check-In"],
+  ["med surg", "Medical/Surgical Unit"],
   ["grab n go", "Grab-n-Go Market"],
 ])("the name that %j spells comes before what it could mean", (query, name) => {
-  const placesFor = hospitalOf("Neurology", "Endocrinology", "Information Desk", name);
+  const placesFor = hospitalOf("Neurology", "Endocrinology", "Information Desk", "Pharmacy", name);
   expect(placesFor(query)[0]).toBe(name);
 });
