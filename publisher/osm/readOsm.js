@@ -47,7 +47,10 @@ export async function readOsm(file) {
     if (open.at(-1) === "remark" && text.includes("error")) refuse("is incomplete: the server that made it gave up");
   };
 
-  for await (const text of createReadStream(file, "utf8")) parser.write(text);
+  for await (const text of createReadStream(file, "utf8")) {
+    if (text.includes("\uFFFD")) throw notOsm(file);
+    parser.write(text);
+  }
   if (!started || open.length) refuse("is cut off before its end");
   return collector.finish();
 }

@@ -43,6 +43,7 @@ test("a way is not drawn across nodes that the export left out", async () => {
 test.each([
   ["a .pbf file", Buffer.from("\0\0\0\r\n\tOSMHeader"), /not OpenStreetMap XML.*osmium cat/s],
   ["a compressed file", gzipSync(whole), /not OpenStreetMap XML/],
+  ["a legacy encoding", Buffer.from('<osm><way id="1"><tag k="name" v="Café"/></way></osm>', "latin1"), /in UTF-8/],
   ["JSON", '{"elements":[]}', /not OpenStreetMap XML/],
   ["a web page", "<html><body>Too many nodes</body></html>", /not OpenStreetMap XML/],
   ["an empty file", "", /not OpenStreetMap XML/],
