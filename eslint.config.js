@@ -88,6 +88,7 @@ export default [
       "react-native/no-unused-styles": "error",
       "react-native/no-inline-styles": "error",
       "react-native/no-color-literals": "error",
+      "react-native/no-raw-text": ["error", { skip: ["Words", "Strong", "Heading"] }],
     },
   },
 ];

@@ -19,6 +19,6 @@ export function alertDates(content, { startsAt, endsAt }, locale) {
     return minutes && timeText(minutes, locale);
   }
   const lastDay = campusDateText(content, end - 1, locale);
-  const until = withCommas(lastDay !== firstDay && lastDay, timeOf(end));
+  const until = withCommas(lastDay !== firstDay && lastDay, timeOf(end)) || (timeOf(start) && "midnight");
   return withCommas(firstDay, timeOf(start), until && `until ${until}`);
 }

@@ -34,11 +34,7 @@ function finding(content, from, kind, options) {
     nearestOf(content, from, open, options) ??
     nearestOf(content, from, shut, options) ??
     closestCutOff(content, from, spots, options);
-  return {
-    category: kind,
-    what: ARRIVES_AT[kind] ?? kind,
-    nearest: nearest && { ...nearest, shut: shut.includes(nearest.spot) },
-  };
+  return { what: ARRIVES_AT[kind] ?? kind, nearest: nearest && { ...nearest, shut: shut.includes(nearest.spot) } };
 }
 
 const amenitiesFor = from => AMENITIES.filter(category => category !== from.category);

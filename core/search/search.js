@@ -34,21 +34,20 @@ function keep(index, question, hits, { entry, score }) {
   return hit;
 }
 
-/** The hits that answer all of a query: by its terms, by the plain rule, or as where to go or ring in an emergency. */
+/** The hits that answer all of a query: by its terms, by the plain rule, or as where to go in an emergency. */
 function answersTo(index, question) {
   const hits = byEntry(isPlea(question) && !mayNameService(question) ? [] : completeHits(index, question));
   plainRanks(index, question.query).forEach((rank, entry) => {
     keep(index, question, hits, { entry, score: 0 }).rank = rank;
   });
   emergencyPlaces(index, question).forEach(place => keep(index, question, hits, place));
-  urgentLines(index, question).forEach(line => keep(index, question, hits, line));
   return hits;
 }
 
-function withWalkIns(index, question, found, isAnswered) {
-  if (!question.ailment) return found;
+function withAdded(index, question, found, added) {
+  if (added.length === 0) return found;
   const hits = byEntry(found);
-  walkInPlaces(index, question, isAnswered).forEach(place => keep(index, question, hits, place));
+  added.forEach(each => keep(index, question, hits, each));
   return [...hits.values()];
 }
 
@@ -86,6 +85,8 @@ export function search(content, typed, at) {
 
   const sole = soleTerm(terms);
   if (sole) whole.forEach(hit => (hit.rank = rankByMeaning(hit, sole)));
-  const hits = withWalkIns(index, question, [...whole, ...partial], hasPlace);
+  const walkIns = question.ailment ? walkInPlaces(index, question, hasPlace) : [];
+  const lines = emergency ? urgentLines(index, question) : [];
+  const hits = withAdded(index, question, [...whole, ...partial], [...walkIns, ...lines]);
   return { query, terms, emergency, ignored, groups: grouped(hits) };
 }

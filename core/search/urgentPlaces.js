@@ -69,12 +69,11 @@ export function emergencyPlaces(index, question) {
 }
 
 /**
- * The urgent phone lines to list for a plea, each with its least score.
+ * The urgent phone lines to list with the Emergency card, each with its least score.
  *
  * @example urgentLines(index, questionOf(index, "overdose")).map(({ entry }) => entry.name) // ["Crisis Line"]
  */
 export function urgentLines(index, question) {
-  if (!isPlea(question)) return [];
   const senses = question.urgent.flatMap(({ lineOf }) => lineOf.map(service => ({ service })));
   const apt = serviceMatches(index, senses);
   return index.urgentLines.map(entry => ({ entry, score: apt.has(entry) ? BEFORE_ALL_OTHERS : 0 }));

@@ -74,7 +74,7 @@ export const EMERGENCY_PHRASES = {
     no/nothing/not reason/point/worth live/living, nothing live, tired/sick living/alive,
     not go/carry on, not go/cope/take anymore,
     cut/cutting/slit/slashed wrist, commit/attempt/attempted/thinking/thoughts/considering suicide,
-    jump/jumping/jumped roof/bridge, voices telling, mental crisis`,
+    jump/jumping/jumped roof/bridge, voices telling, mental crisis, self harming/harmed`,
   collapse: `
     unconscious, unresponsive, lifeless, not responding/responsive/respond/waking/wake/conscious/rouse,
     lost/losing/loss consciousness, collapsed/collapse/collapsing, passed/passing/blacked/blacking/knocked out,
@@ -118,6 +118,7 @@ export const EMERGENCY_PHRASES = {
 /** The services, each by its first name, whose urgent phone lines are listed first for a kind of phrase above. */
 export const LINE_FOR = {
   selfHarm: `mental health`,
+  overdoseAndPoisoning: `mental health`,
   pregnancyAndBabies: `maternity, maternity assessment, labour ward`,
   cancerTreatment: `oncology`,
 };
@@ -125,7 +126,7 @@ export const LINE_FOR = {
 /** These raise the card too, unless one of the CALM_WORDS stands beside them, as in "stroke ward". */
 export const EMERGENCY_OR_PLACE = `
   emergency, 999, 911, 112, 000, stroke, chest pain/pains, seizure, sepsis, meningitis, anaphylaxis, epipen,
-  head injury, poison, suicide, self harm/harming/harmed, in/into labour, waters broken/gone/breaking, baby coming, cpr,
+  head injury, poison, suicide, self harm, in/into labour, waters broken/gone/breaking, baby coming, cpr,
   defibrillator/defib/aed, narcan/naloxone, fainting, contractions apart/every/strong/started/having`;
 
 /** These show that a place is meant. So do the PLACE_KINDS and the NUMBERED words. */

@@ -3,10 +3,14 @@ import { visitInstant } from "./visitTime.js";
 
 const TYPED_TIME = /^(\d\d??)(?:[:.,h ]?(\d\d))? ?(?:([ap])\.?m?\.?)?$/;
 
-/** Clinics run by day, so "7" is the morning and "4" the afternoon. Between them lie both admissions and visiting. */
+/**
+ * Clinics run by day, so "7" is the morning and "4" the afternoon. Between them lie both admissions and visiting, where
+ * only a leading zero tells. "04" speaks both ways.
+ */
 function likelierHalf(typed, morning) {
-  if (morning < 5 * 60) return 1;
-  return morning >= 7 * 60 || typed.startsWith("0") ? 0 : null;
+  if (morning >= 7 * 60) return 0;
+  if (typed.startsWith("0")) return morning >= 5 * 60 ? 0 : null;
+  return morning >= 5 * 60 ? null : 1;
 }
 
 function meaningsOf(typed) {
@@ -53,7 +57,7 @@ export function visitErrors(content, { day, minutes, meanings = [] }, at) {
   return {
     ...(!day && { day: "Choose the day of your visit" }),
     ...(minutes === null && {
-      time: meanings.length ? "Choose morning or evening" : "Type the time, such as 10:30 or 1030",
+      time: meanings.length ? "Choose which time you mean" : "Type the time, such as 10:30 or 1030",
     }),
   };
 }

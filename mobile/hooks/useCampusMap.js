@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
 import { findSpot, pointSpot } from "../../core/content/spots.js";
 import { frameAround } from "../../core/map/framing.js";
@@ -45,10 +46,10 @@ export function useCampusMap(params) {
   }, [spot, leavePicture]);
 
   const { tell } = useMessages();
-  const isGone = Boolean(params?.show) && !spot;
+  const navigation = useNavigation();
   useEffect(() => {
-    if (isGone) tell("That place is not in the guide now");
-  }, [isGone, tell]);
+    if (params?.show && !spot && navigation.isFocused()) tell("That place is not in the guide now");
+  }, [params, spot, navigation, tell]);
 
   function showMe() {
     if (found) return frameMe();

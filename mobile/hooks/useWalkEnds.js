@@ -68,6 +68,7 @@ export function useWalkEnds() {
     end: asking,
     other: ends[OTHER_END[asking]],
     isGone: Boolean(refs[asking]) && !ends[asking],
+    isLocating: Boolean(locating),
     choose,
     chooseMyPosition,
     cancel: changing && stopAsking,

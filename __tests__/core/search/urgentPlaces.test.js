@@ -80,6 +80,8 @@ test("chest pain leads to the emergency department, and its clinic to cardiology
 
 test.each([
   ["I want to die", "Mental health crisis line"],
+  ["took an overdose", "Mental health crisis line"],
+  ["self harming", "Mental health crisis line"],
   ["fever on chemo", "Cancer treatment line"],
   ["baby not moving", "Maternity triage line"],
 ])("%j lists the hospital's urgent lines, with the %s first", (query, first) => {

@@ -56,7 +56,7 @@ test("a time that is as likely morning as evening has to be chosen", async () =>
   await launchApp({ link: "/plan-visit?place=eye" });
   await fillIn(/^Thursday,? 7 January/, "645");
   await tap("Save visit");
-  sees("Choose morning or evening");
+  sees("Choose which time you mean");
   await tap("06:45 morning", "radio");
   await tap("Save visit");
   sees("Tomorrow, 06:45");

@@ -28,7 +28,6 @@ export function EmergencyPage() {
       )}
       {places.length > 0 && note !== "" && <Notice text={note} />}
       <AfterPaint>
-        {" "}
         {lines.length > 0 && (
           <Section title="Urgent phone lines">
             <RowCard>
@@ -40,7 +39,7 @@ export function EmergencyPage() {
         )}
         <SwitchboardButton />
         <GuideAge />
-      </AfterPaint>{" "}
+      </AfterPaint>
     </Page>
   );
 }

@@ -48,7 +48,7 @@ function PositionNotice({ mine: { status, message, openPermissions } }) {
 }
 
 /** Asks for one end of the walk. A position often fails indoors, so everything else is one tap away too. */
-export function EndQuestion({ question: { end, other, isGone, choose, chooseMyPosition, cancel }, mine }) {
+export function EndQuestion({ question: { end, other, isGone, isLocating, choose, chooseMyPosition, cancel }, mine }) {
   const content = useContent();
   const [car] = useRecord("parkedCar");
   const carPark = car && car.placeId !== other?.ref && listedPlace(content, car.placeId);
@@ -76,7 +76,7 @@ export function EndQuestion({ question: { end, other, isGone, choose, chooseMyPo
             <Row icon="car" title="My car" lines={[carPark.name]} onPress={() => choose(placeSpot(carPark))} />
           )}
         </RowCard>
-        <PositionNotice mine={mine} />
+        {isLocating && <PositionNotice mine={mine} />}
         <AfterPaint>
           <OfferedEnds end={end} other={other} onChoose={choose} />
         </AfterPaint>

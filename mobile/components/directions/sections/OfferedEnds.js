@@ -10,7 +10,9 @@ import { EndChoices } from "../elements/EndChoices.js";
 
 function NearestNeeds({ from, onChoose }) {
   const findings = useNearestNeeds(from);
-  return findings && <Findings title="Nearest" findings={findings} onChoose={onChoose} />;
+  return (
+    findings?.some(({ nearest }) => nearest) && <Findings title="Nearest" findings={findings} onChoose={onChoose} />
+  );
 }
 
 /** What can be chosen for one `end` of a walk without a search, given any `other` end. */

@@ -20,6 +20,7 @@ export const FavouriteList = memo(function FavouriteList({ favourites }) {
   const { moveTo } = useFavouriteChanges();
   const ids = useMemo(() => favourites.map(keyOf), [favourites]);
   const dragging = useRowDrag(ids, moveTo);
+  const drawn = useFirstFew(favourites, 3);
   const lastId = ids.at(-1);
 
   const show = useCallback(({ item }) => <FavouriteCard favourite={item} isLast={item.placeId === lastId} />, [lastId]);
@@ -30,11 +31,11 @@ export const FavouriteList = memo(function FavouriteList({ favourites }) {
         <FlatList
           {...dragging.scrolling}
           contentContainerStyle={[scrollingColumn.contentContainerStyle, styles.column]}
-          data={useFirstFew(favourites, 3)}
+          data={drawn}
           keyExtractor={keyOf}
           renderItem={show}
           CellRendererComponent={MovingCell}
-          ListFooterComponent={HOW}
+          ListFooterComponent={drawn === favourites ? HOW : null}
           initialNumToRender={6}
           windowSize={3}
           removeClippedSubviews={false}

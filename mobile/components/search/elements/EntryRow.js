@@ -15,11 +15,7 @@ function FoundPlaceRow({ entry, results, ...rest }) {
   const reason = results && reasonFor(results, entry);
   const note = reason && {
     text: `${reason.lead} ${reason.words}`,
-    shown: (
-      <>
-        {reason.lead} <Strong>{reason.words}</Strong>
-      </>
-    ),
+    shown: [`${reason.lead} `, <Strong key="words">{reason.words}</Strong>],
   };
   return <PlaceRow place={entry.item} where={where} note={note} bare={!rest.onUse} {...rest} />;
 }

@@ -20,6 +20,7 @@ export function EntryList({ subject, sections, header, footer, ...rowProps }) {
   const [opened, setOpened] = useState({ subject, titles: NONE });
   const unfolded = opened.subject === subject ? opened.titles : NONE;
   const rows = useMemo(() => listRows(sections, unfolded), [sections, unfolded]);
+  const drawn = useFirstFew(rows, 6, subject);
 
   const hasScrolled = useRef(false);
   useEffect(() => {
@@ -55,7 +56,7 @@ export function EntryList({ subject, sections, header, footer, ...rowProps }) {
     <FlatList
       {...scrollingColumn}
       ref={list}
-      data={useFirstFew(rows, 6, subject)}
+      data={drawn}
       renderItem={show}
       initialNumToRender={14}
       windowSize={5}
@@ -63,7 +64,7 @@ export function EntryList({ subject, sections, header, footer, ...rowProps }) {
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[scrollingColumn.contentContainerStyle, styles.gapless]}
       ListHeaderComponent={<View style={styles.edge}>{header}</View>}
-      ListFooterComponent={<View style={[styles.edge, styles.footer]}>{footer}</View>}
+      ListFooterComponent={<View style={[styles.edge, styles.footer]}>{drawn === rows && footer}</View>}
     />
   );
 }
