@@ -90,3 +90,10 @@ export function search(content, typed, at) {
   const hits = withAdded(index, question, [...whole, ...partial], [...walkIns, ...lines]);
   return { query, terms, emergency, ignored, groups: grouped(hits) };
 }
+
+/**
+ * Builds the index, and the tables that a first query would otherwise wait for, by asking for a half-typed slip.
+ *
+ * @example prepareSearch(content)
+ */
+export const prepareSearch = content => void search(content, "recepshun de", 0);

@@ -1,7 +1,6 @@
 import debounce from "lodash.debounce";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { isSearchable, search } from "../../core/search/search.js";
-import { searchIndex } from "../../core/search/searchIndex.js";
+import { isSearchable, prepareSearch, search } from "../../core/search/search.js";
 import { TYPING_PAUSE } from "../constants/typing.js";
 import { useContent } from "./useContent.js";
 import { useNow } from "./useNow.js";
@@ -23,7 +22,7 @@ export function useSearch(initial = "") {
 
   // The index is built while the user reaches for the first key.
   useEffect(() => {
-    if (painted) searchIndex(content);
+    if (painted) prepareSearch(content);
   }, [painted, content]);
 
   const type = useCallback(
