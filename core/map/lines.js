@@ -66,13 +66,14 @@ export function linesOf({ sheet, scale, leaders }, { walk, stretch, closures, po
 const WAYSIDE_METRES = 25;
 
 /**
- * Gives a test of whether a walk passes close to a spot, or to a building of some `breadth`.
+ * Gives a test of whether a walk's steps name a spot, or its line passes close to it. A building has some `breadth`.
  *
  * @example passedBy(sheet, walkToEyeClinic)(mainBuildingSpot) // true
  */
 export function passedBy(sheet, walk) {
   const segments = segmentsOf(traced(sheet, walk.line).map(([x, y]) => ({ x, y })));
-  return ({ lat, lng, breadth = 0 }) => {
+  return ({ item, name, lat, lng, breadth = 0 }) => {
+    if (walk.steps.some(({ text }) => text.includes(item.name || name))) return true;
     const [x, y] = sheet.toSheet(lat, lng);
     return segments.some(segment => metresFrom(segment, { x, y }) <= WAYSIDE_METRES + breadth / 2);
   };

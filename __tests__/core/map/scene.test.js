@@ -173,17 +173,18 @@ test("a walk keeps its approximate stretch apart, ends in a ring, and has nothin
   expect(draw(content, 2).marks.some(mark => cover(mark, alongMainWalk))).toBe(true);
 });
 
-test("a walk seen from afar has short words at its ends, and only the buildings that it passes", () => {
+test("a walk seen from afar has short words at its ends, and only the buildings that it passes or names", () => {
   const content = withPlace(riverside(), "eye", { name: "Ophthalmology Outpatients" });
   const line = lineThrough([40, 140], [40, 80], [140, 80], [140, 60]);
   const chosen = ["car-park-a", "eye"].map(ref => findSpot(content, ref));
-  const scene = draw(content, 1, { walk: { line, stretches: [{ line, approximate: false }] }, chosen });
+  function written(kind, text) {
+    const walk = { line, stretches: [{ line, approximate: false }], steps: [{ text }] };
+    return ofKind(draw(content, 1, { walk, chosen }), kind).flatMap(mark => mark.lines);
+  }
 
-  const written = kind => ofKind(scene, kind).flatMap(mark => mark.lines);
-  expect([written("plate"), written("number")]).toEqual([
-    ["Start", "Finish"],
-    ["3", "1"],
-  ]);
+  expect(written("plate", "Turn right")).toEqual(["Start", "Finish"]);
+  expect(written("number", "Turn right")).toEqual(["3", "1"]);
+  expect(written("number", "Turn right, towards Emergency Centre")).toEqual(["3", "1", "2"]);
 });
 
 test.each([

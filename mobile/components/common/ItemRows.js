@@ -48,7 +48,7 @@ export function StopRow({ stop, ...rest }) {
 export function ContactRow({ contact, ...rest }) {
   const { call } = useReachOut();
   const { id, name, department, phone, email, hours } = contact;
-  const lines = [department, dotted(phone ?? email, hours)];
+  const lines = [department, phone ?? email, hours];
   return (
     <ItemRow screen="Contact" id={id} category="contact" name={name} lines={lines} {...rest}>
       {phone && <IconButton label={`Call ${name}`} icon="phone" onPress={() => call(phone)} />}

@@ -39,7 +39,7 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
     act();
   };
 
-  const row = (
+  return (
     <Row
       category={place.category}
       title={title}
@@ -55,6 +55,9 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
             ]
           : told,
       ]}
+      below={alerts.map(alert => (
+        <AlertStrip key={alert.id} alert={alert} />
+      ))}
       opens={["Place", place.id]}
       onPress={using(() => open("Place", { id: place.id }))}
       {...rest}
@@ -71,18 +74,9 @@ export function PlaceRow({ place, title = place.name, where, note, onUse, bare, 
       )}
     </Row>
   );
-
-  return (
-    <>
-      {row}
-      {alerts.map(alert => (
-        <AlertStrip key={alert.id} alert={alert} />
-      ))}
-    </>
-  );
 }
 
-/** It runs the whole width of the row, whose label already says it. */
+/** The row's label already says it. */
 const AlertStrip = ({ alert }) => (
   <View aria-hidden style={styles.strip}>
     <SpareIcon name="bell" colour={colours.alert} size={18} />

@@ -14,11 +14,25 @@ const TOO_LONG_A_WORD = [18, 18, 13, 1];
  * The row that lists are made of: a badge (by `category` or `icon`), a title, and `lines` beneath it.
  * - With `onPress` it is a button, named by its words. Give `label` when the title or a line is not a plain string.
  * - `mark` is an icon at its end, and `children` are buttons of their own beside it.
+ * - `below` runs the whole width beneath it.
  * - `prose` is for lines that are paragraphs.
  * - `opens` is the [screen, id] that it leads to, by which it is marked while a tablet shows that beside it.
  * As room for the words runs out, first the badge goes, and then the buttons move below.
  */
-export function Row({ category, icon, title, lines = [], prose, label, mark, opens = [], onPress, children, ...rest }) {
+export function Row({
+  category,
+  icon,
+  title,
+  lines = [],
+  prose,
+  label,
+  mark,
+  below,
+  opens = [],
+  onPress,
+  children,
+  ...rest
+}) {
   const given = lines.filter(Boolean);
   const name = label ?? [title, ...given].join(", ");
   const { narrow, tight } = useRoom(name, TOO_LONG_A_WORD[Children.toArray(children).length]);
@@ -28,28 +42,31 @@ export function Row({ category, icon, title, lines = [], prose, label, mark, ope
   const asButton = onPress && { onPress, label: name };
 
   return (
-    <View style={[!tight && styles.beside, isOpen && styles.open]}>
-      <Body
-        style={[styles.body, !tight && styles.fill, prose && styles.fromTop, children && styles.byButtons]}
-        {...asButton}
-        {...rest}
-      >
-        {hasBadge && <Badge category={category} icon={icon} />}
-        <View style={[styles.fill, prose && styles.paragraphs]}>
-          <Words size="lead">{title}</Words>
-          {given.map((line, index) => (
-            <Words key={index} tone="muted">
-              {line}
-            </Words>
-          ))}
-        </View>
-        {mark && !tight && (
-          <View style={styles.mark}>
-            <Icon name={mark} colour={colours.muted} size={22} />
+    <View style={isOpen && styles.open}>
+      <View style={!tight && styles.beside}>
+        <Body
+          style={[styles.body, !tight && styles.fill, prose && styles.fromTop, children && styles.byButtons]}
+          {...asButton}
+          {...rest}
+        >
+          {hasBadge && <Badge category={category} icon={icon} />}
+          <View style={[styles.fill, prose && styles.paragraphs]}>
+            <Words size="lead">{title}</Words>
+            {given.map((line, index) => (
+              <Words key={index} tone="muted">
+                {line}
+              </Words>
+            ))}
           </View>
-        )}
-      </Body>
-      {children && <View style={styles.buttons}>{children}</View>}
+          {mark && !tight && (
+            <View style={styles.mark}>
+              <Icon name={mark} colour={colours.muted} size={22} />
+            </View>
+          )}
+        </Body>
+        {children && <View style={styles.buttons}>{children}</View>}
+      </View>
+      {below}
     </View>
   );
 }
