@@ -12,11 +12,13 @@ const MOST_SHRINKING = 0.5;
 /** How far a label may reach into the margin around what is framed. */
 const OVERHANG = MARGIN - 6;
 
-/** The boxes of the marks that the user asked for, within a box of the sheet. */
+/** The boxes of the marks that the user asked for, within a box of the sheet, and of their buildings' signs. */
 function labelBoxes(sheet, scale, box, shown) {
   const isWithin = ({ lat, lng }) => holds(box, ...sheet.toSheet(lat, lng));
+  const buildingIds = (shown?.chosen ?? []).filter(isWithin).map(spot => spot.buildingId);
+  const belongs = spot => isWithin(spot) || (spot.kind === "building" && buildingIds.includes(spot.buildingId));
   return askedMarks(sheet, scale, shown)
-    .filter(mark => mark.opens?.spots.some(isWithin))
+    .filter(mark => mark.opens?.spots.some(belongs))
     .map(boxAround);
 }
 

@@ -95,6 +95,19 @@ test("the names at both ends of a walk are clear of the cards", () =>
     expect(corners.filter(([x, y]) => holds(clearBox(covered), x + camera.x, y + camera.y))).toHaveLength(8);
   }));
 
+test("the number of the building that a walk ends in is clear of the cards", () => {
+  const chosen = ["car-park-a", "cafe"].map(ref => findSpot(content, ref));
+  const covered = { ...viewWith(300), shown: { chosen } };
+  const camera = labelledFraming(
+    sheet,
+    chosen.map(({ lat, lng }) => [lat, lng]),
+    covered
+  );
+
+  const number = sceneOf(sheet, camera.scale, covered.shown).marks.find(mark => mark.key === "building:b1");
+  expect(boxAround(number).minY + camera.y).toBeGreaterThanOrEqual(covered.insets.top);
+});
+
 test("a campus with nothing in it still has a camera", () => {
   const bare = riverside({ buildings: [], places: [], transport: [], gettingHere: {}, sitePlan: null });
   expect(Object.values(framing(planSheet(bare).campus, view)).every(Number.isFinite)).toBe(true);
