@@ -60,6 +60,15 @@ test("directions, with a start and Avoid steps", async t => {
   await user.isAt(/^Step 2.*shown on the map$/);
 });
 
+test("on a slow device, a run of keys does not keep the rest of a screen from being drawn", async t => {
+  const { page, user } = await startAt(t, "/place/eye-clinic", "Eye Clinic");
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setCPUThrottlingRate", { rate: 3 });
+  await user.use("Directions");
+  await user.isAt("Where are you starting?");
+  await user.reach(/^Car Park A/);
+});
+
 test("the map, by its list", async t => {
   const { page, user } = await startAt(t, "/", HOME);
   await user.reach("Home");

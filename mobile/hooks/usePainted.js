@@ -1,14 +1,14 @@
-import { startTransition, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 /**
- * A value one paint behind, caught up with in a render that gives way to touches. React's own useDeferredValue starts
- * that render before the paint, which one slow component then holds up.
+ * A value one paint behind. React's own useDeferredValue starts its render before the paint, which one slow component
+ * then holds up, and a run of keys or touches can put that render off for seconds.
  */
 export function useAfterPaint(value, initial = value) {
   const [shown, setShown] = useState(initial);
   useEffect(() => {
     let isWanted = true;
-    const catchUp = () => isWanted && startTransition(() => setShown(value));
+    const catchUp = () => isWanted && setShown(value);
     requestAnimationFrame(() => setTimeout(catchUp));
     return () => void (isWanted = false);
   }, [value]);

@@ -1,4 +1,4 @@
-import { memo, useMemo } from "react";
+import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsCovered } from "../../hooks/useCovered.js";
@@ -10,7 +10,7 @@ import { mapColours } from "../../styles/theme.js";
 import { buttonsSize } from "./elements/MapButtons.js";
 import { CREDIT_HEIGHT, MapWindow } from "./sections/MapWindow.js";
 
-const PaintBehind = ({ children }) => useAfterPaint(children);
+const PaintBehind = ({ children }) => useDeferredValue(useAfterPaint(children));
 
 /** Stays as it was for as long as it is `covered`. */
 const RestingWindow = memo(MapWindow, (_, { covered }) => covered);
