@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { monthStart, weeksFrom } from "../../../../core/visits/months.js";
 import { letterDayText } from "../../../../core/visits/visitTime.js";
 import { dayText } from "../../../../core/words/measures.js";
@@ -52,7 +52,8 @@ export function MonthSheet({ today, chosen, onChoose }) {
   const weeks = weeksFrom(first, locale.units === "us" ? SUNDAY : MONDAY);
   const [room, measuring] = useMeasured();
   const leastDay = Math.max(size.target, TWO_DIGITS * useTextScale());
-  const folded = room?.width < COLUMNS.week * leastDay;
+  const wholeWindow = useWindowDimensions();
+  const folded = (room ?? wholeWindow).width < COLUMNS.week * leastDay;
   const isOffered = day => first <= day && day < nextMonth;
   const wayIn = chosen && isOffered(chosen) ? chosen : first;
   const title = dayText(first, locale, "month");

@@ -26,7 +26,6 @@ export function TimeQuestion({ typed, meanings, minutes, onAnswer, ...field }) {
         returnKeyType="done"
         autoComplete="off"
         maxLength={12}
-        selectTextOnFocus
         value={typed}
         onChangeText={text => onAnswer({ typed: text, half: null })}
         {...field}
